@@ -1,0 +1,42 @@
+"""The declarative base and the connection pool."""
+
+from datetime import datetime
+from typing import Annotated, Any, Literal
+
+from sqlalchemy import BigInteger, DateTime, MetaData, Text, create_engine, func
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
+
+POOL_SIZE = 10
+
+JsonObject = dict[str, Any]
+# A database with the C locale would sort "Özdemir" after "Zander".
+SortableName = Annotated[str, mapped_column(Text(collation="und-x-icu"))]
+CreationTime = Annotated[datetime, mapped_column(server_default=func.now())]
+Version = Annotated[int, mapped_column(BigInteger)]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "pk": "pk_%(table_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            Literal: Text,
+            datetime: DateTime(timezone=True),
+            JsonObject: JSONB(none_as_null=True),
+            list[JsonObject]: JSONB(none_as_null=True),
+        },
+    )
+
+
+def create_session_factory(database_url: str) -> sessionmaker[Session]:
+    engine = create_engine(database_url, pool_size=POOL_SIZE, pool_pre_ping=True, hide_parameters=True)
+    return sessionmaker(engine, expire_on_commit=False)

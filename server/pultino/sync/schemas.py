@@ -1,0 +1,79 @@
+from datetime import datetime
+from typing import Any, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from pultino.absences.schemas import AbsenceSchema, ColleagueAbsenceSchema, ExternalAbsenceTotalSchema
+from pultino.grades.schemas import ColumnSchema, PartialGradeSchema, ReportGradeSchema
+from pultino.roster.schemas import CourseSchema, EnrollmentSchema, StudentSchema, TeacherSchema, TermSchema
+from pultino.schemas import ApiModel, StorableText, VersionNumber
+from pultino.school.schemas import ExposureSchema
+from pultino.seating.schemas import OfferedShareSchema, PlanSchema
+from pultino.sync.models import ChangeStatus, Entity, RejectionCode
+from pultino.warning_notices.schemas import WarningSchema
+
+MAX_CHANGES_PER_UPLOAD = 500
+
+
+class ChangeSchema(ApiModel):
+    id: UUID
+    entity: Entity
+    record_id: StorableText = Field(max_length=201)
+    op: Literal["upsert", "delete"]
+    payload: dict[str, Any] | None = Field(description="Validated per change, so that an invalid one blocks no other.")
+    base_version: VersionNumber
+
+
+class UploadRequest(ApiModel):
+    changes: list[ChangeSchema] = Field(max_length=MAX_CHANGES_PER_UPLOAD)
+
+
+class ChangeResultSchema(ApiModel):
+    change_id: UUID
+    status: ChangeStatus
+    version: int | None = Field(description="The record's version on the server; null when rejected.")
+    server_payload: dict[str, Any] | None = Field(description="For a conflict, the server's value; null if deleted.")
+    author: str | None = Field(description="For a conflict, who wrote the server's value; null for the school.")
+    code: RejectionCode | None
+    message: str | None
+
+
+class UploadResponse(ApiModel):
+    results: list[ChangeResultSchema]
+
+
+class LateConflictSchema(ApiModel):
+    """An applied grade of this teacher that the school system's value replaced afterwards."""
+
+    id: UUID
+    entity: Literal["partialGrade", "reportGrade"]
+    record_id: str
+    course_id: str
+    student_id: str
+    value: str | None = Field(description="The teacher's value; null if the teacher cleared the cell.")
+    created_at: datetime
+
+
+class Download(ApiModel):
+    server_epoch: UUID
+    term_id: str | None = Field(description="Null until the first import from the school system.")
+    teacher: TeacherSchema
+    terms: list[TermSchema]
+    exposure: ExposureSchema
+    courses: list[CourseSchema]
+    students: list[StudentSchema]
+    enrollments: list[EnrollmentSchema]
+    columns: list[ColumnSchema]
+    partial_grades: list[PartialGradeSchema]
+    report_grades: list[ReportGradeSchema]
+    absences: list[AbsenceSchema]
+    colleague_absences: list[ColleagueAbsenceSchema]
+    external_absence_totals: list[ExternalAbsenceTotalSchema]
+    warnings: list[WarningSchema]
+    plans: list[PlanSchema]
+    offered_shares: list[OfferedShareSchema]
+    late_conflicts: list[LateConflictSchema]
+    untransferable_record_ids: list[str] = Field(
+        description="Records and empty cells that cannot reach the school system, beyond those of a local column."
+    )
