@@ -1,0 +1,41 @@
+/** Codes that the app raises itself. The server's codes are ErrorBody.code in src/api/schema.d.ts. */
+export const APP_ERROR_CODES = [
+  "address_required",
+  "address_invalid",
+  "address_not_https",
+  "pairing_code_required",
+  "offline",
+  "timeout",
+  "certificate_invalid",
+  "server_unreachable",
+  "unexpected_response",
+  "storage_full",
+  "storage_failed",
+  "invalid_grade",
+  "invalid_value",
+  "term_locked",
+  "out_of_scope",
+  "warning_read_only",
+  "plan_limit_reached",
+  "change_in_flight",
+  "internal_error",
+];
+
+/** A failure that screens translate by its code. */
+export class AppError extends Error {
+  constructor(code, details = {}, cause = undefined) {
+    super(`${code} ${JSON.stringify(details)}`, { cause });
+    this.name = "AppError";
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function convertToAppError(error) {
+  return error instanceof AppError ? error : new AppError("internal_error", { message: error.message }, error);
+}
+
+/** Whether the error means that no response arrived, for which the Sync button shows its offline text. */
+export function isConnectionError(error) {
+  return ["offline", "timeout", "server_unreachable"].includes(error?.code);
+}
