@@ -10,6 +10,28 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "admin_actions",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("author_username", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("parameters", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_admin_actions")),
+    )
+    op.create_index(op.f("ix_admin_actions_at"), "admin_actions", ["at"], unique=False)
+    op.create_table(
+        "administrators",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(collation="und-x-icu"), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("last_sign_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_administrators")),
+        sa.UniqueConstraint("username", name=op.f("uq_administrators_username")),
+    )
+    op.create_table(
         "school",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("server_epoch", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -61,6 +83,22 @@ def upgrade() -> None:
         sa.Column("is_offered", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_terms")),
     )
+    op.create_table(
+        "admin_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("administrator_id", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("flash_message", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["administrator_id"],
+            ["administrators.id"],
+            name=op.f("fk_admin_sessions_administrator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_admin_sessions")),
+    )
+    op.create_index(op.f("ix_admin_sessions_administrator_id"), "admin_sessions", ["administrator_id"], unique=False)
     op.create_table(
         "courses",
         sa.Column("id", sa.Text(), nullable=False),
@@ -343,3 +381,4 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_partial_grades_course_id"), "partial_grades", ["course_id"], unique=False)
     op.execute("INSERT INTO school (id) VALUES (1)")
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
