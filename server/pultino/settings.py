@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Literal
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import EmailStr, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -24,7 +24,7 @@ class Settings(BaseSettings):
     log_retention_months: int = Field(default=24, ge=1)
 
     mail_language: Literal["en", "de"] = "de"
-    mail_sender: str | None = None
+    mail_sender: EmailStr | None = None
     smtp_host: str | None = None
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
