@@ -32,6 +32,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("username", name=op.f("uq_administrators_username")),
     )
     op.create_table(
+        "job_runs",
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("encrypted_body", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), server_default="queued", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    op.create_table(
         "school",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("server_epoch", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
