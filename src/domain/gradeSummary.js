@@ -1,0 +1,30 @@
+import { calculateAverage, isBorderline, isFailingAverage, isUnweighted, suggestReportGrade } from "./grades";
+
+/**
+ * One student's average in hundredths and what follows from it. `cells` maps a column ID to its cell, and is undefined
+ * for a student without grades. A flagged column no longer belongs to the course, so it does not count.
+ */
+export function summarizeGrades(columns, cells, gradeScale) {
+  const weightedCells = columns
+    .filter((column) => !column.isFlagged)
+    .map(({ id, weightPercent }) => ({ value: cells?.[id]?.value ?? null, weightPercent }));
+  const average = calculateAverage(weightedCells, gradeScale);
+  return {
+    average,
+    suggestion: suggestReportGrade(average, gradeScale),
+    isFailing: isFailingAverage(average, gradeScale),
+    caveats: [isBorderline(average) && "borderline", isUnweighted(weightedCells, gradeScale) && "unweighted"].filter(
+      Boolean,
+    ),
+  };
+}
+
+/** The { studentId, value } of each empty report grade whose suggestion is neither borderline nor unweighted. */
+export function listApplicableSuggestions({ course, students, columns, partialGrades, reportGrades }) {
+  return students
+    .filter((student) => !student.isFlagged && !reportGrades[student.id]?.value)
+    .flatMap((student) => {
+      const { suggestion, caveats } = summarizeGrades(columns, partialGrades[student.id], course.gradeScale);
+      return suggestion === null || caveats.length > 0 ? [] : { studentId: student.id, value: suggestion };
+    });
+}

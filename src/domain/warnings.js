@@ -1,0 +1,23 @@
+import { isCalendarDate } from "./dates";
+import { getGradeHundredths, isFailingAverage, isFailingGrade, suggestReportGrade } from "./grades";
+import { MAX_WARNING_REASON_LENGTH } from "./limits";
+import { countCodePoints } from "./text";
+
+/** Returns an error code for each invalid field of a warning's payload. `grade` is a canonical value. */
+export function validateWarning({ grade, date, reason }, gradeScale) {
+  const errors = {};
+  if (!grade) errors.grade = "grade_required";
+  else if (getGradeHundredths(grade, gradeScale) === null) errors.grade = "grade_off_scale";
+  if (!isCalendarDate(date)) errors.date = "date_invalid";
+  if (countCodePoints(reason) > MAX_WARNING_REASON_LENGTH) errors.reason = "reason_too_long";
+  return errors;
+}
+
+export function isAtRisk({ average, reportGrade }, gradeScale) {
+  return isFailingAverage(average, gradeScale) || isFailingGrade(reportGrade, gradeScale);
+}
+
+/** The grade that a new warning starts with: the numeric report grade, else the suggestion, else null. */
+export function suggestWarningGrade({ average, reportGrade }, gradeScale) {
+  return getGradeHundredths(reportGrade, gradeScale) === null ? suggestReportGrade(average, gradeScale) : reportGrade;
+}
