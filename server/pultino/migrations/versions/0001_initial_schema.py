@@ -100,6 +100,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_terms")),
     )
     op.create_table(
+        "throttle_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_throttle_counters")),
+    )
+    op.create_table(
         "admin_sessions",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("administrator_id", sa.Integer(), nullable=False),
