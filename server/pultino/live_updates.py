@@ -1,0 +1,15 @@
+"""Tells the open admin pages of every server process that their list changed."""
+
+from typing import Literal
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+NOTIFICATION_CHANNEL = "admin_pages"
+
+Topic = Literal["devices", "sync-log"]
+
+
+def notify_admin_pages(session: Session, topic: Topic) -> None:
+    """Send topic as the payload of a PostgreSQL notification, which is delivered when the transaction commits."""
+    session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, topic)))

@@ -1,0 +1,68 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from pultino.app import create_app
+from pultino.database import create_session_factory
+from pultino.integrations import Integrations
+from pultino.settings import Settings
+from tests.support.database import create_temporary_database, get_engine, reset_database
+from tests.support.job_queue import RecordingJobQueue
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def shared_session_factory(database_url):
+    factory = create_session_factory(database_url)
+    yield factory
+    get_engine(factory).dispose()
+
+
+@pytest.fixture
+def session_factory(shared_session_factory):
+    """The session factory of a database without rows of earlier tests."""
+    reset_database(shared_session_factory)
+    return shared_session_factory
+
+
+@pytest.fixture
+def session(session_factory):
+    with session_factory() as test_session:
+        yield test_session
+
+
+@pytest.fixture
+def settings(database_url, session_factory, tmp_path):
+    return Settings(
+        database_url=database_url,
+        secret_key="5f1c9a7e3b8d40261f7a9c3e5b0d8246a1c7e9f3",
+        public_url="https://testserver",
+        photo_directory=tmp_path / "photos",
+    )
+
+
+@pytest.fixture
+def job_queue():
+    return RecordingJobQueue()
+
+
+@pytest.fixture
+def integrations(job_queue):
+    return Integrations(job_queue=job_queue)
+
+
+@pytest.fixture
+def app(settings, integrations):
+    application = create_app(settings, integrations)
+    yield application
+    get_engine(application.state.session_factory).dispose()
+
+
+@pytest.fixture
+def client(app, settings):
+    with TestClient(app, base_url=settings.public_url) as test_client:
+        yield test_client

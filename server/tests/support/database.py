@@ -1,0 +1,58 @@
+"""Temporary databases on the PostgreSQL server of DATABASE_URL."""
+
+import os
+from contextlib import contextmanager
+from uuid import uuid4
+
+from sqlalchemy import NullPool, create_engine, event, make_url, text
+
+from pultino.database import Base
+from pultino.migrations import migrate_database
+from pultino.school.models import SCHOOL_ID
+
+DEFAULT_DATABASE_URL = "postgresql://localhost/pultino"
+
+
+@contextmanager
+def create_temporary_database():
+    """Yield the URL of a new, migrated database, and drop it afterwards."""
+    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    name = f"pultino_test_{uuid4().hex}"
+    engine = create_engine(server_url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with engine.connect() as connection:
+        connection.execute(text(f"CREATE DATABASE {name}"))
+    try:
+        database_url = server_url.set(database=name).render_as_string(hide_password=False)
+        migrate_database(database_url)
+        yield database_url
+    finally:
+        with engine.connect() as connection:
+            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+def reset_database(session_factory):
+    """Return to the state after the migration. On small tables DELETE is much faster than TRUNCATE."""
+    deletes = [f'DELETE FROM "{table.name}"' for table in reversed(Base.metadata.sorted_tables)]
+    with session_factory.begin() as session:
+        session.execute(text(";".join([*deletes, f"INSERT INTO school (id) VALUES ({SCHOOL_ID})"])))
+
+
+def get_engine(session_factory):
+    with session_factory() as session:
+        return session.get_bind()
+
+
+@contextmanager
+def record_statements(session_factory):
+    """Yield a list that receives the SQL text of each statement executed through session_factory."""
+    statements = []
+
+    def append_statement(statement, **_):
+        statements.append(statement)
+
+    engine = get_engine(session_factory)
+    event.listen(engine, "after_cursor_execute", append_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(engine, "after_cursor_execute", append_statement)
