@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "absence_mode_settings",
+        sa.Column("stage", sa.Text(), nullable=False),
+        sa.Column("mode", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("stage", name=op.f("pk_absence_mode_settings")),
+    )
+    op.create_table(
         "admin_actions",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
@@ -38,6 +44,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_runs")),
     )
     op.create_table(
+        "last_exchange",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("school_number", sa.Text(), nullable=True),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.CheckConstraint("id = 1", name=op.f("ck_last_exchange_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_last_exchange")),
+    )
+    op.create_table(
         "outgoing_mail",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
@@ -61,6 +77,18 @@ def upgrade() -> None:
         sa.Column("exposes_guardian", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.CheckConstraint("id = 1", name=op.f("ck_school_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_school")),
+    )
+    op.create_table(
+        "school_system_connection",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("base_url", sa.Text(), nullable=False),
+        sa.Column("schema_name", sa.Text(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("encrypted_password", sa.Text(), nullable=False),
+        sa.Column("certificate_trust", sa.Text(), nullable=False),
+        sa.Column("certificate_pem", sa.Text(), nullable=True),
+        sa.CheckConstraint("id = 1", name=op.f("ck_school_system_connection_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_school_system_connection")),
     )
     op.create_table(
         "students",
@@ -105,6 +133,34 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_throttle_counters")),
+    )
+    op.create_table(
+        "absence_total_states",
+        sa.Column("scope_id", sa.Text(), nullable=False),
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("measure", sa.Text(), nullable=False),
+        sa.Column("term_id", sa.Text(), nullable=False),
+        sa.Column("field_id", sa.Text(), nullable=False),
+        sa.Column("total_hours", sa.Integer(), nullable=False),
+        sa.Column("transferred_hours", sa.Integer(), nullable=False),
+        sa.Column("pending_total_hours", sa.Integer(), nullable=True),
+        sa.Column("pending_transferred_hours", sa.Integer(), nullable=True),
+        sa.Column("pending_revision", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_absence_total_states_student_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["term_id"], ["terms.id"], name=op.f("fk_absence_total_states_term_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("scope_id", "student_id", "measure", name=op.f("pk_absence_total_states")),
+    )
+    op.create_index(op.f("ix_absence_total_states_term_id"), "absence_total_states", ["term_id"], unique=False)
+    op.create_table(
+        "account_mappings",
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("teacher_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["teacher_id"], ["teachers.id"], name=op.f("fk_account_mappings_teacher_id")),
+        sa.PrimaryKeyConstraint("username", name=op.f("pk_account_mappings")),
     )
     op.create_table(
         "admin_sessions",
@@ -152,6 +208,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
     )
     op.create_index(op.f("ix_devices_teacher_id"), "devices", ["teacher_id"], unique=False)
+    op.create_table(
+        "student_details_states",
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("exposure", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_digest", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_student_details_states_student_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("student_id", name=op.f("pk_student_details_states")),
+    )
     op.create_table(
         "absences",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -212,6 +279,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_course_assignments_teacher_id"), "course_assignments", ["teacher_id"], unique=False)
     op.create_table(
+        "course_exchange_states",
+        sa.Column("course_id", sa.Text(), nullable=False),
+        sa.Column("results_digest", sa.Text(), nullable=False),
+        sa.Column("settled_version", sa.BigInteger(), nullable=True),
+        sa.Column("has_untransferable_values", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_course_exchange_states_course_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("course_id", name=op.f("pk_course_exchange_states")),
+    )
+    op.create_table(
         "enrollments",
         sa.Column("course_id", sa.Text(), nullable=False),
         sa.Column("student_id", sa.Text(), nullable=False),
@@ -223,6 +301,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("course_id", "student_id", name=op.f("pk_enrollments")),
     )
     op.create_index(op.f("ix_enrollments_student_id"), "enrollments", ["student_id"], unique=False)
+    op.create_table(
+        "field_exchange_states",
+        sa.Column("course_id", sa.Text(), nullable=False),
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("field_name", sa.Text(), nullable=False),
+        sa.Column("field_id", sa.Text(), nullable=False),
+        sa.Column("is_present", sa.Boolean(), nullable=False),
+        sa.Column("base_value", sa.Text(), nullable=True),
+        sa.Column("pending_value", sa.Text(), nullable=True),
+        sa.Column("pending_revision", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_field_exchange_states_course_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("course_id", "student_id", "field_name", name=op.f("pk_field_exchange_states")),
+    )
     op.create_table(
         "late_conflicts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -363,6 +456,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tombstones_course_id"), "tombstones", ["course_id"], unique=False)
     op.create_table(
+        "unknown_outcomes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("term_id", sa.Text(), nullable=False),
+        sa.Column("course_id", sa.Text(), nullable=True),
+        sa.Column("student_id", sa.Text(), nullable=False),
+        sa.Column("measure", sa.Text(), nullable=False),
+        sa.Column("previous_hours", sa.Integer(), nullable=False),
+        sa.Column("submitted_hours", sa.Integer(), nullable=False),
+        sa.Column("found_hours", sa.Integer(), nullable=False),
+        sa.Column("is_resend_requested", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_unknown_outcomes_course_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_unknown_outcomes_student_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["term_id"], ["terms.id"], name=op.f("fk_unknown_outcomes_term_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unknown_outcomes")),
+    )
+    op.create_table(
         "warning_notices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Text(), nullable=False),
@@ -403,5 +519,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("column_id", "student_id", name=op.f("pk_partial_grades")),
     )
     op.create_index(op.f("ix_partial_grades_course_id"), "partial_grades", ["course_id"], unique=False)
+    op.create_table(
+        "transferred_absences",
+        sa.Column("absence_id", sa.Uuid(), nullable=False),
+        sa.Column("hours", sa.Integer(), nullable=False),
+        sa.Column("excused", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["absence_id"], ["absences.id"], name=op.f("fk_transferred_absences_absence_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("absence_id", name=op.f("pk_transferred_absences")),
+    )
+    op.create_table(
+        "withdrawn_notices",
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"], ["warning_notices.id"], name=op.f("fk_withdrawn_notices_notice_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("notice_id", name=op.f("pk_withdrawn_notices")),
+    )
     op.execute("INSERT INTO school (id) VALUES (1)")
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
