@@ -1,0 +1,3 @@
+import { disposeTestDatabases } from "./adapters/createTestDatabase";
+
+afterAll(disposeTestDatabases);

@@ -1,0 +1,25 @@
+import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
+import { View } from "react-native";
+import { setUpTests } from "react-native-reanimated";
+import { PHONE_SIZE, setWindowSize } from "./setWindowSize";
+
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// Without a layout engine FlashList measures nothing and renders no row.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 2000 });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 48 }),
+  };
+});
+
+// The dropdown opens its list only after it has measured its field.
+View.prototype.measureInWindow = (callback) => callback(0, 0, 400, 48);
+
+setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+beforeEach(() => setWindowSize(PHONE_SIZE));
