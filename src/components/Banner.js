@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { getToneColorNames, MIN_TOUCH_SIZE, radii, spacing, useTheme } from "../theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const ICON_BY_TONE = {
+  neutral: "information-circle-outline",
+  primary: "information-circle-outline",
+  pending: "cloud-upload-outline",
+  error: "alert-circle-outline",
+  success: "checkmark-circle-outline",
+};
+
+export function Banner({ message, tone = "primary", icon = ICON_BY_TONE[tone], actionLabel, onAction, style }) {
+  const { colors } = useTheme();
+  const { text, tint } = getToneColorNames(tone);
+  const isError = tone === "error";
+  useAnnouncement(isError ? message : null);
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>
+      <Icon name={icon} color={text} />
+      <Text role={isError ? "alert" : undefined} variant="metadata" weight="medium" color={text} style={styles.message}>
+        {message}
+      </Text>
+      {actionLabel && (
+        <Touchable onPress={onAction} style={styles.action}>
+          <Text variant="metadata" weight="bold" color={text} align="center">
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { minWidth: MIN_TOUCH_SIZE, maxWidth: "40%", minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+});

@@ -1,0 +1,139 @@
+import { useRef, useState } from "react";
+import { View } from "react-native";
+import { Dropdown } from "react-native-element-dropdown";
+
+import { matchesSearch } from "../domain/names";
+import { useLockStore } from "../hooks/useLockStore";
+import { useTranslation } from "../i18n";
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from "../theme";
+import { Field } from "./Field";
+import { Icon } from "./Icon";
+import { SearchField } from "./SearchField";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+function Trigger({ label, valueText, isCompact, ...touchableProps }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={`${label}: ${valueText}`} style={styles.trigger} {...touchableProps}>
+      <View style={styles.texts}>
+        {!isCompact && (
+          <Text variant="label" weight="regular" color="textSubtle" numberOfLines={1}>
+            {label}
+          </Text>
+        )}
+        <Text variant={isCompact ? "metadata" : "rowTitle"} weight="semibold" numberOfLines={1}>
+          {valueText}
+        </Text>
+      </View>
+      <Icon name="chevron-down" size={16} color="textSubtle" />
+    </Touchable>
+  );
+}
+
+function Option({ label, isSelected }) {
+  const styles = useStyles();
+  return (
+    <View accessible role="radio" aria-checked={isSelected} style={styles.option}>
+      <Text color={isSelected ? "primary" : "text"} weight={isSelected ? "semibold" : "regular"} style={styles.texts}>
+        {label}
+      </Text>
+      {isSelected && <Icon name="checkmark" size={18} color="primary" />}
+    </View>
+  );
+}
+
+/** options is a list of { value, label }. isCompact shows the value alone. */
+export function SelectField({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder,
+  error,
+  isSearchable = false,
+  isCompact = false,
+  disabled = false,
+  style,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const dropdownRef = useRef(null);
+  const [query, setQuery] = useState("");
+  const lockStatus = useLockStore((state) => state.status);
+  const valueText = options.find((option) => option.value === value)?.label ?? placeholder ?? t("common.choose");
+  const noMatches = (
+    <Text color="textSubtle" style={styles.noMatches}>
+      {t("common.noMatches")}
+    </Text>
+  );
+
+  return (
+    <Field error={error} style={style}>
+      <Dropdown
+        // The open list is a native Modal, which would stay above the lock screen. Remounting closes it.
+        key={lockStatus}
+        ref={dropdownRef}
+        data={options}
+        labelField="label"
+        valueField="value"
+        value={value}
+        onChange={(option) => onChange(option.value)}
+        disable={disabled}
+        mode="auto"
+        autoScroll={false}
+        inverted={false}
+        search={isSearchable}
+        searchQuery={(searchText, optionLabel) => matchesSearch(optionLabel, searchText)}
+        onChangeText={setQuery}
+        renderInputSearch={(onSearch) => (
+          <SearchField label={t("common.search")} value={query} onChangeText={onSearch} style={styles.search} />
+        )}
+        // The library's own trigger has no role and no pressed state, so Trigger takes the whole row.
+        renderRightIcon={(isOpen) => (
+          <Trigger
+            label={label}
+            valueText={valueText}
+            isCompact={isCompact}
+            aria-expanded={isOpen}
+            disabled={disabled}
+            onPress={() => dropdownRef.current.open()}
+          />
+        )}
+        selectedTextStyle={styles.hidden}
+        placeholderStyle={styles.hidden}
+        renderItem={(option, isSelected) => <Option label={option.label} isSelected={isSelected} />}
+        flatListProps={{ role: "radiogroup", accessibilityLabel: label, ListEmptyComponent: noMatches }}
+        activeColor={colors.primaryTint}
+        containerStyle={styles.list}
+      />
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => {
+  const row = {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  };
+  const surface = {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  };
+  return {
+    trigger: { ...row, ...surface, flexGrow: 1, flexShrink: 1 },
+    texts: { flexGrow: 1, flexShrink: 1 },
+    hidden: { display: "none" },
+    list: { ...surface, overflow: "hidden", boxShadow: `0 8px 24px ${colors.shadow}` },
+    option: row,
+    search: { margin: spacing.sm },
+    noMatches: { padding: spacing.md },
+  };
+});

@@ -1,0 +1,67 @@
+import { createContext, useContext, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useTranslation } from "../i18n";
+import { fonts, MAX_FORM_WIDTH, MIN_TOUCH_SIZE } from "../theme";
+
+const DURATION_MS = 7000;
+// Clears the tab bar and a form's footer.
+const BOTTOM_OFFSET = 64;
+
+const SnackbarContext = createContext(null);
+
+export function SnackbarProvider({ children }) {
+  const { t, formatError } = useTranslation();
+  const [{ sequenceNumber, message, onUndo }, setSnackbar] = useState({ sequenceNumber: 0, message: null });
+  useAnnouncement(message);
+
+  const actions = useMemo(() => {
+    function showSnackbar(snackbar) {
+      setSnackbar((previous) => ({ ...snackbar, sequenceNumber: previous.sequenceNumber + 1 }));
+    }
+    return { showSnackbar, showError: (error) => showSnackbar({ message: formatError(error) }) };
+  }, [formatError]);
+
+  // Paper dismisses after the Undo handler, which may already have shown the next message.
+  function dismissSnackbar() {
+    setSnackbar((current) => (current.sequenceNumber === sequenceNumber ? { sequenceNumber, message: null } : current));
+  }
+
+  const undoAction = onUndo && {
+    label: t("common.undo"),
+    onPress: () => Promise.resolve(onUndo()).catch(actions.showError),
+    labelStyle: styles.actionLabel,
+    contentStyle: styles.action,
+  };
+
+  return (
+    <SnackbarContext value={actions}>
+      {children}
+      {message && (
+        <Snackbar
+          key={sequenceNumber}
+          visible
+          duration={DURATION_MS}
+          action={undoAction}
+          onDismiss={dismissSnackbar}
+          wrapperStyle={styles.wrapper}
+        >
+          {message}
+        </Snackbar>
+      )}
+    </SnackbarContext>
+  );
+}
+
+/** Returns showSnackbar({ message, onUndo }) and showError(error). */
+export function useSnackbar() {
+  return useContext(SnackbarContext);
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: MAX_FORM_WIDTH, alignSelf: "center" },
+  action: { minHeight: MIN_TOUCH_SIZE },
+  actionLabel: { fontFamily: fonts.semibold },
+});

@@ -1,0 +1,33 @@
+import { Pressable, StyleSheet, View } from "react-native";
+import { Switch } from "react-native-paper";
+
+import { MIN_TOUCH_SIZE, spacing } from "../theme";
+import { Text } from "./Text";
+
+export function SwitchRow({ label, description, value, onValueChange, disabled = false, style }) {
+  return (
+    <View style={[styles.row, style]}>
+      {/* The label enlarges the touch target. Screen readers and keyboards use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onValueChange(!value)}
+        style={styles.texts}
+      >
+        <Text variant="rowTitle">{label}</Text>
+        {Boolean(description) && (
+          <Text variant="metadata" color="textSubtle">
+            {description}
+          </Text>
+        )}
+      </Pressable>
+      <Switch aria-label={label} value={value} onValueChange={onValueChange} disabled={disabled} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  texts: { minHeight: MIN_TOUCH_SIZE, flex: 1, justifyContent: "center" },
+});

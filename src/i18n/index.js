@@ -1,0 +1,1 @@
+export { TranslationProvider, useTranslation } from "./TranslationProvider";
