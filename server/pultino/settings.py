@@ -15,7 +15,7 @@ PLACEHOLDER_WORDS = ("changeme", "change-me", "change_me", "example", "password"
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(repr=False)
+    database_url: str = Field(pattern=r"^postgresql(\+psycopg)?://", repr=False)
     secret_key: SecretStr
     public_url: str
     photo_directory: Path

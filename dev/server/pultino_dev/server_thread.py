@@ -11,11 +11,19 @@ from starlette.types import ASGIApp
 from pultino_dev.certificates import Certificates
 
 
+def open_listener(port: int, host: str = "127.0.0.1") -> socket.socket:
+    """Listen on port, or on a free one if it is 0. A client that connects before the server runs waits."""
+    try:
+        listener = socket.create_server((host, port), backlog=socket.SOMAXCONN)
+    except OSError as error:
+        raise SystemExit(f"Cannot listen on port {port}: {error.strerror}. Stop the process that uses it.") from error
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listener
+
+
 @contextmanager
-def run_server_thread(
-    app: ASGIApp, port: int, certificates: Certificates | None, host: str = "127.0.0.1"
-) -> Iterator[int]:
-    """Yield the bound port, which is a free one if port is 0. Without certificates, serve plain HTTP."""
+def run_server_thread(app: ASGIApp, listener: socket.socket, certificates: Certificates | None) -> Iterator[None]:
+    """Without certificates, serve plain HTTP."""
     config = uvicorn.Config(
         app,
         ssl_certfile=certificates.server_key_and_chain_path if certificates else None,
@@ -24,14 +32,11 @@ def run_server_thread(
         timeout_graceful_shutdown=1,
     )
     server = uvicorn.Server(config)
-    # The socket listens before the thread starts, so an early client waits in its backlog.
-    with socket.create_server((host, port), backlog=config.backlog) as listener:
-        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
-        bound_port = listener.getsockname()[1]
-        thread = Thread(target=server.run, args=([listener],), daemon=True)
-        thread.start()
-        try:
-            yield bound_port
-        finally:
-            server.should_exit = True
-            thread.join()
+    # The event loop closes the socket that it is given, so it gets a duplicate.
+    thread = Thread(target=server.run, args=([listener.dup()],), daemon=True)
+    thread.start()
+    try:
+        yield
+    finally:
+        server.should_exit = True
+        thread.join()

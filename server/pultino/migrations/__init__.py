@@ -5,7 +5,9 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import MetaData
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import MetaData, NullPool, create_engine
 
 from pultino.database import Base
 
@@ -25,3 +27,9 @@ def create_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+def is_database_current(database_url: str) -> bool:
+    head_revision = ScriptDirectory.from_config(create_alembic_config(database_url)).get_current_head()
+    with create_engine(database_url, poolclass=NullPool).connect() as connection:
+        return MigrationContext.configure(connection).get_current_revision() == head_revision

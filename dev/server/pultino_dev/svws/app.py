@@ -10,7 +10,8 @@ from pultino.database import JsonObject
 from pultino_dev.svws import responses
 from pultino_dev.svws.accounts import find_account
 from pultino_dev.svws.enm_import import ImportRefusedError, apply_import
-from pultino_dev.svws.school import SCHEMA_NAME, SchoolStore, SvwsSchool
+from pultino_dev.svws.records import RecordKind, iterate_records
+from pultino_dev.svws.school import SCHEMA_NAME, SchoolStore, SvwsSchool, set_office_value
 
 
 @dataclass
@@ -145,6 +146,19 @@ def import_results(body: JsonObject, backend: Backend) -> None:
     if backend.faults.lost_response_count:
         backend.faults.lost_response_count -= 1
         raise HTTPException(504, "")
+
+
+@permission_router.post("/office/{kind}/{record_id}/{field_name}", status_code=204)
+def change_value_as_office(
+    kind: RecordKind, record_id: int, field_name: str, body: JsonObject, backend: Backend
+) -> None:
+    """Not a route of SVWS-Server: it stands in for the office's desktop program."""
+    with backend.store.edit_school() as school:
+        for record_kind, record in iterate_records(school.export["schueler"]):
+            if (record_kind, record["id"]) == (kind, record_id):
+                set_office_value(record, field_name, body["value"])
+                return
+    raise HTTPException(404, f"{kind} id {record_id} is unknown")
 
 
 def create_svws_app(backend: SvwsBackend) -> FastAPI:

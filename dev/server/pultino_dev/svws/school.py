@@ -91,12 +91,16 @@ class SchoolStore:
         self.school = school
         self.state_path = state_path
         self.lock = RLock()
+        self.save_school()
+
+    def save_school(self) -> None:
+        if self.state_path:
+            temporary_path = self.state_path.with_suffix(".tmp")
+            temporary_path.write_text(json.dumps(vars(self.school)))
+            temporary_path.replace(self.state_path)
 
     @contextmanager
     def edit_school(self) -> Iterator[SvwsSchool]:
         with self.lock:
             yield self.school
-            if self.state_path:
-                temporary_path = self.state_path.with_suffix(".tmp")
-                temporary_path.write_text(json.dumps(vars(self.school)))
-                temporary_path.replace(self.state_path)
+            self.save_school()

@@ -7,7 +7,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from pultino_dev.certificates import Certificates, issue_certificates
-from pultino_dev.server_thread import run_server_thread
+from pultino_dev.server_thread import open_listener, run_server_thread
 from pultino_dev.svws.app import SvwsBackend, create_svws_app
 from pultino_dev.svws.school import SchoolStore, SvwsSchool
 
@@ -25,7 +25,8 @@ def run_svws_stand_in(
 ) -> Iterator[SvwsStandIn]:
     """By default, use a free port and a temporary CA, and keep the state in memory only."""
     backend = SvwsBackend(SchoolStore(school, state_path))
-    with TemporaryDirectory() as temporary_directory:
+    with TemporaryDirectory() as temporary_directory, open_listener(port) as listener:
         certificates = certificates or issue_certificates(Path(temporary_directory))
-        with run_server_thread(create_svws_app(backend), port, certificates) as bound_port:
-            yield SvwsStandIn(f"https://localhost:{bound_port}", certificates.ca_certificate_path.read_text(), backend)
+        url = f"https://localhost:{listener.getsockname()[1]}"
+        with run_server_thread(create_svws_app(backend), listener, certificates):
+            yield SvwsStandIn(url, certificates.ca_certificate_path.read_text(), backend)

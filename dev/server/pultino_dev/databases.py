@@ -1,0 +1,69 @@
+"""Creates, drops and resets development databases."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from psycopg.sql import SQL, Identifier
+from sqlalchemy import make_url, text
+from sqlalchemy.orm import Session
+
+from pultino.migrations import load_metadata, migrate_database
+
+
+def connect_to_cluster(database_url: str) -> psycopg.Connection:
+    maintenance_url = make_url(database_url).set(drivername="postgresql", database="postgres")
+    try:
+        return psycopg.connect(maintenance_url.render_as_string(hide_password=False), autocommit=True)
+    except psycopg.OperationalError as error:
+        cause = str(error).splitlines()[0]
+        raise SystemExit(f"Cannot connect to PostgreSQL. Start it, or set DATABASE_URL in .env.\n{cause}") from error
+
+
+def get_database_name(database_url: str) -> str:
+    if name := make_url(database_url).database:
+        return name
+    raise SystemExit("DATABASE_URL has no database name. Use the form postgresql://localhost/pultino.")
+
+
+def create_missing_database(database_url: str) -> None:
+    name = get_database_name(database_url)
+    with connect_to_cluster(database_url) as connection:
+        if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
+            return
+        try:
+            connection.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
+        except psycopg.errors.InsufficientPrivilege as error:
+            raise SystemExit(f"Cannot create the database {name!r}. Give the role of DATABASE_URL CREATEDB.") from error
+
+
+def drop_database(database_url: str) -> None:
+    statement = SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(Identifier(get_database_name(database_url)))
+    with connect_to_cluster(database_url) as connection:
+        connection.execute(statement)
+
+
+@contextmanager
+def create_temporary_database(cluster_url: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of cluster_url, and drop it afterwards."""
+    url = make_url(cluster_url).set(database=f"pultino_temporary_{uuid4().hex}").render_as_string(hide_password=False)
+    create_missing_database(url)
+    try:
+        migrate_database(url)
+        yield url
+    finally:
+        drop_database(url)
+
+
+def save_database_snapshot(session: Session) -> None:
+    session.execute(text("DROP SCHEMA IF EXISTS snapshot CASCADE; CREATE SCHEMA snapshot"))
+    for table in load_metadata().sorted_tables:
+        session.execute(text(f"CREATE TABLE snapshot.{table.name} AS TABLE {table.name}"))
+
+
+def restore_database_snapshot(session: Session) -> None:
+    table_names = [table.name for table in load_metadata().sorted_tables]
+    session.execute(text(f"TRUNCATE {', '.join(table_names)}"))
+    for table_name in table_names:
+        session.execute(text(f"INSERT INTO {table_name} TABLE snapshot.{table_name}"))

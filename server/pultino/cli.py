@@ -1,0 +1,110 @@
+"""The pultino command."""
+
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from pultino.admin.accounts import AccountError, create_administrator, reset_password
+from pultino.database import create_session_factory
+from pultino.jobs.celery_app import create_celery_app
+from pultino.logs import LOG_CONFIG
+from pultino.migrations import migrate_database
+from pultino.startup import is_migration_needed, load_settings, load_settings_of_migrated_database
+from pultino.sync.restore import finish_restore
+
+# One process can deliver mail while the other runs the exchange.
+WORKER_PROCESS_COUNT = 2
+
+cli = typer.Typer(
+    help="Pultino Server. Settings are read from environment variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+def prompt_for_password() -> str:
+    password: str = typer.prompt("Password", hide_input=True, confirmation_prompt=True)
+    return password
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Create or upgrade the database schema."""
+    settings = load_settings()
+    if is_migration_needed(settings):
+        migrate_database(settings.database_url)
+    typer.echo("The database schema is current.")
+
+
+@cli.command("serve")
+def run_web_server(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    processes: Annotated[int, typer.Option(min=1)] = 1,
+    proxy_addresses: Annotated[
+        str, typer.Option(help="Comma-separated addresses whose X-Forwarded-Proto header is trusted.")
+    ] = "127.0.0.1",
+) -> None:
+    """Serve the API and the administration pages, behind a reverse proxy that terminates TLS."""
+    load_settings_of_migrated_database()
+    uvicorn.run(
+        "pultino.asgi:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=processes,
+        forwarded_allow_ips=proxy_addresses,
+        log_config=LOG_CONFIG,
+        server_header=False,
+    )
+
+
+@cli.command("worker")
+def run_worker() -> None:
+    """Run the background jobs: exchange with the school system, mail and log retention."""
+    celery_app = create_celery_app(load_settings_of_migrated_database())
+    celery_app.start(["--quiet", "worker", f"--concurrency={WORKER_PROCESS_COUNT}", "--without-mingle"])
+
+
+@cli.command("scheduler")
+def run_scheduler() -> None:
+    """Start the background jobs on their schedule. Run one scheduler per school."""
+    create_celery_app(load_settings_of_migrated_database()).start(["--quiet", "beat"])
+
+
+@cli.command("create-admin")
+def create_admin_account(
+    username: str,
+    name: Annotated[str, typer.Option(prompt="Full name")],
+    email: Annotated[str | None, typer.Option(help="Receives a mail when a device waits for approval.")] = None,
+) -> None:
+    """Create an administrator. The password is read from a prompt."""
+    session_factory = create_session_factory(load_settings_of_migrated_database().database_url)
+    try:
+        with session_factory.begin() as session:
+            create_administrator(session, username, prompt_for_password(), name, email)
+    except AccountError as error:
+        raise SystemExit(str(error)) from error
+    typer.echo(f"Created administrator {username}.")
+
+
+@cli.command("reset-password")
+def reset_admin_password(username: str) -> None:
+    """Set an administrator's password and end their sessions. The password is read from a prompt."""
+    session_factory = create_session_factory(load_settings_of_migrated_database().database_url)
+    try:
+        with session_factory.begin() as session:
+            reset_password(session, username, prompt_for_password())
+    except AccountError as error:
+        raise SystemExit(str(error)) from error
+    typer.echo(f"Changed the password of {username}.")
+
+
+@cli.command("finish-restore")
+def finish_database_restore() -> None:
+    """Run after restoring a backup and before starting the server."""
+    with create_session_factory(load_settings_of_migrated_database().database_url).begin() as session:
+        finish_restore(session)
+    typer.echo("Restore finished. At its next sync, each device offers the values that the backup lacks.")
