@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
 POOL_SIZE = 10
+POOL_OVERFLOW = 10
 
 JsonObject = dict[str, Any]
 # A database with the C locale would sort "Özdemir" after "Zander".
@@ -38,5 +39,7 @@ class Base(DeclarativeBase):
 
 
 def create_session_factory(database_url: str) -> sessionmaker[Session]:
-    engine = create_engine(database_url, pool_size=POOL_SIZE, pool_pre_ping=True, hide_parameters=True)
+    engine = create_engine(
+        database_url, pool_size=POOL_SIZE, max_overflow=POOL_OVERFLOW, pool_pre_ping=True, hide_parameters=True
+    )
     return sessionmaker(engine, expire_on_commit=False)

@@ -1,6 +1,7 @@
 """Error codes of the HTTP API. The app translates the code; the message is technical English."""
 
-from typing import Literal
+from collections.abc import Mapping, Sequence
+from typing import Any, Literal
 
 from pultino.schemas import ApiModel
 
@@ -60,3 +61,20 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.headers = headers
+
+
+def declare_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
+    """Build a route's OpenAPI responses from its codes and those that every route can return."""
+    all_codes: list[ErrorCode] = [*codes, "https_required", "request_too_large", "invalid_request", "server_error"]
+    return {
+        status: {
+            "model": ErrorBody,
+            "description": ", ".join(code for code in all_codes if STATUS_BY_ERROR_CODE[code] == status),
+        }
+        for status in sorted({STATUS_BY_ERROR_CODE[code] for code in all_codes})
+    }
+
+
+def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
+    """Name the first invalid field and its rule. The input is left out, because it can be a password."""
+    return f"{'.'.join(map(str, errors[0]['loc'])) or 'payload'}: {errors[0]['msg']}"

@@ -1,8 +1,12 @@
 """What a teacher may read and write. Every query of the device API starts from one of these statements."""
 
-from sqlalchemy import Select, func, select
+from collections.abc import Collection
 
-from pultino.roster.models import Course, CourseAssignment, Enrollment, Student, Term
+from sqlalchemy import ColumnElement, Select, exists, func, select
+
+from pultino.bulk import get_table, match_any
+from pultino.database import Base
+from pultino.roster.models import Course, CourseAssignment, Enrollment, Term
 
 HAS_ACCESS = func.coalesce(CourseAssignment.access_override, CourseAssignment.is_imported)
 IS_CLASS_TEACHER_COURSE = Course.subject.is_(None)
@@ -24,7 +28,15 @@ def select_visible_student_ids(teacher_id: str) -> Select[str]:
     return (
         select_assigned_courses(teacher_id)
         .join(Enrollment, Enrollment.course_id == Course.id)
-        .join(Student, Student.id == Enrollment.student_id)
-        .where(Enrollment.is_active, Student.is_active)
+        .where(Enrollment.is_active)
         .with_only_columns(Enrollment.student_id)
     )
+
+
+def match_enrollments(model: type[Base], course_ids: Collection[str]) -> ColumnElement[bool]:
+    """Match the model's rows that belong to one of course_ids and to a student who is still enrolled in it."""
+    columns = get_table(model).c
+    is_enrolled = exists().where(
+        Enrollment.course_id == columns.course_id, Enrollment.student_id == columns.student_id, Enrollment.is_active
+    )
+    return match_any(columns.course_id, course_ids) & is_enrolled.where(match_any(Enrollment.course_id, course_ids))

@@ -1,0 +1,15 @@
+from fastapi import APIRouter
+
+from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorisedCaller
+from pultino.dependencies import DatabaseSession
+from pultino.errors import declare_errors
+from pultino.roster.queries import list_colleagues
+from pultino.roster.schemas import TeacherSchema
+
+router = APIRouter(tags=["roster"])
+
+
+@router.get("/teachers", responses=declare_errors(*CALLER_ERROR_CODES))
+def list_teachers(caller: AuthorisedCaller, session: DatabaseSession) -> list[TeacherSchema]:
+    """Lists the active teachers other than the caller, sorted by display name."""
+    return list_colleagues(session, caller.teacher_id)

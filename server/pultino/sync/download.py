@@ -1,0 +1,68 @@
+"""Builds the download: everything of one term that the teacher may see, in a deterministic order."""
+
+from sqlalchemy.orm import Session
+
+from pultino.absences.queries import list_absences, list_colleague_absences
+from pultino.errors import ApiError
+from pultino.grades.queries import list_columns, list_partial_grades, list_report_grades
+from pultino.roster.queries import (
+    get_student_ids_by_course,
+    get_teacher,
+    list_courses,
+    list_offered_terms,
+    list_students,
+)
+from pultino.roster.schemas import EnrollmentSchema, TermSchema
+from pultino.school.service import get_exposure, get_school
+from pultino.school_system.downloads import list_external_absence_totals, list_untransferable_record_ids
+from pultino.seating.queries import list_offered_shares, list_plans
+from pultino.sync.queries import list_late_conflicts
+from pultino.sync.schemas import Download
+from pultino.warning_notices.queries import list_warnings
+
+
+def build_download(session: Session, teacher_id: str, requested_term_id: str | None) -> Download:
+    """Read one snapshot in a new transaction. session must not have one in progress."""
+    # With a snapshot per statement, a course's serverVersion and its records could disagree.
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    school = get_school(session)
+    exposure = get_exposure(school)
+    terms = list_offered_terms(session)
+    term_id = resolve_term_id(terms, requested_term_id)
+    courses = list_courses(session, teacher_id, term_id)
+    course_ids = [course.id for course in courses]
+    student_ids_by_course = get_student_ids_by_course(session, course_ids)
+    student_ids = set().union(*student_ids_by_course.values())
+    return Download(
+        server_epoch=school.server_epoch,
+        term_id=term_id,
+        teacher=get_teacher(session, teacher_id),
+        terms=terms,
+        exposure=exposure,
+        courses=courses,
+        students=list_students(session, student_ids, exposure),
+        enrollments=[
+            EnrollmentSchema(course_id=course_id, student_id=student_id)
+            for course_id in course_ids
+            for student_id in sorted(student_ids_by_course[course_id])
+        ],
+        columns=list_columns(session, course_ids),
+        partial_grades=list_partial_grades(session, course_ids),
+        report_grades=list_report_grades(session, course_ids),
+        absences=list_absences(session, courses, student_ids),
+        colleague_absences=list_colleague_absences(session, courses, student_ids),
+        external_absence_totals=list_external_absence_totals(session, course_ids),
+        warnings=list_warnings(session, course_ids),
+        plans=list_plans(session, teacher_id, student_ids_by_course),
+        offered_shares=list_offered_shares(session, teacher_id),
+        late_conflicts=list_late_conflicts(session, teacher_id),
+        untransferable_record_ids=list_untransferable_record_ids(session, course_ids),
+    )
+
+
+def resolve_term_id(offered_terms: list[TermSchema], requested_term_id: str | None) -> str | None:
+    if requested_term_id is None:
+        return offered_terms[0].id if offered_terms else None
+    if all(term.id != requested_term_id for term in offered_terms):
+        raise ApiError("not_found", f"term {requested_term_id} is not offered to devices")
+    return requested_term_id

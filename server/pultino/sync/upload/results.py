@@ -1,0 +1,60 @@
+"""The stored result of each change: the answer to a replay, and the audit record."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, fields
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from pultino.auth.tokens import Caller
+from pultino.bulk import get_table, insert_rows, match_any
+from pultino.database import JsonObject
+from pultino.sync.models import ChangeResult, ChangeStatus, Entity, RejectionCode
+from pultino.sync.schemas import ChangeResultSchema
+from pultino.sync.upload.changes import ChangeRejectedError
+
+
+@dataclass
+class Outcome:
+    """The columns of ChangeResult that differ between the changes of one upload."""
+
+    change_id: UUID
+    entity: Entity
+    record_id: str
+    status: ChangeStatus = "rejected"
+    code: RejectionCode | None = None
+    message: str | None = None
+    version: int | None = None
+    course_id: str | None = None
+    student_id: str | None = None
+    old_payload: JsonObject | None = None
+    old_author: str | None = None
+    new_payload: JsonObject | None = None
+
+    def record_rejection(self, error: ChangeRejectedError) -> None:
+        self.status, self.code, self.message = "rejected", error.code, str(error)
+
+    def build_result(self) -> ChangeResultSchema:
+        is_conflict = self.status == "conflict"
+        return ChangeResultSchema(
+            change_id=self.change_id,
+            status=self.status,
+            version=self.version,
+            server_payload=self.old_payload if is_conflict else None,
+            author=self.old_author if is_conflict else None,
+            code=self.code,
+            message=self.message,
+        )
+
+
+def load_outcomes(session: Session, device_id: UUID, change_ids: Iterable[UUID]) -> dict[UUID, Outcome]:
+    statement = select(*(get_table(ChangeResult).c[field.name] for field in fields(Outcome))).where(
+        ChangeResult.device_id == device_id, match_any(ChangeResult.change_id, change_ids)
+    )
+    return {row.change_id: Outcome(*row) for row in session.execute(statement)}
+
+
+def save_outcomes(session: Session, caller: Caller, outcomes: Iterable[Outcome]) -> None:
+    caller_columns = caller._asdict()
+    insert_rows(session, ChangeResult, [caller_columns | vars(outcome) for outcome in outcomes])
