@@ -213,12 +213,23 @@ def upgrade() -> None:
         sa.Column("student_id", sa.Text(), nullable=False),
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("exposure", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
-        sa.Column("photo_digest", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["student_id"], ["students.id"], name=op.f("fk_student_details_states_student_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("student_id", name=op.f("pk_student_details_states")),
     )
+    op.create_table(
+        "transferred_absences",
+        sa.Column("absence_id", sa.Uuid(), nullable=False),
+        sa.Column("term_id", sa.Text(), nullable=False),
+        sa.Column("hours", sa.Integer(), nullable=False),
+        sa.Column("excused", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["term_id"], ["terms.id"], name=op.f("fk_transferred_absences_term_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("absence_id", name=op.f("pk_transferred_absences")),
+    )
+    op.create_index(op.f("ix_transferred_absences_term_id"), "transferred_absences", ["term_id"], unique=False)
     op.create_table(
         "absences",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -283,7 +294,7 @@ def upgrade() -> None:
         sa.Column("course_id", sa.Text(), nullable=False),
         sa.Column("results_digest", sa.Text(), nullable=False),
         sa.Column("settled_version", sa.BigInteger(), nullable=True),
-        sa.Column("has_untransferable_values", sa.Boolean(), nullable=False),
+        sa.Column("is_fully_delivered", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["course_id"], ["courses.id"], name=op.f("fk_course_exchange_states_course_id"), ondelete="CASCADE"
         ),
@@ -309,8 +320,9 @@ def upgrade() -> None:
         sa.Column("field_id", sa.Text(), nullable=False),
         sa.Column("is_present", sa.Boolean(), nullable=False),
         sa.Column("base_value", sa.Text(), nullable=True),
+        sa.Column("base_revision", sa.BigInteger(), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
         sa.Column("pending_value", sa.Text(), nullable=True),
-        sa.Column("pending_revision", sa.BigInteger(), nullable=True),
         sa.ForeignKeyConstraint(
             ["course_id"], ["courses.id"], name=op.f("fk_field_exchange_states_course_id"), ondelete="CASCADE"
         ),
@@ -462,6 +474,7 @@ def upgrade() -> None:
         sa.Column("course_id", sa.Text(), nullable=True),
         sa.Column("student_id", sa.Text(), nullable=False),
         sa.Column("measure", sa.Text(), nullable=False),
+        sa.Column("field_id", sa.Text(), nullable=False),
         sa.Column("previous_hours", sa.Integer(), nullable=False),
         sa.Column("submitted_hours", sa.Integer(), nullable=False),
         sa.Column("found_hours", sa.Integer(), nullable=False),
@@ -519,16 +532,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("column_id", "student_id", name=op.f("pk_partial_grades")),
     )
     op.create_index(op.f("ix_partial_grades_course_id"), "partial_grades", ["course_id"], unique=False)
-    op.create_table(
-        "transferred_absences",
-        sa.Column("absence_id", sa.Uuid(), nullable=False),
-        sa.Column("hours", sa.Integer(), nullable=False),
-        sa.Column("excused", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["absence_id"], ["absences.id"], name=op.f("fk_transferred_absences_absence_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("absence_id", name=op.f("pk_transferred_absences")),
-    )
     op.create_table(
         "withdrawn_notices",
         sa.Column("notice_id", sa.Uuid(), nullable=False),
