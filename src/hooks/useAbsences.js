@@ -1,0 +1,6 @@
+import { selectCourseAbsences } from "../domain/view/selectors";
+import { useView } from "./useView";
+
+export function useAbsences(courseId) {
+  return useView((view) => selectCourseAbsences(view, courseId));
+}

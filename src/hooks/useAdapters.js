@@ -1,0 +1,5 @@
+import { useStores } from "./useStores";
+
+export function useAdapters() {
+  return useStores().adapters;
+}

@@ -1,0 +1,5 @@
+import { useView } from "./useView";
+
+export function useAllCourses() {
+  return useView((view) => view.gradebooks.map(({ course }) => course));
+}

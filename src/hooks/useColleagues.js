@@ -1,0 +1,5 @@
+import { useView } from "./useView";
+
+export function useColleagues() {
+  return useView((view) => view.serverState.metadata.colleagues);
+}

@@ -1,0 +1,5 @@
+import { useStores } from "./useStores";
+
+export function useEditActions() {
+  return useStores().editActions;
+}

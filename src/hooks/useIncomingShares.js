@@ -1,0 +1,5 @@
+import { useView } from "./useView";
+
+export function useIncomingShares() {
+  return useView((view) => view.incomingShares);
+}

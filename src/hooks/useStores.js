@@ -1,0 +1,7 @@
+import { useContext } from "react";
+
+import { StoresContext } from "../store/StoresProvider";
+
+export function useStores() {
+  return useContext(StoresContext);
+}

@@ -1,0 +1,12 @@
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { useStores } from "./useStores";
+
+/** Selects from the view. A result keeps its identity, and causes no render, while its members are the same. */
+export function useView(selector) {
+  return useStore(
+    useStores().dataStore,
+    useShallow((state) => selector(state.view)),
+  );
+}
