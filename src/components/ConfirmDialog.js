@@ -1,8 +1,7 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
-import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useTranslation } from "../i18n";
-import { createThemedStyles, spacing } from "../theme";
+import { spacing } from "../theme";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
@@ -21,18 +20,11 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  useAnnouncement(visible ? title : null);
   if (!visible) return null;
 
   return (
-    <Overlay onDismiss={onCancel} dismissable={!isLoading} style={styles.overlay} contentContainerStyle={styles.dialog}>
-      <ScrollView
-        role="alertdialog"
-        aria-label={title}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+    <Overlay role="alertdialog" label={title} maxWidth={380} onDismiss={onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Text role="heading" aria-level={2} variant="headerTitle">
           {title}
         </Text>
@@ -57,16 +49,7 @@ export function ConfirmDialog({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { padding: spacing.xl },
-  dialog: {
-    width: "100%",
-    maxWidth: 380,
-    flexShrink: 1,
-    alignSelf: "center",
-    borderRadius: 24,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.xl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
-}));
+});

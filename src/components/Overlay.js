@@ -1,22 +1,61 @@
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { Portal } from "react-native-paper";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useTranslation } from "../i18n";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useBackButton } from "../hooks/useBackButton";
+import { createThemedStyles, spacing } from "../theme";
 
-/** A modal layer inside the app's view tree. A native Modal would stay above the lock screen. */
-export function Overlay(modalProps) {
-  const { t } = useTranslation();
+const PANEL_RADIUS = 24;
+const ENTERING_ANIMATION = FadeIn.duration(150);
+
+/**
+ * A modal panel inside the app's view tree, centered or docked at the bottom. A native Modal would stay above the
+ * lock screen, and on iOS Paper's Modal does not shrink content that is taller than the window.
+ */
+export function Overlay({ role, label, maxWidth, isDocked = false, onDismiss, children }) {
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  useAnnouncement(label);
+  useBackButton(onDismiss);
+  const placement = isDocked
+    ? { paddingBottom: insets.bottom }
+    : { marginBottom: insets.bottom, borderRadius: PANEL_RADIUS };
+
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View style={styles.areaAboveKeyboard}>
-          <Modal visible overlayAccessibilityLabel={t("common.dismiss")} {...modalProps} />
-        </View>
-      </KeyboardAvoidingView>
+      <Animated.View
+        entering={ENTERING_ANIMATION}
+        accessibilityViewIsModal
+        onAccessibilityEscape={onDismiss}
+        style={styles.backdrop}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView behavior="padding" style={styles.area}>
+          <View style={[styles.area, isDocked ? styles.docked : styles.centered, { marginTop: insets.top }]}>
+            <View role={role} aria-label={label} style={[styles.panel, placement, { maxWidth }]}>
+              {children}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({
-  areaAboveKeyboard: { flex: 1 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  area: { flex: 1, pointerEvents: "box-none" },
+  docked: { justifyContent: "flex-end", paddingTop: spacing.xl },
+  centered: { justifyContent: "center", padding: spacing.xl },
+  panel: {
+    width: "100%",
+    flexShrink: 1,
+    alignSelf: "center",
+    overflow: "hidden",
+    borderTopLeftRadius: PANEL_RADIUS,
+    borderTopRightRadius: PANEL_RADIUS,
+    backgroundColor: colors.surface,
+  },
+}));

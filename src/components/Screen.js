@@ -23,13 +23,13 @@ export function ScrollContent({ maxWidth = MAX_CONTENT_WIDTH, contentStyle, ...s
 }
 
 /** A screen whose fields scroll and whose footer stays above the keyboard. */
-export function FormScreen({ header, footer, ...scrollViewProps }) {
+export function FormScreen({ header, footer, contentStyle, ...scrollViewProps }) {
   return (
     <Screen>
       {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
-        <ScrollContent maxWidth={MAX_FORM_WIDTH} contentStyle={styles.fields} {...scrollViewProps} />
+        <ScrollContent maxWidth={MAX_FORM_WIDTH} contentStyle={[styles.fields, contentStyle]} {...scrollViewProps} />
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </Screen>

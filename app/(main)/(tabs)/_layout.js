@@ -1,0 +1,24 @@
+import { Tabs } from "expo-router/js-tabs";
+
+import { useLayout } from "../../../src/hooks/useLayout";
+import { useTranslation } from "../../../src/i18n";
+import { TabBar } from "../../../src/screens/shell/TabBar";
+import { TabScene } from "../../../src/screens/shell/TabScene";
+
+export default function TabsLayout() {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? "left" : "bottom" }}
+      screenLayout={({ children }) => <TabScene hasRail={isTablet}>{children}</TabScene>}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} isRail={isTablet} />}
+    >
+      <Tabs.Screen name="index" options={{ title: t("common.tabs.courses") }} />
+      <Tabs.Screen name="statistics" options={{ title: t("common.tabs.statistics") }} />
+      <Tabs.Screen name="seating" options={{ title: t("common.tabs.seating") }} />
+      <Tabs.Screen name="sync" options={{ title: t("common.tabs.sync") }} />
+      <Tabs.Screen name="settings" options={{ title: t("common.tabs.settings") }} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,28 @@
+import { Stack } from "expo-router";
+import { useState } from "react";
+import { Portal } from "react-native-paper";
+
+import { ConfirmationProvider, SnackbarProvider } from "../../src/components";
+import { useLockStore } from "../../src/hooks/useLockStore";
+import { useStackOptions } from "../../src/screens/shell/useStackOptions";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function MainLayout() {
+  const stackOptions = useStackOptions();
+  const isUnlocked = useLockStore((state) => state.status === "unlocked");
+  // The screens mount at the first unlock. At a later lock AccessGuard hides them, so that typed input survives.
+  const [hasBeenUnlocked, setHasBeenUnlocked] = useState(isUnlocked);
+  if (isUnlocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
+  if (!hasBeenUnlocked) return null;
+
+  return (
+    <SnackbarProvider>
+      <ConfirmationProvider>
+        <Portal.Host>
+          <Stack screenOptions={stackOptions} />
+        </Portal.Host>
+      </ConfirmationProvider>
+    </SnackbarProvider>
+  );
+}

@@ -1,0 +1,91 @@
+import { useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Banner, BrandMark, Button, FormScreen, Intro, TextField } from "../../components";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDeviceStore } from "../../hooks/useDeviceStore";
+import { useLockStore } from "../../hooks/useLockStore";
+import { useTranslation } from "../../i18n";
+import { SetPinScreen } from "../lock/SetPinScreen";
+
+const FIELD_BY_ERROR_CODE = {
+  address_required: "serverAddress",
+  address_invalid: "serverAddress",
+  address_not_https: "serverAddress",
+  pairing_code_required: "pairingCode",
+  pairing_code_invalid: "pairingCode",
+  pairing_code_used: "pairingCode",
+  pairing_code_expired: "pairingCode",
+};
+
+export function PairingForm({ linkedAddress, linkedCode }) {
+  const { t, formatError } = useTranslation();
+  const hasPin = useLockStore((state) => state.status !== "unset");
+  const pairing = useAsyncAction(useDeviceStore((state) => state.pairDevice));
+  const [input, setInput] = useState({ serverAddress: linkedAddress, pairingCode: linkedCode });
+  const [isSettingPin, setIsSettingPin] = useState(false);
+  const codeFieldRef = useRef(null);
+  const errors = pairing.error
+    ? { [FIELD_BY_ERROR_CODE[pairing.error.code] ?? "form"]: formatError(pairing.error) }
+    : {};
+
+  function updateInput(patch) {
+    setInput({ ...input, ...patch });
+    pairing.clearError();
+  }
+
+  function startPairing() {
+    setIsSettingPin(false);
+    pairing.runAction(input);
+  }
+
+  function submitForm() {
+    if (!hasPin) setIsSettingPin(true);
+    else if (!pairing.isRunning) startPairing();
+  }
+
+  if (isSettingPin) return <SetPinScreen onPinSet={startPairing} />;
+  const footer = (
+    <>
+      {errors.form && <Banner tone="error" message={errors.form} />}
+      <Button label={t("pairing.submit")} isLoading={pairing.isRunning} onPress={submitForm} />
+    </>
+  );
+  return (
+    <FormScreen footer={footer} contentStyle={styles.content}>
+      <Intro title={t("pairing.title")} message={t(linkedAddress ? "pairing.linkIntro" : "pairing.intro")}>
+        <BrandMark size={64} />
+      </Intro>
+      <TextField
+        label={t("pairing.serverAddress")}
+        placeholder={t("pairing.serverAddressExample")}
+        value={input.serverAddress}
+        error={errors.serverAddress}
+        onChangeText={(serverAddress) => updateInput({ serverAddress })}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => codeFieldRef.current.focus()}
+      />
+      <TextField
+        ref={codeFieldRef}
+        label={t("pairing.code")}
+        hint={t("pairing.codeHint")}
+        value={input.pairingCode}
+        error={errors.pairingCode}
+        onChangeText={(pairingCode) => updateInput({ pairingCode })}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: "center" },
+});

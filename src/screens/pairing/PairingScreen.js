@@ -1,0 +1,28 @@
+import { Redirect } from "expo-router";
+
+import { MessageScreen, navigateBack } from "../../components";
+import { useDeviceStore } from "../../hooks/useDeviceStore";
+import { useSyncStore } from "../../hooks/useSyncStore";
+import { useTranslation } from "../../i18n";
+import { ApprovalScreen } from "./ApprovalScreen";
+import { PairingForm } from "./PairingForm";
+
+export function PairingScreen({ linkedAddress, linkedCode }) {
+  const { t } = useTranslation();
+  const device = useDeviceStore((state) => state.device);
+  const hasSynced = useSyncStore((state) => state.lastSyncAt !== null);
+
+  if (device.status === "pending") return <ApprovalScreen device={device} />;
+  if (device.status !== "approved") return <PairingForm linkedAddress={linkedAddress} linkedCode={linkedCode} />;
+  if (!hasSynced) return <Redirect href="/sign-in" withAnchor />;
+  return (
+    <MessageScreen
+      icon="checkmark-circle-outline"
+      tone="success"
+      title={t("pairing.paired.title")}
+      message={t("pairing.paired.message", { serverUrl: device.serverUrl })}
+      actionLabel={t("pairing.continue")}
+      onAction={navigateBack}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { MessageScreen } from "../../components";
+import { useLockStore } from "../../hooks/useLockStore";
+import { useTranslation } from "../../i18n";
+import { WipeButton } from "../lock/WipeButton";
+
+export function StartupErrorScreen() {
+  const { t, formatError } = useTranslation();
+  const startupError = useLockStore((state) => state.startupError);
+  const startApp = useLockStore((state) => state.startApp);
+  return (
+    <MessageScreen
+      icon="alert-circle-outline"
+      tone="error"
+      title={t("lock.startup.title")}
+      message={formatError(startupError)}
+      actionLabel={t("common.retry")}
+      onAction={() => startApp()}
+      footer={<WipeButton label={t("lock.startup.wipe")} message={t("lock.startup.wipeMessage")} />}
+    />
+  );
+}

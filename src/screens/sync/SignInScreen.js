@@ -1,0 +1,26 @@
+import { useLayoutEffect, useState } from "react";
+
+import { useLockStore } from "../../hooks/useLockStore";
+import { useSyncStore } from "../../hooks/useSyncStore";
+import { SignInForm } from "./SignInForm";
+import { SyncProgress } from "./SyncProgress";
+import { SyncSummary } from "./SyncSummary";
+
+export function SignInScreen() {
+  const lockStatus = useLockStore((state) => state.status);
+  const step = useSyncStore((state) => state.step);
+  const summary = useSyncStore((state) => state.summary);
+  const resetSync = useSyncStore((state) => state.resetSync);
+  const clearCredentials = useSyncStore((state) => state.clearCredentials);
+  const [username, setUsername] = useState("");
+
+  // A layout effect, so that the previous sync's result is never painted. Leaving the screen gives up the retry.
+  useLayoutEffect(() => {
+    resetSync();
+    return clearCredentials;
+  }, [resetSync, clearCredentials]);
+
+  if (step !== null) return <SyncProgress runningStep={step} />;
+  if (summary !== null) return <SyncSummary summary={summary} />;
+  return <SignInForm key={lockStatus} username={username} onChangeUsername={setUsername} />;
+}

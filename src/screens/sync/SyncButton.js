@@ -1,0 +1,13 @@
+import { Button } from "../../components";
+import { isConnectionError } from "../../domain/errors";
+import { useSyncStore } from "../../hooks/useSyncStore";
+import { useTranslation } from "../../i18n";
+
+/** Reads as offline without a connection or after a timeout. It stays enabled, since only a request can tell. */
+export function SyncButton({ label, onPress }) {
+  const { t } = useTranslation();
+  const isOffline = useSyncStore((state) => !state.isOnline || isConnectionError(state.error));
+  if (isOffline)
+    return <Button variant="muted" icon="cloud-offline-outline" label={t("sync.offline")} onPress={onPress} />;
+  return <Button icon="sync-outline" label={label} onPress={onPress} />;
+}

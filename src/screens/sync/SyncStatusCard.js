@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Card, IconSquare, Text } from "../../components";
+import { useSyncStore } from "../../hooks/useSyncStore";
+import { useTranslation } from "../../i18n";
+import { spacing, useTheme } from "../../theme";
+import { SyncButton } from "./SyncButton";
+
+function selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt }) {
+  if (isSyncing) return { name: "syncing", icon: "sync", color: "brand" };
+  if (pendingCount > 0) return { name: "pending", icon: "cloud-upload", color: "pendingSolid", count: pendingCount };
+  if (refusedCount > 0) return { name: "refused", icon: "git-compare", color: "errorSolid", count: refusedCount };
+  if (lastSyncAt === null) return { name: "neverSynced", icon: "cloud-download", color: "brand" };
+  return { name: "synced", icon: "cloud-done", color: "successSolid" };
+}
+
+export function SyncStatusCard({ pendingCount, refusedCount }) {
+  const { t, formatRelativeTime } = useTranslation();
+  const { colors } = useTheme();
+  const lastSyncAt = useSyncStore((state) => state.lastSyncAt);
+  const isSyncing = useSyncStore((state) => state.step !== null);
+  const { name, icon, color, count } = selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt });
+
+  return (
+    <Card>
+      <View style={styles.status}>
+        <IconSquare icon={icon} solidColor={colors[color]} />
+        <View style={styles.texts}>
+          <Text variant="headerTitle" weight="semibold">
+            {t(`sync.status.${name}`, { count })}
+          </Text>
+          <Text variant="metadata" color="textSubtle">
+            {lastSyncAt === null ? t("sync.neverSynced") : t("sync.lastSync", { time: formatRelativeTime(lastSyncAt) })}
+          </Text>
+        </View>
+      </View>
+      <SyncButton
+        label={t(isSyncing ? "sync.showProgress" : "sync.syncNow")}
+        onPress={() => router.navigate("/sign-in")}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  texts: { flex: 1 },
+});
