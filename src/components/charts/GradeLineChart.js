@@ -1,0 +1,117 @@
+import { View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+
+import { getAxisPosition, listAxisTicks } from "../../domain/gradeAxis";
+import { formatAverage } from "../../domain/grades";
+import { useViewSize } from "../../hooks/useViewSize";
+import { useTranslation } from "../../i18n";
+import { createThemedStyles, fonts, radii, typography, useTheme } from "../../theme";
+import { Text } from "../Text";
+import { ChartNote } from "./ChartNote";
+
+const AXIS_LABEL_WIDTH = 22;
+const MIN_POINT_SPACING = 52;
+const POINT_SIZE = 11;
+const VALUE_LABEL_WIDTH = 44;
+const VALUE_LABEL_HEIGHT = 24;
+const POINT_LABEL_HEIGHT = 32;
+
+function Plot({ points, gradeScale, width, height }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const ticks = listAxisTicks(
+    points.flatMap((point) => point.hundredths ?? []),
+    gradeScale,
+  );
+  const plotWidth = width - AXIS_LABEL_WIDTH;
+  const pointSpacing = Math.max(Math.floor(plotWidth / points.length), MIN_POINT_SPACING);
+  const data = points.map(({ label, hundredths, valueText }) => ({
+    label,
+    value: hundredths === null ? undefined : getAxisPosition(hundredths, ticks),
+    dataPointLabelComponent: () => (
+      <Text variant="caption" align="center" allowFontScaling={false} isTabular style={styles.valueLabel}>
+        {valueText}
+      </Text>
+    ),
+  }));
+
+  return (
+    <LineChart
+      data={data}
+      interpolateMissingValues={false}
+      width={plotWidth}
+      height={height}
+      maxValue={ticks.length - 1}
+      noOfSections={ticks.length - 1}
+      spacing={pointSpacing}
+      initialSpacing={pointSpacing / 2}
+      endSpacing={pointSpacing / 2}
+      showScrollIndicator
+      color={colors.primary}
+      thickness={2.5}
+      customDataPoint={() => <View style={styles.point} />}
+      dataPointsWidth={POINT_SIZE}
+      dataPointsHeight={POINT_SIZE}
+      dataPointLabelWidth={VALUE_LABEL_WIDTH}
+      dataPointLabelShiftY={-12}
+      overflowTop={VALUE_LABEL_HEIGHT}
+      rulesType="solid"
+      rulesColor={colors.border}
+      rulesLength={plotWidth}
+      xAxisColor={colors.border}
+      xAxisLength={plotWidth}
+      xAxisTextNumberOfLines={2}
+      xAxisLabelTextStyle={[styles.axisLabel, styles.pointLabel]}
+      yAxisThickness={0}
+      yAxisLabelWidth={AXIS_LABEL_WIDTH}
+      yAxisLabelTexts={ticks.map((tick) => tick.label || " ")}
+      yAxisTextStyle={styles.axisLabel}
+      allowFontScaling={false}
+    />
+  );
+}
+
+/**
+ * Draws better results higher on both scales. points is a list of { label, hundredths, valueText }: null hundredths
+ * leave a gap, and valueText defaults to the formatted average. title starts the text alternative.
+ */
+export function GradeLineChart({ title, points, gradeScale, height = 126 }) {
+  const { t, locale } = useTranslation();
+  const [size, handleLayout] = useViewSize();
+  if (points.every((point) => point.hundredths === null)) {
+    return <ChartNote icon="analytics-outline" message={t("statistics.trend.noGrades")} />;
+  }
+
+  const labelledPoints = points.map((point) => ({
+    ...point,
+    valueText: point.valueText || formatAverage(point.hundredths, locale),
+  }));
+  const descriptions = labelledPoints.map(
+    ({ label, valueText }) => `${label}: ${valueText || t("statistics.trend.gap")}`,
+  );
+  return (
+    <View
+      accessible
+      role="figure"
+      aria-label={`${title}. ${descriptions.join("; ")}`}
+      onLayout={handleLayout}
+      style={{ minHeight: VALUE_LABEL_HEIGHT + height + POINT_LABEL_HEIGHT }}
+    >
+      {size && <Plot points={labelledPoints} gradeScale={gradeScale} width={size.width} height={height} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  axisLabel: { ...typography.caption, fontFamily: fonts.regular, color: colors.textSubtle },
+  pointLabel: { paddingHorizontal: 2, paddingTop: 4 },
+  point: {
+    width: POINT_SIZE,
+    height: POINT_SIZE,
+    borderWidth: 2.5,
+    borderColor: colors.primary,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+  valueLabel: { alignSelf: "center", paddingHorizontal: 2, borderRadius: 4, backgroundColor: colors.surface },
+}));

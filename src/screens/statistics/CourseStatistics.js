@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { StatTile, StatTileRow } from "../../components";
+import { formatAverage } from "../../domain/grades";
+import { listResults, REPORT_GRADE_SOURCE, summarizeResults } from "../../domain/statistics";
+import { useLayout } from "../../hooks/useLayout";
+import { useTranslation } from "../../i18n";
+import { spacing } from "../../theme";
+import { DistributionCard } from "./DistributionCard";
+import { ResultsSheet } from "./ResultsSheet";
+import { TrendCard } from "./TrendCard";
+
+export function CourseStatistics({ gradebook, gradebooks, source, sourceName }) {
+  const { t, locale } = useTranslation();
+  const { isWide } = useLayout();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { course } = gradebook;
+  const results = listResults(gradebook, source);
+  const summary = summarizeResults(results, course.gradeScale);
+
+  function openGradeEntry() {
+    const segment = source === REPORT_GRADE_SOURCE ? "reportGrades" : "partialGrades";
+    router.push({ pathname: "/courses/[courseId]", params: { courseId: course.id, segment } });
+  }
+
+  return (
+    <>
+      <StatTileRow>
+        <StatTile label={t("statistics.mean")} value={formatAverage(summary.mean, locale) || "–"} />
+        <StatTile label={t("statistics.missing")} value={summary.missingCount} />
+        <StatTile label={t("statistics.failing")} value={summary.failingCount} />
+      </StatTileRow>
+      <View style={[styles.cards, isWide && styles.cardRow]}>
+        <DistributionCard
+          summary={summary}
+          gradeScale={course.gradeScale}
+          onShowStudents={() => setIsSheetOpen(true)}
+          onEnterGrades={openGradeEntry}
+          style={isWide && styles.rowCard}
+        />
+        <TrendCard gradebook={gradebook} gradebooks={gradebooks} style={isWide && styles.rowCard} />
+      </View>
+      {isSheetOpen && (
+        <ResultsSheet course={course} sourceName={sourceName} results={results} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+  cardRow: { flexDirection: "row", gap: spacing.sm },
+  rowCard: { flex: 1 },
+});

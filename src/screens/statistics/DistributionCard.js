@@ -1,0 +1,112 @@
+import { StyleSheet, View } from "react-native";
+
+import { Button, Text } from "../../components";
+import { ChartNote } from "../../components/charts/ChartNote";
+import { GradePieChart } from "../../components/charts/GradePieChart";
+import { divideHalfUp } from "../../domain/grades";
+import { useLayout } from "../../hooks/useLayout";
+import { useTranslation } from "../../i18n";
+import { spacing } from "../../theme";
+import { BandSwatch } from "./BandSwatch";
+import { ChartCard } from "./ChartCard";
+import { useBands } from "./useBands";
+
+const MIN_TABLE_WIDTH = 150;
+const MAX_TABLE_WIDTH = 240;
+const PERCENTAGE_WIDTH = 38;
+
+function getPieRadius({ width, isTablet }) {
+  if (isTablet) return 100;
+  return width < 380 ? 58 : 70;
+}
+
+function BandRow({ band, gradeCount }) {
+  const { t } = useTranslation();
+  const { fontScale, isTablet } = useLayout();
+  const { name, color, count } = band;
+  const percentage = t("statistics.percentage", { percentage: divideHalfUp(count * 100, gradeCount) });
+  const variant = isTablet ? "body" : "metadata";
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={`${name}: ${t("statistics.studentCount", { count })}, ${percentage}`}
+      style={[styles.row, isTablet && styles.tabletRow]}
+    >
+      <BandSwatch color={color} />
+      <Text variant={variant} style={styles.name}>
+        {name}
+      </Text>
+      <Text variant={variant} weight="semibold" color={count > 0 ? "text" : "textSubtle"} isTabular>
+        {count}
+      </Text>
+      <Text
+        variant="metadata"
+        color="textSubtle"
+        align="right"
+        isTabular
+        style={{ minWidth: PERCENTAGE_WIDTH * fontScale }}
+      >
+        {percentage}
+      </Text>
+    </View>
+  );
+}
+
+export function DistributionCard({ summary, gradeScale, onShowStudents, onEnterGrades, style }) {
+  const { t } = useTranslation();
+  const layout = useLayout();
+  const bands = useBands(gradeScale).map((band, index) => ({ ...band, count: summary.bandCounts[index] }));
+  const title = t("statistics.distribution.title");
+  const hasGrades = summary.gradeCount > 0;
+  const tableWidths = {
+    minWidth: MIN_TABLE_WIDTH * Math.min(layout.fontScale, 1.8),
+    maxWidth: MAX_TABLE_WIDTH * layout.fontScale,
+  };
+  const action = (
+    <Button
+      variant="text"
+      isCompact
+      label={t(hasGrades ? "statistics.distribution.showStudents" : "statistics.distribution.enterGrades")}
+      onPress={hasGrades ? onShowStudents : onEnterGrades}
+    />
+  );
+
+  return (
+    <ChartCard title={title} action={action} style={style}>
+      {hasGrades ? (
+        <View style={styles.chartRow}>
+          <GradePieChart title={title} bands={bands} radius={getPieRadius(layout)} />
+          <View role="list" style={[styles.table, tableWidths]}>
+            {bands.map((band) => (
+              <BandRow key={band.name} band={band} gradeCount={summary.gradeCount} />
+            ))}
+          </View>
+        </View>
+      ) : (
+        <ChartNote icon="pie-chart-outline" message={t("statistics.distribution.noGrades")} />
+      )}
+      {summary.codeCount > 0 && (
+        <Text variant="metadata" color="textSubtle">
+          {t("statistics.distribution.codeNote", { count: summary.codeCount })}
+        </Text>
+      )}
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chartRow: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "space-evenly",
+    gap: spacing.lg,
+  },
+  table: { flex: 1 },
+  row: { minHeight: 24, flexDirection: "row", alignItems: "center", gap: 6 },
+  tabletRow: { minHeight: 32, gap: spacing.sm },
+  name: { flex: 1 },
+});

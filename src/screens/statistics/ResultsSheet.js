@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { Avatar, BottomSheet, ListRow, Text } from "../../components";
+import { formatAverage, formatGrade, isFailingAverage } from "../../domain/grades";
+import { formatFullName } from "../../domain/names";
+import { groupResults } from "../../domain/statistics";
+import { useTranslation } from "../../i18n";
+import { createThemedStyles, spacing } from "../../theme";
+import { BandSwatch } from "./BandSwatch";
+import { useBands } from "./useBands";
+
+/** The students behind each slice. They are in a sheet so that a teacher can show the charts to a class. */
+export function ResultsSheet({ course, sourceName, results, onClose }) {
+  const { t, locale } = useTranslation();
+  const styles = useStyles();
+  const groups = groupResults(results, course.gradeScale);
+  const sections = [
+    ...useBands(course.gradeScale).map((band, index) => ({ ...band, results: groups.bands[index] })),
+    { name: t("statistics.specialCodes"), results: groups.codes },
+    { name: t("statistics.missing"), results: groups.missing },
+  ].filter((section) => section.results.length > 0);
+
+  function openStudent(studentId) {
+    onClose();
+    router.push({ pathname: "/courses/[courseId]/students/[studentId]", params: { courseId: course.id, studentId } });
+  }
+
+  const renderResult = ({ student, value, hundredths }) => (
+    <ListRow
+      key={student.id}
+      title={formatFullName(student)}
+      leading={<Avatar student={student} size={32} />}
+      trailing={
+        <Text variant="rowTitle" color={isFailingAverage(hundredths, course.gradeScale) ? "failing" : "text"} isTabular>
+          {formatGrade(value) || formatAverage(hundredths, locale)}
+        </Text>
+      }
+      onPress={() => openStudent(student.id)}
+      style={styles.row}
+    />
+  );
+
+  return (
+    <BottomSheet title={sourceName} subtitle={course.name} isPadded={false} onClose={onClose}>
+      {sections.map((section) => (
+        <View key={section.name}>
+          <View style={styles.sectionHeader}>
+            {section.color && <BandSwatch color={section.color} />}
+            <Text role="heading" aria-level={3} variant="label" color="textSecondary">
+              {`${section.name} · ${t("statistics.studentCount", { count: section.results.length })}`}
+            </Text>
+          </View>
+          {section.results.map(renderResult)}
+        </View>
+      ))}
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  sectionHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+  row: { minHeight: 48 },
+}));
