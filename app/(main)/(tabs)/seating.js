@@ -1,0 +1,1 @@
+export { SeatingScreen as default } from "../../../src/screens/seating/SeatingScreen";

@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Badge, Card, IconButton, Text, Touchable } from "../../components";
+import { retainStudents } from "../../domain/seating";
+import { useCourse } from "../../hooks/useCourse";
+import { useCourseStudents } from "../../hooks/useCourseStudents";
+import { useTranslation } from "../../i18n";
+import { MIN_TOUCH_SIZE, selectAccent, spacing, useTheme } from "../../theme";
+import { getPlanRoute } from "./planRoute";
+import { formatSeatedCount } from "./planTexts";
+import { RoomThumbnail } from "./RoomThumbnail";
+
+const THUMBNAIL_HEIGHT = 116;
+
+export function PlanCard({ plan, onOpenMenu }) {
+  const { t, formatCourseName } = useTranslation();
+  const course = useCourse(plan.courseId);
+  const accent = selectAccent(useTheme(), course.subject ?? course.name);
+  const students = useCourseStudents(plan.courseId).filter((student) => !student.isFlagged);
+  const room = retainStudents(
+    plan,
+    students.map((student) => student.id),
+  );
+  const details = [
+    formatCourseName(course),
+    formatSeatedCount(room, students, t),
+    plan.sharedFrom && t("seating.incoming.from", { name: plan.sharedFrom }),
+  ].filter(Boolean);
+  const pendingLabel = plan.dirty && t("seating.notSynced");
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={[plan.name, ...details, pendingLabel].filter(Boolean).join(", ")}
+        onPress={() => router.push(getPlanRoute(plan.id))}
+        style={styles.link}
+      >
+        <RoomThumbnail room={room} accent={accent} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+            {plan.name}
+          </Text>
+          {details.map((detail) => (
+            <Text key={detail} variant="metadata" color="textSubtle" numberOfLines={1}>
+              {detail}
+            </Text>
+          ))}
+          {pendingLabel && (
+            <Badge tone="pending" icon="cloud-upload-outline" label={pendingLabel} style={styles.badge} />
+          )}
+        </View>
+      </Touchable>
+      {!course.isFlagged && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          size={18}
+          color="textSecondary"
+          label={t("seating.menu.open", { name: plan.name })}
+          onPress={() => onOpenMenu(room)}
+          style={styles.menuButton}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, padding: 0 },
+  link: { flexGrow: 1 },
+  thumbnail: { height: THUMBNAIL_HEIGHT, padding: spacing.lg },
+  texts: { padding: spacing.md },
+  name: { marginRight: MIN_TOUCH_SIZE - spacing.lg, marginBottom: 2 },
+  badge: { alignSelf: "flex-start", marginTop: spacing.sm },
+  menuButton: { position: "absolute", top: THUMBNAIL_HEIGHT, right: 0 },
+});

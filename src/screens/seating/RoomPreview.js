@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatFullName } from "../../domain/names";
+import { useViewSize } from "../../hooks/useViewSize";
+import { useTranslation } from "../../i18n";
+import { spacing } from "../../theme";
+import { FrontMarker } from "./FrontMarker";
+import { calculateRoomLayout, getSeatOrigin } from "./roomLayout";
+import { SeatFace } from "./SeatFace";
+
+const ROW_HEIGHT = 72;
+const MAX_HEIGHT = 440;
+
+/** The whole room, read-only. The seat of anyone who is not in `students` is drawn free. */
+export function RoomPreview({ room, students }) {
+  const { t } = useTranslation();
+  const [viewport, handleLayout] = useViewSize();
+  const occupants = room.seats.map((seat) => students.find((student) => student.id === seat.studentId));
+  const names = occupants.filter(Boolean).map(formatFullName).join(", ");
+  const layout = viewport && calculateRoomLayout(room, { viewport, isOverview: true });
+
+  function renderSeat(seat, seatIndex) {
+    if (!seat.active) return null;
+    const { x, y } = getSeatOrigin(layout, seatIndex);
+    const student = occupants[seatIndex];
+    return (
+      <SeatFace
+        key={seatIndex}
+        appearance={student ? "occupied" : "free"}
+        student={student}
+        layout={layout}
+        style={[styles.seat, { left: x, top: y }]}
+      />
+    );
+  }
+
+  return (
+    <View accessible role="figure" aria-label={t("seating.room.preview", { names })} style={styles.preview}>
+      <FrontMarker />
+      <View onLayout={handleLayout} style={{ height: Math.min(room.rows * ROW_HEIGHT + spacing.lg, MAX_HEIGHT) }}>
+        {layout && room.seats.map(renderSeat)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The layout brings the screen's padding itself.
+  preview: { gap: spacing.xs, marginHorizontal: -spacing.lg },
+  seat: { position: "absolute" },
+});

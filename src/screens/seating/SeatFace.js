@@ -1,0 +1,73 @@
+import { View } from "react-native";
+
+import { Avatar, Icon, Text } from "../../components";
+import { getInitials } from "../../domain/names";
+import { createThemedStyles, radii } from "../../theme";
+import { MAX_SEAT_FONT_SCALE } from "./roomLayout";
+
+const MIN_SIZE_WITH_NAME = { width: 44, height: 54 };
+const MIN_WIDTH_WITH_LAST_NAME = 100;
+
+function Occupant({ student, width, height }) {
+  const styles = useStyles();
+  if (width < MIN_SIZE_WITH_NAME.width || height < MIN_SIZE_WITH_NAME.height) {
+    return (
+      <Text variant="caption" allowFontScaling={false} numberOfLines={1} style={styles.name}>
+        {width < MIN_SIZE_WITH_NAME.width ? getInitials(student) : student.seatName}
+      </Text>
+    );
+  }
+  const isLarge = Math.min(width, height) >= MIN_WIDTH_WITH_LAST_NAME;
+  const nameProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_SEAT_FONT_SCALE, style: styles.name };
+  return (
+    <>
+      <Avatar student={student} size={Math.round(Math.min(width * 0.62, height * 0.48))} />
+      <View style={styles.names}>
+        <Text variant={isLarge ? "metadata" : "caption"} weight="semibold" {...nameProps}>
+          {isLarge ? student.firstName : student.seatName}
+        </Text>
+        {isLarge && (
+          <Text variant="caption" weight="regular" color="textSecondary" {...nameProps}>
+            {student.lastName}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+/** Draws one seat. appearance is "occupied", "free", "off", "selected" or "absent". */
+export function SeatFace({ appearance, student, layout, style }) {
+  const styles = useStyles();
+  const { seatWidth: width, seatHeight: height, seatRadius: borderRadius } = layout;
+  return (
+    <View style={[styles.seat, styles[appearance], { width, height, borderRadius }, style]}>
+      {student && <Occupant student={student} width={width} height={height} />}
+      {appearance === "off" && <Icon name="add" size={16} color="textSubtle" />}
+      {appearance === "absent" && (
+        <View style={styles.absentMark}>
+          <Icon name="close" size={12} color="onSolid" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  seat: { alignItems: "center", justifyContent: "center", gap: 4, borderWidth: 1 },
+  occupied: { borderColor: colors.border, backgroundColor: colors.surface },
+  free: { borderStyle: "dashed", borderColor: colors.borderStrong },
+  off: { borderWidth: 0 },
+  selected: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  absent: { borderColor: colors.failing, backgroundColor: colors.errorTint },
+  absentMark: {
+    position: "absolute",
+    top: -4,
+    right: -3,
+    padding: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.errorSolid,
+  },
+  names: { maxWidth: "100%", alignItems: "center", paddingHorizontal: 1 },
+  name: { maxWidth: "100%" },
+}));

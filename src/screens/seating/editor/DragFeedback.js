@@ -1,0 +1,69 @@
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
+import { createThemedStyles } from "../../../theme";
+import { getSeatOrigin } from "../roomLayout";
+import { SeatFace } from "../SeatFace";
+
+const MIN_LIFTED_SIZE = { width: 56, height: 66 };
+const LIFT_TIMING = { duration: 120 };
+
+/** Highlights the seat under the finger. It is a child of the room's scrolled content. */
+export function DropTarget({ layout, targetIndex }) {
+  const styles = useStyles();
+  const animatedStyle = useAnimatedStyle(() => {
+    const seatIndex = targetIndex.get();
+    const { x, y } = getSeatOrigin(layout, seatIndex ?? 0);
+    return {
+      opacity: seatIndex === null ? 0 : 0.85,
+      transform: [{ translateX: x }, { translateY: y }, { scale: 1.06 }],
+    };
+  });
+  return (
+    <Animated.View testID="drop-target" style={[styles.overlay, animatedStyle]}>
+      <SeatFace appearance="selected" layout={layout} />
+    </Animated.View>
+  );
+}
+
+/** The tile under the finger. It is a child of the viewport, so that no scroll view clips it. */
+export function LiftedTile({ student, layout, touch, tileCenter, viewportOrigin }) {
+  const styles = useStyles();
+  const seatWidth = Math.max(layout.seatWidth, MIN_LIFTED_SIZE.width);
+  const seatHeight = Math.max(layout.seatHeight, MIN_LIFTED_SIZE.height);
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: tileCenter.get().x - viewportOrigin.get().x - seatWidth / 2 },
+      { translateY: tileCenter.get().y - viewportOrigin.get().y - seatHeight / 2 },
+    ],
+  }));
+  // The tile rises above the finger, which would otherwise hide the name and the target.
+  const liftStyle = useAnimatedStyle(() => {
+    const isLifted = touch.get() !== null;
+    return {
+      transform: [
+        { translateY: withTiming(isLifted ? -seatHeight / 2 : 0, LIFT_TIMING) },
+        { scale: withTiming(isLifted ? 1.08 : 1, LIFT_TIMING) },
+        { rotate: withTiming(isLifted ? "4deg" : "0deg", LIFT_TIMING) },
+      ],
+    };
+  });
+  return (
+    <Animated.View aria-hidden style={[styles.overlay, positionStyle]}>
+      <Animated.View style={liftStyle}>
+        {student && (
+          <SeatFace
+            appearance="occupied"
+            student={student}
+            layout={{ ...layout, seatWidth, seatHeight }}
+            style={styles.lifted}
+          />
+        )}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { position: "absolute", top: 0, left: 0, pointerEvents: "none" },
+  lifted: { boxShadow: `0 10px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}` },
+}));

@@ -1,0 +1,120 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { playLightHaptic, Screen } from "../../../components";
+import { toggleSeat } from "../../../domain/seating";
+import { useLayout } from "../../../hooks/useLayout";
+import { useStableCallback } from "../../../hooks/useStableCallback";
+import { useTranslation } from "../../../i18n";
+import { createThemedStyles, spacing } from "../../../theme";
+import { formatSeatedCount } from "../planTexts";
+import { EditorHeader } from "./EditorHeader";
+import { RollCallPanel } from "./RollCallPanel";
+import { RoomView } from "./RoomView";
+import { SeatButton } from "./SeatButton";
+import { SeatsPanel } from "./SeatsPanel";
+import { StudentsPanel } from "./StudentsPanel";
+import { useRollCall } from "./useRollCall";
+import { useRoomHistory } from "./useRoomHistory";
+import { useRoomLayout } from "./useRoomLayout";
+import { useSeatAssignment } from "./useSeatAssignment";
+import { useSeatDrag } from "./useSeatDrag";
+
+export function PlanEditor({ plan, course, students }) {
+  const { t, formatCourseName } = useTranslation();
+  const { isLandscape } = useLayout();
+  const styles = useStyles();
+  const [mode, setMode] = useState("students");
+  const studentsById = new Map(students.map((student) => [student.id, student]));
+  const { room, changeRoom, undoChange, canUndo } = useRoomHistory(plan, students);
+  const assignment = useSeatAssignment({ room, changeRoom, studentsById });
+  const rollCall = useRollCall(course.id);
+  const view = useRoomLayout(room);
+  const drag = useSeatDrag({
+    room,
+    layout: view.layout,
+    onDropOnSeat: assignment.moveToSeat,
+    onDropOnPanel: assignment.moveToUnseated,
+  });
+
+  const handleSeatPress = useStableCallback((seatIndex) => {
+    if (drag.draggedStudentId !== null) return;
+    if (mode === "students") assignment.selectSeat(seatIndex);
+    if (mode === "rollCall") rollCall.toggleStudent(room.seats[seatIndex].studentId);
+    if (mode === "seats") {
+      playLightHaptic();
+      changeRoom(toggleSeat(room, seatIndex));
+    }
+  });
+
+  function handleModeChange(nextMode) {
+    assignment.clearSelection();
+    setMode(nextMode);
+  }
+
+  function handleUndo() {
+    assignment.clearSelection();
+    undoChange();
+  }
+
+  function renderSeat({ row, col, active, studentId }, seatIndex) {
+    const { selection } = assignment;
+    const isSelected = studentId === null ? seatIndex === selection.seatIndex : studentId === selection.studentId;
+    return (
+      <SeatButton
+        key={`${row}:${col}`}
+        seatIndex={seatIndex}
+        row={row}
+        col={col}
+        active={active}
+        student={studentsById.get(studentId)}
+        mode={mode}
+        layout={view.layout}
+        isMarked={mode === "rollCall" ? rollCall.absentIds.includes(studentId) : isSelected}
+        isDragged={studentId !== null && studentId === drag.draggedStudentId}
+        recordedHours={mode === "rollCall" ? rollCall.recordedHoursById.get(studentId) : undefined}
+        createDragCallbacks={drag.createDragCallbacks}
+        onPress={handleSeatPress}
+      />
+    );
+  }
+
+  return (
+    <Screen background="surface">
+      <EditorHeader
+        plan={room}
+        subtitle={`${formatCourseName(course)} · ${formatSeatedCount(room, students, t)}`}
+        mode={mode}
+        onChangeMode={handleModeChange}
+        canUndo={canUndo}
+        onUndo={handleUndo}
+      />
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <RoomView view={view} drag={drag} draggedStudent={studentsById.get(drag.draggedStudentId)}>
+          {room.seats.map(renderSeat)}
+        </RoomView>
+        <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}>
+          {mode === "students" && (
+            <StudentsPanel
+              room={room}
+              students={students}
+              assignment={assignment}
+              drag={drag}
+              onChangeRoom={changeRoom}
+            />
+          )}
+          {mode === "seats" && <SeatsPanel room={room} students={students} onChangeRoom={changeRoom} />}
+          {mode === "rollCall" && <RollCallPanel room={room} students={students} rollCall={rollCall} drag={drag} />}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  body: { flex: 1, overflow: "hidden" },
+  landscapeBody: { flexDirection: "row" },
+  panel: { paddingBottom: spacing.md, borderColor: colors.border },
+  bottomPanel: { maxHeight: "50%", borderTopWidth: 1 },
+  sidePanel: { width: 320, maxWidth: "40%", borderLeftWidth: 1 },
+}));

@@ -1,0 +1,41 @@
+import { StyleSheet } from "react-native";
+
+import { Button } from "../../../components";
+import { listUnseatedStudents } from "../../../domain/seating";
+import { useTranslation } from "../../../i18n";
+import { spacing } from "../../../theme";
+import { PanelHeader } from "./PanelHeader";
+import { StudentChips } from "./StudentChips";
+
+export function RollCallPanel({ room, students, rollCall, drag }) {
+  const { t } = useTranslation();
+  const { absentIds, recordedHoursById, toggleStudent, openAbsenceForm } = rollCall;
+  const recordedCount = recordedHoursById.size;
+  return (
+    <>
+      <PanelHeader
+        title={t("seating.rollCall.title")}
+        hint={
+          recordedCount > 0 ? t("seating.rollCall.recordedCount", { count: recordedCount }) : t("seating.rollCall.hint")
+        }
+      />
+      <StudentChips
+        students={listUnseatedStudents(room, students)}
+        markedIds={absentIds}
+        isRollCall
+        drag={drag}
+        onPress={toggleStudent}
+      />
+      <Button
+        label={t("seating.rollCall.record", { count: absentIds.length })}
+        disabled={absentIds.length === 0}
+        onPress={openAbsenceForm}
+        style={styles.button}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import { View } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { IconButton } from "../../../components";
+import { useTranslation } from "../../../i18n";
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from "../../../theme";
+import { FrontMarker } from "../FrontMarker";
+import { FRONT_BAR_HEIGHT } from "../roomLayout";
+import { DropTarget, LiftedTile } from "./DragFeedback";
+
+function FrontBar({ layout, canZoom, toggleFlip, toggleZoom }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.frontBar}>
+      <IconButton
+        icon="swap-vertical-outline"
+        size={20}
+        color="textSecondary"
+        label={t(layout.isFlipped ? "seating.room.classView" : "seating.room.teacherView")}
+        onPress={toggleFlip}
+      />
+      <FrontMarker />
+      <View style={styles.zoomSlot}>
+        {canZoom && (
+          <IconButton
+            icon={layout.isOverview ? "expand-outline" : "contract-outline"}
+            size={20}
+            color="textSecondary"
+            label={t(layout.isOverview ? "seating.room.zoomIn" : "seating.room.zoomOut")}
+            onPress={toggleZoom}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** The scrolling room around the seats in `children`. view comes from useRoomLayout, drag from useSeatDrag. */
+export function RoomView({ view, drag, draggedStudent, children }) {
+  const styles = useStyles();
+  const { layout, isMeasured, onViewportLayout } = view;
+  const { viewportRef, verticalScrollRef, horizontalScrollRef, targetIndex, touch, tileCenter, viewportOrigin } = drag;
+  const scrollProps = { bounces: false, overScrollMode: "never", persistentScrollbar: true };
+  return (
+    <View style={[styles.room, layout.isFlipped && styles.flipped]}>
+      <FrontBar {...view} />
+      <View
+        ref={viewportRef}
+        testID="room-viewport"
+        onLayout={onViewportLayout}
+        style={[styles.viewport, !isMeasured && styles.unmeasured]}
+      >
+        <Animated.ScrollView ref={verticalScrollRef} {...scrollProps}>
+          <Animated.ScrollView ref={horizontalScrollRef} horizontal {...scrollProps}>
+            <View style={{ width: layout.contentWidth, height: layout.contentHeight }}>
+              {children}
+              <DropTarget layout={layout} targetIndex={targetIndex} />
+            </View>
+          </Animated.ScrollView>
+        </Animated.ScrollView>
+        <LiftedTile
+          student={draggedStudent}
+          layout={layout}
+          touch={touch}
+          tileCenter={tileCenter}
+          viewportOrigin={viewportOrigin}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The z-index keeps the lifted tile above the panel.
+  room: { flex: 1, zIndex: 1, backgroundColor: colors.page },
+  flipped: { flexDirection: "column-reverse" },
+  frontBar: {
+    height: FRONT_BAR_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.sm,
+  },
+  zoomSlot: { width: MIN_TOUCH_SIZE },
+  viewport: { flex: 1 },
+  unmeasured: { opacity: 0 },
+}));

@@ -1,0 +1,71 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { Text, Touchable } from "../../../components";
+import { useTranslation } from "../../../i18n";
+import { createThemedStyles, radii, spacing } from "../../../theme";
+import { getSeatOrigin } from "../roomLayout";
+import { SeatFace } from "../SeatFace";
+import { describeSeat } from "./describeSeat";
+import { DraggableStudent } from "./DraggableStudent";
+
+function getAppearance({ mode, active, student, isMarked, isDragged }) {
+  if (!active) return "off";
+  if (isDragged) return "free";
+  if (isMarked) return mode === "rollCall" ? "absent" : "selected";
+  return student ? "occupied" : "free";
+}
+
+function Seat(props) {
+  const { seatIndex, row, col, active, student, mode, layout, isMarked, isDragged, recordedHours } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!active && mode !== "seats") return null;
+
+  const { x, y } = getSeatOrigin(layout, seatIndex);
+  const description = describeSeat({ row, col, active }, student, t);
+  return (
+    <View style={[styles.seat, { left: x, top: y }]}>
+      <DraggableStudent
+        studentId={mode === "students" && student ? student.id : null}
+        createDragCallbacks={props.createDragCallbacks}
+        scrollsHorizontally={layout.maxScrollX > 0}
+        scrollsVertically={layout.maxScrollY > 0}
+      >
+        <Touchable
+          role={mode === "seats" ? "switch" : "checkbox"}
+          aria-checked={mode === "seats" ? active : isMarked}
+          aria-label={
+            recordedHours ? `${description}, ${t("seating.rollCall.recorded", { count: recordedHours })}` : description
+          }
+          disabled={mode === "rollCall" && !student}
+          onPress={() => props.onPress(seatIndex)}
+        >
+          <SeatFace appearance={getAppearance(props)} student={isDragged ? null : student} layout={layout} />
+          {recordedHours > 0 && (
+            <Text variant="caption" color="error" allowFontScaling={false} style={styles.recordedHours}>
+              {t("seating.rollCall.hours", { count: recordedHours })}
+            </Text>
+          )}
+        </Touchable>
+      </DraggableStudent>
+    </View>
+  );
+}
+
+/** isMarked means selected for a move, or absent in a roll call. */
+export const SeatButton = memo(Seat);
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  seat: { position: "absolute" },
+  recordedHours: {
+    position: "absolute",
+    top: -3,
+    left: -2,
+    overflow: "hidden",
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
+    borderRadius: radii.badge,
+    backgroundColor: colors.errorTint,
+  },
+}));

@@ -1,0 +1,109 @@
+import { memo } from "react";
+import { ScrollView, View } from "react-native";
+
+import { Avatar, Icon, Text, Touchable } from "../../../components";
+import { formatFullName } from "../../../domain/names";
+import { useLayout } from "../../../hooks/useLayout";
+import { useStableCallback } from "../../../hooks/useStableCallback";
+import { useTranslation } from "../../../i18n";
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from "../../../theme";
+import { MAX_SEAT_FONT_SCALE } from "../roomLayout";
+import { DraggableStudent } from "./DraggableStudent";
+
+const StudentChip = memo(function StudentChip({
+  student,
+  isRollCall,
+  isMarked,
+  isDragged,
+  isInRow,
+  createDragCallbacks,
+  onPress,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <DraggableStudent
+      studentId={isRollCall ? null : student.id}
+      createDragCallbacks={createDragCallbacks}
+      scrollsHorizontally={isInRow}
+      scrollsVertically={!isInRow}
+    >
+      <Touchable
+        role="checkbox"
+        aria-checked={isMarked}
+        aria-label={t("seating.seat.unseatedLabel", { name: formatFullName(student) })}
+        onPress={() => onPress(student.id)}
+        style={[styles.chip, isMarked && (isRollCall ? styles.absent : styles.selected), isDragged && styles.dragged]}
+      >
+        <View style={[styles.chipContent, isDragged && styles.hidden]}>
+          <Avatar student={student} size={32} />
+          <Text
+            variant="metadata"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_SEAT_FONT_SCALE}
+            style={styles.name}
+          >
+            {student.seatName}
+          </Text>
+          {isMarked && isRollCall && <Icon name="close-circle" size={18} color="failing" />}
+        </View>
+      </Touchable>
+    </DraggableStudent>
+  );
+});
+
+/** The unseated students: one scrolling row on an upright phone, and wrapping rows elsewhere. */
+export function StudentChips({ students, markedIds, isRollCall = false, drag, onPress }) {
+  const { isLandscape, isTablet } = useLayout();
+  const styles = useStyles();
+  const handlePress = useStableCallback((studentId) => drag.draggedStudentId === null && onPress(studentId));
+  const isInRow = !isLandscape && !isTablet;
+  return (
+    <ScrollView
+      horizontal={isInRow}
+      showsHorizontalScrollIndicator={false}
+      style={isInRow && styles.row}
+      contentContainerStyle={[styles.chips, !isInRow && styles.wrapped]}
+    >
+      {students.map((student) => (
+        <StudentChip
+          key={student.id}
+          student={student}
+          isRollCall={isRollCall}
+          isMarked={markedIds.includes(student.id)}
+          isDragged={student.id === drag.draggedStudentId}
+          isInRow={isInRow}
+          createDragCallbacks={drag.createDragCallbacks}
+          onPress={handlePress}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.lg },
+  wrapped: { flexWrap: "wrap" },
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingLeft: 5,
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+  chipContent: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  name: { maxWidth: 180 },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+  },
+  absent: { borderColor: colors.failing, backgroundColor: colors.errorTint },
+  dragged: { borderStyle: "dashed", borderColor: colors.borderStrong },
+  hidden: { opacity: 0 },
+}));

@@ -1,0 +1,36 @@
+import { useMemo, useState } from "react";
+
+import { useSnackbar } from "../../../components";
+import { useLayout } from "../../../hooks/useLayout";
+import { useSettingsStore } from "../../../hooks/useSettingsStore";
+import { useViewSize } from "../../../hooks/useViewSize";
+import { calculateRoomLayout } from "../roomLayout";
+
+/** The room's geometry in the measured viewport, with the teacher's choice of flip and zoom. */
+export function useRoomLayout({ rows, cols }) {
+  const windowLayout = useLayout();
+  const [measuredSize, onViewportLayout] = useViewSize();
+  const isFlipped = useSettingsStore((state) => state.showsTeacherView);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const { showError } = useSnackbar();
+  const [prefersOverview, setPrefersOverview] = useState(false);
+  const { width, height } = measuredSize ?? windowLayout;
+  const { fontScale } = windowLayout;
+
+  const { layout, canZoom } = useMemo(() => {
+    const calculateLayout = (isOverview) =>
+      calculateRoomLayout({ rows, cols }, { viewport: { width, height }, fontScale, isFlipped, isOverview });
+    const { maxScrollX, maxScrollY } = calculateLayout(false);
+    const overflows = maxScrollX + maxScrollY > 0;
+    return { layout: calculateLayout(overflows && prefersOverview), canZoom: overflows };
+  }, [rows, cols, width, height, fontScale, isFlipped, prefersOverview]);
+
+  return {
+    layout,
+    canZoom,
+    isMeasured: measuredSize !== null,
+    onViewportLayout,
+    toggleFlip: () => updateSettings({ showsTeacherView: !isFlipped }).catch(showError),
+    toggleZoom: () => setPrefersOverview(!prefersOverview),
+  };
+}

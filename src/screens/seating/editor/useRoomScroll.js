@@ -1,0 +1,35 @@
+import { useEffect } from "react";
+import { clamp, scrollTo, useAnimatedRef, useFrameCallback, useScrollOffset } from "react-native-reanimated";
+
+import { calculateEdgeScrollSpeed, isInViewport } from "../roomLayout";
+
+/** Tracks the room's scroll offsets, and scrolls the room while a dragged tile is near an edge of the viewport. */
+export function useRoomScroll({ layout, pointer, isDragging }) {
+  const horizontalScrollRef = useAnimatedRef();
+  const verticalScrollRef = useAnimatedRef();
+  const scrollX = useScrollOffset(horizontalScrollRef);
+  const scrollY = useScrollOffset(verticalScrollRef);
+
+  const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const point = pointer.get();
+    if (point === null || !isInViewport(layout, point)) return;
+    const elapsedMs = timeSincePreviousFrame ?? 0;
+    const deltaX = calculateEdgeScrollSpeed(point.x, layout.viewport.width) * elapsedMs;
+    const deltaY = calculateEdgeScrollSpeed(point.y, layout.viewport.height) * elapsedMs;
+    if (deltaX !== 0) scrollTo(horizontalScrollRef, clamp(scrollX.get() + deltaX, 0, layout.maxScrollX), 0, false);
+    if (deltaY !== 0) scrollTo(verticalScrollRef, 0, clamp(scrollY.get() + deltaY, 0, layout.maxScrollY), false);
+  }, false);
+
+  const shouldScroll = isDragging && layout.maxScrollX + layout.maxScrollY > 0;
+  useEffect(() => edgeScroll.setActive(shouldScroll), [edgeScroll, shouldScroll]);
+
+  // A flip or a zoom starts at the front of the room.
+  const { isFlipped, isOverview } = layout;
+  useEffect(() => {
+    horizontalScrollRef.current.scrollTo({ x: 0, animated: false });
+    if (isFlipped) verticalScrollRef.current.scrollToEnd({ animated: false });
+    else verticalScrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [horizontalScrollRef, verticalScrollRef, isFlipped, isOverview]);
+
+  return { horizontalScrollRef, verticalScrollRef, scrollX, scrollY };
+}

@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { AccessibilityInfo } from "react-native";
+
+import { playLightHaptic } from "../../../components";
+import { seatStudent, unseatStudent } from "../../../domain/seating";
+import { useTranslation } from "../../../i18n";
+import { describeSeat } from "./describeSeat";
+
+const NO_SELECTION = { studentId: null, seatIndex: null };
+
+/** Moves students, after a drop or after two taps: a student and then a seat, or a free seat and then a student. */
+export function useSeatAssignment({ room, changeRoom, studentsById }) {
+  const { t } = useTranslation();
+  const [selection, setSelection] = useState(NO_SELECTION);
+  const clearSelection = () => setSelection(NO_SELECTION);
+
+  function applyMove(nextRoom) {
+    playLightHaptic();
+    clearSelection();
+    changeRoom(nextRoom);
+  }
+
+  function moveToSeat(studentId, seatIndex) {
+    applyMove(seatStudent(room, studentId, seatIndex));
+    AccessibilityInfo.announceForAccessibility(describeSeat(room.seats[seatIndex], studentsById.get(studentId), t));
+  }
+
+  function moveToUnseated(studentId) {
+    applyMove(unseatStudent(room, studentId));
+  }
+
+  function selectStudent(studentId) {
+    if (selection.seatIndex !== null) moveToSeat(studentId, selection.seatIndex);
+    else setSelection(selection.studentId === studentId ? NO_SELECTION : { ...NO_SELECTION, studentId });
+  }
+
+  function selectSeat(seatIndex) {
+    const occupantId = room.seats[seatIndex].studentId;
+    if (selection.studentId !== null && selection.studentId !== occupantId) moveToSeat(selection.studentId, seatIndex);
+    else if (occupantId !== null) selectStudent(occupantId);
+    else setSelection(selection.seatIndex === seatIndex ? NO_SELECTION : { ...NO_SELECTION, seatIndex });
+  }
+
+  return { selection, selectSeat, selectStudent, clearSelection, moveToSeat, moveToUnseated };
+}

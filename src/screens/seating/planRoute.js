@@ -1,0 +1,3 @@
+export function getPlanRoute(planId) {
+  return { pathname: "/plans/[planId]", params: { planId } };
+}

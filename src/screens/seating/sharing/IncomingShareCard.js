@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Card, Text } from "../../../components";
+import { useTranslation } from "../../../i18n";
+import { radii, spacing, useTheme } from "../../../theme";
+import { RoomThumbnail } from "../RoomThumbnail";
+import { ShareAnswerButtons } from "./ShareAnswerButtons";
+import { useShareAnswer } from "./useShareAnswer";
+
+export function IncomingShareCard({ share }) {
+  const { t, formatRelativeTime } = useTranslation();
+  const { accents } = useTheme();
+  const { declinePlan } = useShareAnswer(share);
+  const openPreview = () => router.push({ pathname: "/shares/[shareId]", params: { shareId: share.id } });
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <RoomThumbnail room={share} accent={accents.blue} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <Text variant="rowTitle">{share.name}</Text>
+          <Text variant="metadata" color="textSecondary">
+            {t("seating.incoming.from", { name: share.fromTeacherName })}
+          </Text>
+          <Text variant="metadata" color="textSubtle">
+            {`${share.courseName} · ${formatRelativeTime(share.offeredAt)}`}
+          </Text>
+        </View>
+      </View>
+      <ShareAnswerButtons acceptLabel={t("seating.incoming.accept")} onAccept={openPreview} onDecline={declinePlan} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  thumbnail: { width: 84, height: 68, padding: spacing.sm, borderRadius: radii.control },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useState } from "react";
+
+import { Banner, BottomSheet, Button, SelectField, Text, useSnackbar } from "../../../components";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useColleagues } from "../../../hooks/useColleagues";
+import { useEditActions } from "../../../hooks/useEditActions";
+import { usePlanOffers } from "../../../hooks/usePlanOffers";
+import { useTranslation } from "../../../i18n";
+
+function OfferBanner({ offer }) {
+  const { t, formatError } = useTranslation();
+  const { discardChange } = useEditActions();
+  const { runAction: discardOffer, error } = useAsyncAction(discardChange);
+  const name = offer.colleague?.displayName ?? t("seating.share.formerColleague");
+  const isRejected = offer.state === "rejected";
+  const failure = error ?? (isRejected ? offer : null);
+  return (
+    <Banner
+      tone={failure ? "error" : "pending"}
+      message={failure ? `${name}: ${formatError(failure)}` : t("seating.share.queued", { name })}
+      actionLabel={offer.canDiscard ? t(isRejected ? "common.discard" : "seating.share.withdraw") : undefined}
+      onAction={() => discardOffer(offer.id)}
+    />
+  );
+}
+
+export function SharePlanSheet({ plan, onClose }) {
+  const { t, formatError } = useTranslation();
+  const { sharePlan } = useEditActions();
+  const { showSnackbar } = useSnackbar();
+  const offers = usePlanOffers(plan.id);
+  const colleagues = useColleagues().filter(({ id }) => !offers.some((offer) => offer.payload.toTeacherId === id));
+  const [colleagueId, setColleagueId] = useState(null);
+  const colleague = colleagues.find(({ id }) => id === colleagueId);
+
+  const {
+    runAction: offerPlan,
+    isRunning,
+    error,
+  } = useAsyncAction(async () => {
+    await sharePlan({ planId: plan.id, toTeacherId: colleague.id });
+    onClose();
+    showSnackbar({ message: t("seating.share.queued", { name: colleague.displayName }) });
+  });
+
+  return (
+    <BottomSheet
+      title={t("seating.share.title")}
+      subtitle={plan.name}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="share-outline"
+          label={t("seating.share.submit")}
+          disabled={!colleague}
+          isLoading={isRunning}
+          onPress={offerPlan}
+        />
+      }
+    >
+      <SelectField
+        label={t("seating.share.colleague")}
+        options={colleagues.map(({ id, displayName, shortCode }) => ({
+          value: id,
+          label: `${displayName} (${shortCode})`,
+        }))}
+        value={colleagueId}
+        onChange={setColleagueId}
+        placeholder={colleagues.length === 0 ? t("seating.share.noColleagues") : undefined}
+        disabled={colleagues.length === 0}
+        error={error ? formatError(error) : undefined}
+        isSearchable
+      />
+      <Text variant="metadata" color="textSecondary">
+        {t("seating.share.explanation")}
+      </Text>
+      {offers.map((offer) => (
+        <OfferBanner key={offer.id} offer={offer} />
+      ))}
+    </BottomSheet>
+  );
+}
