@@ -17,6 +17,7 @@ from websockets.exceptions import ConnectionClosedError, InvalidStatus
 LOOPBACK_HOSTS = ["localhost", "127.0.0.1"]
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 HOP_BY_HOP_HEADERS = {"connection", "date", "host", "server", "strict-transport-security", "transfer-encoding"}
+WEBSOCKET_HEADERS = {"cookie", "origin"}
 # Safari stores no Secure cookie over plain HTTP, even for localhost, and the __Host- prefix requires that attribute.
 SECURE_COOKIE_PREFIX = "__Host-"
 PLAIN_COOKIE_PREFIX = "proxied-"
@@ -82,7 +83,7 @@ def create_proxy_app(api_url: str, ca_certificate_path: Path, controls_app: Fast
             upstream = await connect(
                 api_url.replace("https", "wss", 1) + browser.url.path,
                 ssl=tls_context,
-                additional_headers={name: headers[name] for name in ("cookie", "origin") if name in headers},
+                additional_headers={name: value for name, value in headers.items() if name in WEBSOCKET_HEADERS},
                 proxy=None,
             )
         except InvalidStatus:

@@ -23,6 +23,7 @@ class CeleryJobQueue:
         self.celery_app.conf.update(broker_transport_options=timeouts | {"max_retries": 0}, task_publish_retry=False)
         self.redis = Redis.from_url(redis_url, **timeouts)
         self.coalescing_seconds = coalescing_seconds
+        self.last_interval_index: float | None = None
 
     def enqueue_job(self, job_name: JobName, delay_seconds: float = 0) -> None:
         try:
@@ -33,6 +34,10 @@ class CeleryJobQueue:
     def request_reconciliation(self) -> None:
         """The first request of an interval, from any server process, schedules one run at the interval's end."""
         interval_index, elapsed_seconds = divmod(time.time(), self.coalescing_seconds)
+        # One attempt per interval keeps an unresponsive Redis from occupying a thread for every upload.
+        if interval_index == self.last_interval_index:
+            return
+        self.last_interval_index = interval_index
         key = f"pultino:reconciliation:{interval_index:.0f}"
         try:
             is_first_request = self.redis.set(key, 1, nx=True, ex=2 * self.coalescing_seconds)
