@@ -21,7 +21,11 @@ export function SnackbarProvider({ children }) {
     function showSnackbar(snackbar) {
       setSnackbar((previous) => ({ ...snackbar, sequenceNumber: previous.sequenceNumber + 1 }));
     }
-    return { showSnackbar, showError: (error) => showSnackbar({ message: formatError(error) }) };
+    return {
+      showSnackbar,
+      hideSnackbar: () => showSnackbar({ message: null }),
+      showError: (error) => showSnackbar({ message: formatError(error) }),
+    };
   }, [formatError]);
 
   // Paper dismisses after the Undo handler, which may already have shown the next message.
@@ -55,7 +59,7 @@ export function SnackbarProvider({ children }) {
   );
 }
 
-/** Returns showSnackbar({ message, onUndo }) and showError(error). */
+/** Returns showSnackbar({ message, onUndo }), hideSnackbar() and showError(error). */
 export function useSnackbar() {
   return useContext(SnackbarContext);
 }

@@ -6,7 +6,7 @@ import { WipeButton } from "../lock/WipeButton";
 export function StartupErrorScreen() {
   const { t, formatError } = useTranslation();
   const startupError = useLockStore((state) => state.startupError);
-  const startApp = useLockStore((state) => state.startApp);
+  const retryStartup = useLockStore((state) => state.retryStartup);
   return (
     <MessageScreen
       icon="alert-circle-outline"
@@ -14,7 +14,7 @@ export function StartupErrorScreen() {
       title={t("lock.startup.title")}
       message={formatError(startupError)}
       actionLabel={t("common.retry")}
-      onAction={() => startApp()}
+      onAction={() => retryStartup()}
       footer={<WipeButton label={t("lock.startup.wipe")} message={t("lock.startup.wipeMessage")} />}
     />
   );
