@@ -17,17 +17,6 @@ export function validateAbsence({ date, hours, note }) {
   return errors;
 }
 
-export function getAbsencePayload({ courseId, studentId, date, hours, excused, note }) {
-  return { courseId, studentId, date, hours, excused, note };
-}
-
-/** The student's entries among `absences`, newest first. */
-export function listStudentAbsences(absences, studentId) {
-  return absences
-    .filter((absence) => absence.studentId === studentId)
-    .sort((first, second) => second.date.localeCompare(first.date));
-}
-
 function sumHours(absences) {
   return absences.reduce((sum, absence) => sum + absence.hours, 0);
 }

@@ -19,12 +19,20 @@ export function summarizeGrades(columns, cells, gradeScale) {
   };
 }
 
+/** The result of summarizeGrades for a student of `gradebook`, with the student's reportGrade. */
+export function summarizeStudent({ course, columns, partialGrades, reportGrades }, studentId) {
+  const summary = summarizeGrades(columns, partialGrades[studentId], course.gradeScale);
+  return { ...summary, reportGrade: reportGrades[studentId]?.value ?? null };
+}
+
+export function listStudentsWithoutReportGrade({ students, reportGrades }) {
+  return students.filter((student) => !student.isFlagged && !reportGrades[student.id]?.value);
+}
+
 /** The { studentId, value } of each empty report grade whose suggestion is neither borderline nor unweighted. */
-export function listApplicableSuggestions({ course, students, columns, partialGrades, reportGrades }) {
-  return students
-    .filter((student) => !student.isFlagged && !reportGrades[student.id]?.value)
-    .flatMap((student) => {
-      const { suggestion, caveats } = summarizeGrades(columns, partialGrades[student.id], course.gradeScale);
-      return suggestion === null || caveats.length > 0 ? [] : { studentId: student.id, value: suggestion };
-    });
+export function listApplicableSuggestions(gradebook) {
+  return listStudentsWithoutReportGrade(gradebook).flatMap((student) => {
+    const { suggestion, caveats } = summarizeStudent(gradebook, student.id);
+    return suggestion === null || caveats.length > 0 ? [] : { studentId: student.id, value: suggestion };
+  });
 }

@@ -21,3 +21,16 @@ export function isAtRisk({ average, reportGrade }, gradeScale) {
 export function suggestWarningGrade({ average, reportGrade }, gradeScale) {
   return getGradeHundredths(reportGrade, gradeScale) === null ? suggestReportGrade(average, gradeScale) : reportGrade;
 }
+
+export function canCreateWarning(course, student) {
+  return course.subject !== null && course.gradeEntryOpen && !course.isFlagged && !student.isFlagged;
+}
+
+/** The gradebooks of the term `termId` in which the student can get a warning. */
+export function listWarningTargets(gradebooks, termId, studentId) {
+  return gradebooks.filter(
+    ({ course, students }) =>
+      course.termId === termId &&
+      students.some((student) => student.id === studentId && canCreateWarning(course, student)),
+  );
+}

@@ -1,0 +1,1 @@
+export { CoursesScreen as default } from "../../../src/screens/courses/CoursesScreen";

@@ -1,0 +1,35 @@
+import { ListRow, Text } from "../../components";
+import { useTranslation } from "../../i18n";
+import { BadgeRow } from "../courses/BadgeRow";
+import { openAbsence } from "../courses/navigation";
+import { StatusBadge } from "../courses/StatusBadge";
+
+/** One entry, as listed in `course`. A class teacher's course also lists the entries of other courses. */
+export function AbsenceRow({ absence, course, student, ...rowProps }) {
+  const { t } = useTranslation();
+  const isEditable = !course.isFlagged && !student.isFlagged;
+  const details = [absence.courseId !== course.id && absence.courseName, absence.note].filter(Boolean);
+
+  return (
+    <ListRow
+      trailing={
+        <Text variant="rowTitle" isTabular>
+          {t("absences.hours", { hours: absence.hours })}
+        </Text>
+      }
+      onPress={isEditable ? () => openAbsence(course.id, absence.id) : undefined}
+      {...rowProps}
+    >
+      <Text variant="metadata" color="textSubtle">
+        <Text variant="metadata" weight="medium" color={absence.excused ? "success" : "failing"}>
+          {t(absence.excused ? "absences.excused" : "absences.unexcused")}
+        </Text>
+        {details.map((detail) => ` · ${detail}`).join("")}
+      </Text>
+      <BadgeRow>
+        {absence.dirty && <StatusBadge status="pending" />}
+        {!absence.isTransferable && <StatusBadge status="notTransferable" />}
+      </BadgeRow>
+    </ListRow>
+  );
+}

@@ -1,0 +1,24 @@
+import { Banner } from "../../components";
+import { formatFullName } from "../../domain/names";
+import { useStudentAbsences } from "../../hooks/useStudentAbsences";
+import { useTranslation } from "../../i18n";
+
+/** The student's other entries on `date`, so that no hour is entered twice. */
+export function SameDayEntries({ termId, student, date, editedAbsenceId }) {
+  const { t } = useTranslation();
+  const { absences, colleagueAbsences } = useStudentAbsences(termId, student.id);
+  const entryTexts = [
+    ...absences
+      .filter((absence) => absence.date === date && absence.id !== editedAbsenceId)
+      .map(({ hours, courseName }) => t("absences.sameDay.ownEntry", { hours, courseName })),
+    ...colleagueAbsences
+      .filter((absence) => absence.date === date)
+      .map(({ hours }) => t("absences.sameDay.colleagueEntry", { hours })),
+  ];
+  if (entryTexts.length === 0) return null;
+  return (
+    <Banner
+      message={t("absences.sameDay.message", { name: formatFullName(student), entries: entryTexts.join(", ") })}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { EmptyState, navigateBack, Screen, ScrollContent } from "../../components";
+import { useTranslation } from "../../i18n";
+
+/** For a course, student or entry that a sync has removed, or that a link names wrongly. */
+export function MissingRecord() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScrollContent>
+        <EmptyState
+          icon="help-outline"
+          title={t("courses.missing.title")}
+          message={t("courses.missing.message")}
+          actionLabel={t("common.back")}
+          onAction={navigateBack}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

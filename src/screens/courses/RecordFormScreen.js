@@ -1,0 +1,35 @@
+import { Banner, Button, FormScreen, IconButton, StackHeader } from "../../components";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useTranslation } from "../../i18n";
+
+/** The frame of the absence and warning forms. A rejected onSave or onDelete is shown, and the fields keep their text. */
+export function RecordFormScreen({ title, subtitle, onSave, onDelete, children }) {
+  const { t, formatError } = useTranslation();
+  const { runAction, isRunning, error } = useAsyncAction((action) => action());
+
+  const header = (
+    <StackHeader title={title} subtitle={subtitle}>
+      {onDelete && (
+        <IconButton
+          icon="trash-outline"
+          color="failing"
+          label={t("common.delete")}
+          disabled={isRunning}
+          onPress={() => runAction(onDelete)}
+        />
+      )}
+    </StackHeader>
+  );
+  const footer = (
+    <>
+      {error && <Banner tone="error" message={formatError(error)} />}
+      <Button label={t("common.save")} isLoading={isRunning} onPress={() => runAction(onSave)} />
+    </>
+  );
+
+  return (
+    <FormScreen header={header} footer={footer}>
+      {children}
+    </FormScreen>
+  );
+}

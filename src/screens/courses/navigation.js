@@ -1,0 +1,36 @@
+import { router } from "expo-router";
+
+// navigate, unlike push, opens a screen only once on a double tap.
+
+export function openCourse(courseId) {
+  router.navigate({ pathname: "/courses/[courseId]", params: { courseId } });
+}
+
+export function openStudent(courseId, studentId) {
+  router.navigate({ pathname: "/courses/[courseId]/students/[studentId]", params: { courseId, studentId } });
+}
+
+export function openNewAbsence(courseId, studentIds) {
+  router.navigate({ pathname: "/courses/[courseId]/absence", params: { courseId, studentIds: studentIds.join(",") } });
+}
+
+export function openAbsence(courseId, absenceId) {
+  router.navigate({ pathname: "/courses/[courseId]/absence", params: { courseId, absenceId } });
+}
+
+export function openNewWarning(courseId, studentId) {
+  router.navigate({ pathname: "/courses/[courseId]/warning", params: { courseId, studentId } });
+}
+
+export function openWarning(courseId, warningId) {
+  router.navigate({ pathname: "/courses/[courseId]/warning", params: { courseId, warningId } });
+}
+
+export function openSignIn() {
+  router.navigate("/sign-in");
+}
+
+export function openSyncTab() {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate("/sync");
+}

@@ -1,0 +1,79 @@
+import { useMemo, useState } from "react";
+
+import { listStudentsWithoutReportGrade } from "../../domain/gradeSummary";
+import { useEditActions } from "../../hooks/useEditActions";
+import { useLayout } from "../../hooks/useLayout";
+import { useTranslation } from "../../i18n";
+import { SegmentToolbar } from "../courses/SegmentToolbar";
+import { TermLockBanner } from "../courses/TermLockBanner";
+import { GradeEntryLayout } from "./entry/GradeEntryLayout";
+import { useGradeEntry } from "./entry/useGradeEntry";
+import { ReportGradeActions } from "./report/ReportGradeActions";
+import { ReportGradeTable } from "./report/ReportGradeTable";
+import { StatusLegend } from "./StatusLegend";
+
+// Below this window height, at normal text size, the actions would leave too few rows beside an open keypad.
+const MIN_HEIGHT_FOR_ACTIONS = 700;
+
+export function ReportGradesSegment({ gradebook, width }) {
+  const { t } = useTranslation();
+  const { height, fontScale, isTablet } = useLayout();
+  const { course, students, reportGrades } = gradebook;
+  const { setReportGrades } = useEditActions();
+  const isReadOnly = course.isFlagged || !course.gradeEntryOpen;
+  const column = useMemo(() => ({ id: "reportGrade", title: t("grades.report.title"), isTransferable: true }), [t]);
+
+  // The filter keeps the students from when it was switched on, so that no row disappears during entry.
+  const [filteredIds, setFilteredIds] = useState(null);
+  const isFiltered = filteredIds !== null && !isReadOnly;
+  const visibleStudents = isFiltered ? students.filter((student) => filteredIds.includes(student.id)) : students;
+  const missingIds = listStudentsWithoutReportGrade(gradebook).map((student) => student.id);
+
+  const entry = useGradeEntry({
+    students: visibleStudents,
+    columns: [column],
+    getCell: ({ studentId }) => reportGrades[studentId],
+    storeEdit: ({ studentId, value }) => setReportGrades(course.id, [{ studentId, value }]),
+  });
+  const isShortWindow = !isTablet && height < MIN_HEIGHT_FOR_ACTIONS * fontScale;
+  const hasActions = !isReadOnly && !(isShortWindow && entry.selection);
+
+  function renderTable(tableWidth) {
+    return (
+      <>
+        <TermLockBanner course={course} />
+        {hasActions && (
+          <SegmentToolbar>
+            <ReportGradeActions
+              gradebook={gradebook}
+              missingCount={missingIds.length}
+              isFiltered={isFiltered}
+              onToggleFilter={() => setFilteredIds(isFiltered ? null : missingIds)}
+              onApplySuggestions={entry.closeKeypad}
+            />
+          </SegmentToolbar>
+        )}
+        <ReportGradeTable
+          gradebook={gradebook}
+          students={visibleStudents}
+          column={column}
+          width={tableWidth}
+          selection={entry.selection}
+          isReadOnly={isReadOnly}
+          onSelect={entry.selectCell}
+        />
+        <StatusLegend cells={Object.values(reportGrades)} />
+      </>
+    );
+  }
+
+  return (
+    <GradeEntryLayout
+      entry={entry}
+      gradebook={gradebook}
+      width={width}
+      isReadOnly={isReadOnly}
+      renderTable={renderTable}
+    />
+  );
+}

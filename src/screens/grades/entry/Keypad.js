@@ -1,0 +1,104 @@
+import { useIsFocused } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar, IconButton, IconSquare, Touchable } from "../../../components";
+import { formatFullName } from "../../../domain/names";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
+import { useBackButton } from "../../../hooks/useBackButton";
+import { useTranslation } from "../../../i18n";
+import { MIN_TOUCH_SIZE, spacing } from "../../../theme";
+import { TableText } from "../TableText";
+import { GradeKeys } from "./GradeKeys";
+
+function SelectionHeader({ entry, hasDoneButton }) {
+  const { t } = useTranslation();
+  const { student, column, selection, studentIndex, studentCount } = entry;
+  const positionText = selection.isAtEnd
+    ? t("grades.keypad.endOfList")
+    : t("grades.keypad.position", { position: studentIndex + 1, studentCount });
+  useAnnouncement(selection.isAtEnd ? positionText : formatFullName(student));
+
+  return (
+    <View style={styles.header}>
+      <Avatar student={student} />
+      <View style={styles.titles}>
+        <TableText variant="rowTitle">{formatFullName(student)}</TableText>
+        <View style={styles.subtitle}>
+          <TableText variant="metadata" color="textSubtle" style={styles.columnTitle}>
+            {column.title}
+          </TableText>
+          <TableText variant="metadata" color={selection.isAtEnd ? "success" : "textSubtle"} style={styles.position}>
+            {`· ${positionText}`}
+          </TableText>
+        </View>
+      </View>
+      <IconButton
+        icon="chevron-up"
+        label={t("grades.keypad.previous")}
+        disabled={studentIndex === 0}
+        onPress={() => entry.moveSelection(-1)}
+      />
+      <IconButton
+        icon="chevron-down"
+        label={t("grades.keypad.next")}
+        disabled={studentIndex === studentCount - 1}
+        onPress={() => entry.moveSelection(1)}
+      />
+      {hasDoneButton && (
+        <Touchable onPress={entry.closeKeypad} style={styles.doneButton}>
+          <TableText variant="rowTitle" color="primary">
+            {t("common.done")}
+          </TableText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+function HintHeader() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <IconSquare icon="create-outline" size={36} />
+      <View style={styles.titles}>
+        <TableText variant="rowTitle">{t("grades.keypad.hintTitle")}</TableText>
+        <TableText variant="metadata" color="textSubtle" numberOfLines={2}>
+          {t("grades.keypad.hint")}
+        </TableText>
+      </View>
+    </View>
+  );
+}
+
+function BackButtonHandler({ onPress }) {
+  useBackButton(onPress);
+  return null;
+}
+
+export function Keypad({ entry, gradeScale, hasDoneButton, style }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  return (
+    <View role="group" aria-label={t("grades.keypad.title")} style={[styles.keypad, style]}>
+      {entry.selection ? <SelectionHeader entry={entry} hasDoneButton={hasDoneButton} /> : <HintHeader />}
+      {entry.selection && isFocused && <BackButtonHandler onPress={entry.closeKeypad} />}
+      <GradeKeys
+        gradeScale={gradeScale}
+        canEnter={entry.selection?.isAtEnd === false}
+        canUndo={entry.canUndo}
+        onEnter={entry.enterValue}
+        onUndo={entry.undoEntry}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { padding: spacing.xs, paddingBottom: spacing.sm },
+  header: { minHeight: 52, flexDirection: "row", alignItems: "center", paddingLeft: spacing.sm },
+  titles: { flex: 1, marginLeft: spacing.sm },
+  subtitle: { flexDirection: "row", gap: spacing.xs },
+  columnTitle: { flexShrink: 1 },
+  position: { flexShrink: 0 },
+  doneButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet } from "react-native";
+
+import { Banner } from "../../../components";
+import { formatFullName } from "../../../domain/names";
+import { useTranslation } from "../../../i18n";
+import { spacing } from "../../../theme";
+
+export function SaveFailureBanner({ failures, students, onRetry }) {
+  const { t, formatError } = useTranslation();
+  if (failures.length === 0) return null;
+  const names = students
+    .filter((student) => failures.some(({ edit }) => edit.studentId === student.id))
+    .map(formatFullName)
+    .join(", ");
+  return (
+    <Banner
+      tone="error"
+      message={`${t("grades.notSaved", { names })} ${formatError(failures[0].error)}`}
+      actionLabel={t("common.retry")}
+      onAction={onRetry}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { margin: spacing.sm },
+});

@@ -1,0 +1,45 @@
+import { useRef, useState } from "react";
+
+function excludeCell(failures, { studentId, columnId }) {
+  return failures.filter(({ edit }) => edit.studentId !== studentId || edit.columnId !== columnId);
+}
+
+/**
+ * Stores edits, each { studentId, columnId, value }, and keeps their undo history. An edit that could not be stored
+ * stays in `failures`, as { edit, error }, until its cell is edited again.
+ */
+export function useGradeEdits({ getCell, storeEdit, onFailure }) {
+  const inverseEdits = useRef([]);
+  const [canUndo, setCanUndo] = useState(false);
+  const [failures, setFailures] = useState([]);
+
+  async function saveEdit(edit) {
+    setFailures((current) => excludeCell(current, edit));
+    try {
+      await storeEdit(edit);
+    } catch (error) {
+      setFailures((current) => [...excludeCell(current, edit), { edit, error }]);
+      onFailure();
+    }
+  }
+
+  function applyEdit(edit) {
+    inverseEdits.current.push({ ...edit, value: getCell(edit)?.value ?? null });
+    setCanUndo(true);
+    saveEdit(edit);
+  }
+
+  /** Returns the edit that restores the previous value, or undefined when the history is empty. */
+  function undoLastEdit() {
+    const inverseEdit = inverseEdits.current.pop();
+    setCanUndo(inverseEdits.current.length > 0);
+    if (inverseEdit) saveEdit(inverseEdit);
+    return inverseEdit;
+  }
+
+  function retryFailures() {
+    failures.forEach(({ edit }) => saveEdit(edit));
+  }
+
+  return { canUndo, failures, applyEdit, undoLastEdit, retryFailures };
+}

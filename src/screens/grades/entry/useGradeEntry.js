@@ -1,0 +1,70 @@
+import { useCallback } from "react";
+
+import { playErrorHaptic, playLightHaptic, useSnackbar } from "../../../components";
+import { useGradeEdits } from "./useGradeEdits";
+import { useSelection } from "./useSelection";
+
+/**
+ * The state and actions of keypad entry. `students` are the rows in order, getCell({ studentId, columnId }) reads a
+ * cell, and storeEdit({ studentId, columnId, value }) resolves when the value is stored.
+ */
+export function useGradeEntry({ students, columns, getCell, storeEdit }) {
+  const { hideSnackbar } = useSnackbar();
+  const { selection, setSelection, getSelection } = useSelection();
+  const { applyEdit, undoLastEdit, ...edits } = useGradeEdits({ getCell, storeEdit, onFailure: interruptEntry });
+
+  const editableStudents = students.filter((student) => !student.isFlagged);
+  const findStudentIndex = (studentId) => editableStudents.findIndex((student) => student.id === studentId);
+  const studentIndex = findStudentIndex(selection?.studentId);
+  // A sync can remove the selected student or column.
+  const column = studentIndex < 0 ? undefined : columns.find(({ id }) => id === selection.columnId);
+
+  const selectCell = useCallback(
+    (studentId, columnId) => {
+      // The snackbar would cover the keypad.
+      hideSnackbar();
+      setSelection({ studentId, columnId, isAtEnd: false });
+    },
+    [hideSnackbar, setSelection],
+  );
+
+  function interruptEntry() {
+    playErrorHaptic();
+    setSelection(null);
+  }
+
+  /** After the last student the value keys are off, so that one tap too many overwrites nothing. */
+  function moveSelection(rowOffset) {
+    const { studentId, columnId } = getSelection();
+    const nextStudent = editableStudents[findStudentIndex(studentId) + rowOffset];
+    setSelection({ studentId: nextStudent?.id ?? studentId, columnId, isAtEnd: !nextStudent && rowOffset > 0 });
+  }
+
+  function enterValue(value) {
+    const target = getSelection();
+    if (target === null || target.isAtEnd) return;
+    playLightHaptic();
+    applyEdit({ studentId: target.studentId, columnId: target.columnId, value });
+    moveSelection(1);
+  }
+
+  function undoEntry() {
+    const restoredCell = undoLastEdit();
+    if (restoredCell) selectCell(restoredCell.studentId, restoredCell.columnId);
+  }
+
+  return {
+    ...edits,
+    selection: column ? selection : null,
+    student: column && editableStudents[studentIndex],
+    column,
+    studentIndex,
+    studentCount: editableStudents.length,
+    getCell,
+    selectCell,
+    moveSelection,
+    enterValue,
+    undoEntry,
+    closeKeypad: () => setSelection(null),
+  };
+}

@@ -1,0 +1,103 @@
+import { useMemo, useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
+
+import { useLayout } from "../../../hooks/useLayout";
+import { getTableScale } from "../TableText";
+import { useScrollIntoView } from "../useScrollIntoView";
+import { GridColumn } from "./GridColumn";
+import { GridHeader } from "./GridHeader";
+import { calculateGridMetrics } from "./gridMetrics";
+import { GridRow } from "./GridRow";
+
+/**
+ * Names and averages are outside the horizontal list, and the header is outside the vertical one, so the pinned parts
+ * never move. The columns are a FlatList, whose getItemLayout gives the exact offsets that the header relies on;
+ * FlashList estimates the offsets of items that it has not measured.
+ */
+export function GradeGrid({ gradebook, width, selection, onSelect }) {
+  const { course, students, columns, partialGrades } = gradebook;
+  const { fontScale } = useLayout();
+  const metrics = useMemo(
+    () => calculateGridMetrics({ width, columnCount: columns.length, scale: getTableScale(fontScale) }),
+    [width, columns.length, fontScale],
+  );
+
+  const rowListRef = useRef(null);
+  const scrollY = useRef(0);
+  const handleRowListLayout = useScrollIntoView({
+    selection,
+    index: students.findIndex((student) => student.id === selection?.studentId),
+    itemSize: metrics.rowHeight,
+    lookaheadSize: metrics.rowHeight,
+    getOffset: () => scrollY.current,
+    scrollToOffset: (y) => rowListRef.current.scrollTo({ y, animated: false }),
+  });
+
+  const columnListRef = useRef(null);
+  const scrollX = useSharedValue(0);
+  const handleColumnScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const handleColumnListLayout = useScrollIntoView({
+    selection,
+    index: columns.findIndex((column) => column.id === selection?.columnId),
+    itemSize: metrics.columnWidth,
+    dimension: "width",
+    getOffset: () => scrollX.get(),
+    scrollToOffset: (offset) => columnListRef.current.scrollToOffset({ offset, animated: false }),
+  });
+
+  return (
+    <View style={styles.grid}>
+      <GridHeader columns={columns} selectedColumnId={selection?.columnId} metrics={metrics} scrollX={scrollX} />
+      <ScrollView
+        ref={rowListRef}
+        scrollEventThrottle={16}
+        onScroll={(event) => (scrollY.current = event.nativeEvent.contentOffset.y)}
+        onLayout={handleRowListLayout}
+      >
+        {students.map((student) => (
+          <GridRow
+            key={student.id}
+            courseId={course.id}
+            gradeScale={course.gradeScale}
+            student={student}
+            columns={columns}
+            cells={partialGrades[student.id]}
+            isSelected={student.id === selection?.studentId}
+            metrics={metrics}
+          />
+        ))}
+        <View style={[styles.columns, { left: metrics.nameWidth, right: metrics.averageWidth }]}>
+          <Animated.FlatList
+            ref={columnListRef}
+            horizontal
+            data={columns}
+            renderItem={({ item }) => (
+              <GridColumn
+                gradebook={gradebook}
+                column={item}
+                selection={selection}
+                metrics={metrics}
+                onSelect={onSelect}
+              />
+            )}
+            getItemLayout={(_, index) => ({ index, length: metrics.columnWidth, offset: index * metrics.columnWidth })}
+            initialNumToRender={metrics.visibleColumnCount}
+            maxToRenderPerBatch={2}
+            windowSize={7}
+            bounces={false}
+            overScrollMode="never"
+            showsHorizontalScrollIndicator={false}
+            onScroll={handleColumnScroll}
+            onLayout={handleColumnListLayout}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  columns: { position: "absolute", top: 0, bottom: 0 },
+});

@@ -1,0 +1,104 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useRef } from "react";
+import { View } from "react-native";
+
+import { useAbsenceSummaries } from "../../../hooks/useAbsenceSummaries";
+import { useLayout } from "../../../hooks/useLayout";
+import { useTranslation } from "../../../i18n";
+import { createThemedStyles, spacing } from "../../../theme";
+import { getTableScale, TableText } from "../TableText";
+import { useScrollIntoView } from "../useScrollIntoView";
+import { ReportGradeRow } from "./ReportGradeRow";
+
+function calculateTableMetrics(width, scale) {
+  return {
+    rowHeight: Math.round(58 * scale),
+    suggestionWidth: 76 * scale,
+    gradeWidth: 60 * scale,
+    hasAvatars: width >= 375 * scale,
+  };
+}
+
+function TableHeader({ metrics }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <TableText variant="label" color="textSubtle" style={styles.studentTitle}>
+        {t("grades.student")}
+      </TableText>
+      <TableText variant="label" color="textSubtle" align="center" style={{ width: metrics.suggestionWidth }}>
+        {t("grades.suggestion")}
+      </TableText>
+      <TableText variant="label" color="textSubtle" align="center" style={{ width: metrics.gradeWidth }}>
+        {t("grades.report.grade")}
+      </TableText>
+    </View>
+  );
+}
+
+/** `students` are the rows to show, and `column` describes the report grade as a column. */
+export function ReportGradeTable({ gradebook, students, column, width, selection, isReadOnly, onSelect }) {
+  const { course, columns, partialGrades, reportGrades } = gradebook;
+  const absenceSummaries = useAbsenceSummaries(course.id);
+  const { fontScale } = useLayout();
+  const metrics = useMemo(() => calculateTableMetrics(width, getTableScale(fontScale)), [width, fontScale]);
+  const styles = useStyles();
+  const listRef = useRef(null);
+  const handleLayout = useScrollIntoView({
+    selection,
+    index: students.findIndex((student) => student.id === selection?.studentId),
+    itemSize: metrics.rowHeight,
+    lookaheadSize: metrics.rowHeight,
+    getOffset: () => listRef.current.getAbsoluteLastScrollOffset(),
+    scrollToOffset: (offset) => listRef.current.scrollToOffset({ offset, animated: false }),
+  });
+
+  function renderRow({ item: student }) {
+    return (
+      <ReportGradeRow
+        courseId={course.id}
+        partialColumns={columns}
+        partialCells={partialGrades[student.id]}
+        absenceHours={absenceSummaries[student.id].hours}
+        metrics={metrics}
+        student={student}
+        column={column}
+        cell={reportGrades[student.id]}
+        gradeScale={course.gradeScale}
+        isSelected={!isReadOnly && student.id === selection?.studentId}
+        isReadOnly={isReadOnly || student.isFlagged}
+        onSelect={onSelect}
+      />
+    );
+  }
+
+  return (
+    <>
+      <TableHeader metrics={metrics} />
+      <View onLayout={handleLayout} style={styles.list}>
+        <FlashList
+          ref={listRef}
+          data={students}
+          keyExtractor={(student) => student.id}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    flexDirection: "row",
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  studentTitle: { flex: 1 },
+  list: { flex: 1 },
+}));

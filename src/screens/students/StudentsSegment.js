@@ -1,0 +1,37 @@
+import { useState } from "react";
+
+import { EmptyState, SearchField } from "../../components";
+import { formatFullName, matchesSearch } from "../../domain/names";
+import { useTranslation } from "../../i18n";
+import { openStudent } from "../courses/navigation";
+import { SegmentList } from "../courses/SegmentList";
+import { SegmentToolbar } from "../courses/SegmentToolbar";
+import { StudentRow } from "./StudentRow";
+
+export function StudentsSegment({ gradebook: { course, students } }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+
+  return (
+    <>
+      <SegmentToolbar>
+        <SearchField label={t("students.search")} value={query} onChangeText={setQuery} />
+      </SegmentToolbar>
+      <SegmentList
+        items={students.filter((student) => matchesSearch(formatFullName(student), query))}
+        renderRow={(student) => (
+          <StudentRow
+            student={student}
+            subtitle={student.classLabel && t("common.className", { name: student.classLabel })}
+            onPress={() => openStudent(course.id, student.id)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState icon="search-outline" title={t("common.noMatches")} message={t("students.noMatches")} />
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </>
+  );
+}
