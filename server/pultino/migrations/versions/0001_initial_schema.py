@@ -294,6 +294,7 @@ def upgrade() -> None:
         sa.Column("course_id", sa.Text(), nullable=False),
         sa.Column("results_digest", sa.Text(), nullable=False),
         sa.Column("settled_version", sa.BigInteger(), nullable=True),
+        sa.Column("has_missing_cells", sa.Boolean(), nullable=False),
         sa.Column("is_fully_delivered", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["course_id"], ["courses.id"], name=op.f("fk_course_exchange_states_course_id"), ondelete="CASCADE"
