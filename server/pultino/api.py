@@ -8,9 +8,10 @@ from pultino.auth.router import router as auth_router
 from pultino.devices.router import router as devices_router
 from pultino.error_handlers import add_error_handlers
 from pultino.health import router as health_router
-from pultino.middleware import MAX_BODY_BYTES, disable_caching, format_body_limit_errors, require_https
+from pultino.middleware import disable_caching, format_body_limit_errors, require_https
 from pultino.photos.router import router as photos_router
 from pultino.roster.router import router as roster_router
+from pultino.schemas import MAX_BODY_BYTES
 from pultino.seating.router import router as seating_router
 from pultino.sync.router import router as sync_router
 

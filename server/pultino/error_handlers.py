@@ -8,11 +8,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from pultino.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorBody, ErrorCode, describe_validation_errors
-
-ERROR_CODE_BY_FRAMEWORK_STATUS: dict[int, ErrorCode] = {
-    status.HTTP_404_NOT_FOUND: "not_found",
-    status.HTTP_413_CONTENT_TOO_LARGE: "request_too_large",
-}
+from pultino.schemas import MAX_BODY_BYTES
 
 
 def create_error_response(
@@ -20,6 +16,10 @@ def create_error_response(
 ) -> JSONResponse:
     body = ErrorBody(code=code, message=message).model_dump()
     return JSONResponse(body, status_code or STATUS_BY_ERROR_CODE[code], headers)
+
+
+def create_body_limit_response() -> JSONResponse:
+    return create_error_response("request_too_large", f"the device API accepts at most {MAX_BODY_BYTES} bytes per body")
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -33,8 +33,15 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(_: Request, error: HTTPException) -> JSONResponse:
-        code = ERROR_CODE_BY_FRAMEWORK_STATUS.get(error.status_code, "invalid_request")
-        return create_error_response(code, error.detail, error.headers, error.status_code)
+        match error.status_code:
+            case status.HTTP_400_BAD_REQUEST:
+                return create_error_response("invalid_request", error.detail)
+            case status.HTTP_404_NOT_FOUND:
+                return create_error_response("not_found", error.detail)
+            case status.HTTP_413_CONTENT_TOO_LARGE:
+                return create_body_limit_response()
+            case _:
+                return create_error_response("invalid_request", error.detail, error.headers, error.status_code)
 
     # Starlette calls this handler outside all middleware, and then raises the error again for the server's log.
     @app.exception_handler(Exception)

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 NOTIFICATION_CHANNEL = "admin_pages"
 
-Topic = Literal["devices", "sync-log"]
+Topic = Literal["devices", "sync-log", "exchange"]
 
 
 def notify_admin_pages(session: Session, topic: Topic) -> None:

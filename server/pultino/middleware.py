@@ -4,10 +4,8 @@ from fastapi import status
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from pultino.error_handlers import create_error_response
+from pultino.error_handlers import create_body_limit_response, create_error_response
 from pultino.health import HEALTH_PATH
-
-MAX_BODY_BYTES = 2 * 1024 * 1024
 
 
 def require_https(app: ASGIApp) -> ASGIApp:
@@ -47,8 +45,7 @@ def format_body_limit_errors(app: ASGIApp) -> ASGIApp:
             nonlocal is_replaced
             if is_plain_text_413(message):
                 is_replaced = True
-                text = f"the request body is too large; the device API accepts {MAX_BODY_BYTES} bytes"
-                await create_error_response("request_too_large", text)(scope, receive, send)
+                await create_body_limit_response()(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 

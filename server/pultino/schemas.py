@@ -5,6 +5,7 @@ from typing import Annotated
 from pydantic import BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
+MAX_BODY_BYTES = 2 * 1024 * 1024
 MAX_SAFE_JAVASCRIPT_INTEGER = 2**53 - 1
 
 # PostgreSQL stores neither U+0000 nor a lone surrogate. Any pattern makes Pydantic refuse the latter.

@@ -8,6 +8,8 @@ from pultino.settings import Settings
 from tests.support.database import create_temporary_database, get_engine, reset_database
 from tests.support.job_queue import RecordingJobQueue
 
+pytest_plugins = ["tests.support.classroom"]
+
 
 @pytest.fixture(scope="session")
 def database_url():

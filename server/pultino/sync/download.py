@@ -55,7 +55,7 @@ def build_download(session: Session, teacher_id: str, requested_term_id: str | N
         warnings=list_warnings(session, course_ids),
         plans=list_plans(session, teacher_id, student_ids_by_course),
         offered_shares=list_offered_shares(session, teacher_id),
-        late_conflicts=list_late_conflicts(session, teacher_id),
+        late_conflicts=list_late_conflicts(session, teacher_id, course_ids),
         untransferable_record_ids=list_untransferable_record_ids(session, course_ids),
     )
 

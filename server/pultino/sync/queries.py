@@ -1,6 +1,6 @@
 """Queries on versions and late conflicts."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 
 from sqlalchemy.orm import Session
 
@@ -8,6 +8,7 @@ from pultino.bulk import get_table
 from pultino.database import Base
 from pultino.queries import AnySelect, fetch_schemas, select_columns
 from pultino.roster.models import Teacher
+from pultino.roster.scope import match_enrollments
 from pultino.sync.models import LateConflict
 from pultino.sync.schemas import LateConflictSchema
 
@@ -22,10 +23,10 @@ def select_versioned_records(model: type[Base], column_names: Iterable[str]) -> 
     )
 
 
-def list_late_conflicts(session: Session, teacher_id: str) -> list[LateConflictSchema]:
+def list_late_conflicts(session: Session, teacher_id: str, course_ids: Collection[str]) -> list[LateConflictSchema]:
     statement = (
         select_columns(LateConflict, LateConflictSchema.model_fields)
-        .where(LateConflict.teacher_id == teacher_id)
+        .where(LateConflict.teacher_id == teacher_id, match_enrollments(LateConflict, course_ids))
         .order_by(LateConflict.created_at, LateConflict.id)
     )
     return fetch_schemas(session, LateConflictSchema, statement)

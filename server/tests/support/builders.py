@@ -1,5 +1,6 @@
 """Row builders. Each commits its row and returns the model; keyword arguments override any column."""
 
+import asyncio
 from datetime import date
 from itertools import count
 from uuid import uuid4
@@ -8,11 +9,14 @@ from pultino.absences.models import Absence
 from pultino.auth.hashing import hash_text
 from pultino.devices.models import Device
 from pultino.grades.models import PartialColumn, PartialGrade, ReportGrade
+from pultino.photos.storage import store_photo
 from pultino.roster.models import Course, CourseAssignment, Enrollment, Student, Teacher, Term
 from pultino.school.service import get_school
 from pultino.seating.models import SeatingPlan
+from pultino.sync.models import LateConflict
 from pultino.sync.records import RecordWrite, write_records
 from pultino.warning_notices.models import WarningNotice
+from tests.support.images import JPEG_PHOTO
 from tests.support.payloads import build_absence_payload, build_plan_payload, build_warning_payload
 
 DEVICE_SECRET = "0123456789abcdef" * 4
@@ -125,3 +129,35 @@ def create_plan(session, course, owner, students=(), **fields):
     plan_id = uuid4()
     save_record(session, "seatingPlan", plan_id, course.id, build_plan_payload(course, students, **fields), owner)
     return session.get(SeatingPlan, plan_id)
+
+
+def create_late_conflict(session, column, student, teacher, value="2"):
+    references = {"teacher_id": teacher.id, "course_id": column.course_id, "student_id": student.id}
+    record_id = f"{column.id}:{student.id}"
+    return save_row(
+        session, LateConflict(id=uuid4(), entity="partialGrade", record_id=record_id, value=value, **references)
+    )
+
+
+def create_photo(session, settings, student):
+    photo_version = asyncio.run(store_photo(settings.photo_directory, student.id, JPEG_PHOTO))
+    return update_row(session, student, photo_version=photo_version, photo_source="school_system")
+
+
+def deactivate_enrollment(session, course, student):
+    return update_row(session, session.get_one(Enrollment, (course.id, student.id)), is_active=False)
+
+
+def override_access(session, course, teacher, has_access):
+    session.merge(CourseAssignment(course_id=course.id, teacher_id=teacher.id, access_override=has_access))
+    session.commit()
+
+
+def create_student_records(session, course, column, student, teacher):
+    """Create one record of each kind that refers to a student."""
+    create_partial_grade(session, column, student, "5", teacher)
+    create_report_grade(session, course, student, "5", teacher)
+    create_absence(session, course, student, teacher)
+    create_warning(session, course, student, teacher)
+    create_plan(session, course, teacher, [student])
+    create_late_conflict(session, column, student, teacher)

@@ -1,12 +1,14 @@
 """Temporary databases on the PostgreSQL server of DATABASE_URL."""
 
 import os
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from uuid import uuid4
 
+import psycopg
 from sqlalchemy import NullPool, create_engine, event, make_url, text
 
 from pultino.database import Base
+from pultino.live_updates import NOTIFICATION_CHANNEL
 from pultino.migrations import migrate_database
 from pultino.school.models import SCHOOL_ID
 
@@ -56,3 +58,13 @@ def record_statements(session_factory):
         yield statements
     finally:
         event.remove(engine, "after_cursor_execute", append_statement)
+
+
+@contextmanager
+def listen_for_topics(database_url):
+    """Yield an iterator over the topics of the live updates that are committed from now on."""
+    libpq_url = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+    with psycopg.connect(libpq_url, autocommit=True) as connection:
+        connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
+        with closing(connection.notifies(timeout=30)) as notifications:
+            yield (notification.payload for notification in notifications)

@@ -1,0 +1,124 @@
+import pytest
+from sqlalchemy import event, text
+
+from tests.support import builders
+from tests.support.database import get_engine
+from tests.support.device_client import get_error
+
+
+def list_course_ids(download):
+    return [course["id"] for course in download["courses"]]
+
+
+def test_download_has_only_the_assigned_courses(device_client, session, term, teacher, colleague):
+    own_courses = [builders.create_course(session, term, [teacher]) for _ in range(2)]
+    for _ in range(8):
+        builders.create_course(session, term, [colleague])
+
+    assert list_course_ids(device_client.download_term()) == [course.id for course in own_courses]
+
+
+def test_access_override_replaces_the_imported_assignment(device_client, session, term, course, teacher):
+    added_course = builders.create_course(session, term)
+    builders.override_access(session, added_course, teacher, has_access=True)
+    builders.override_access(session, course, teacher, has_access=False)
+
+    assert list_course_ids(device_client.download_term()) == [added_course.id]
+
+
+def test_inactive_course_is_left_out(device_client, session, course):
+    builders.update_row(session, course, is_active=False)
+
+    assert list_course_ids(device_client.download_term()) == []
+
+
+def test_download_is_empty_before_the_first_import(device_client):
+    download = device_client.download_term()
+
+    assert (download["termId"], download["terms"], download["courses"]) == (None, [], [])
+
+
+def test_download_defaults_to_the_current_term(device_client, session, term):
+    builders.create_term(session, half=2, is_current=False)
+
+    assert device_client.download_term()["termId"] == term.id
+
+
+def test_term_parameter_selects_an_offered_term(device_client, session, course, teacher):
+    past_term = builders.create_term(session, school_year="2025/26", is_current=False)
+    past_course = builders.create_course(session, past_term, [teacher])
+
+    assert list_course_ids(device_client.download_term(term=past_term.id)) == [past_course.id]
+
+
+def test_term_that_is_not_offered_is_refused(device_client, session, term):
+    builders.update_row(session, term, is_offered=False)
+
+    assert get_error(device_client.request_download(term=term.id)) == (404, "not_found")
+
+
+def test_write_during_a_download_is_not_in_its_snapshot(app, device_client, session, column, student):
+    builders.create_partial_grade(session, column, student, "3")
+
+    @event.listens_for(get_engine(app.state.session_factory), "before_cursor_execute", named=True)
+    def write_before_grades_are_read(statement, **_):
+        if "FROM partial_grades" in statement:
+            builders.create_partial_grade(session, column, student, "5")
+
+    download = device_client.download_term()
+
+    assert download["partialGrades"][0]["value"] == "3"
+    assert session.scalar(text("SELECT value FROM partial_grades")) == "5"
+
+
+def test_unchanged_term_is_a_304_without_a_body(device_client, course):
+    etag = device_client.request_download().headers["ETag"]
+
+    response = device_client.request_download(etag)
+
+    assert (response.status_code, response.content, response.headers["ETag"]) == (304, b"", etag)
+
+
+@pytest.mark.parametrize(
+    "statement",
+    [
+        "UPDATE partial_grades SET value = '1'",
+        "UPDATE partial_columns SET weight_percent = 10",
+        "UPDATE students SET last_name = 'Roth'",
+        "UPDATE terms SET grade_entry_open = false",
+        "UPDATE school SET exposes_photos = true",
+    ],
+)
+def test_etag_changes_with_the_body(device_client, session, column, student, statement):
+    builders.create_partial_grade(session, column, student, "3")
+    etag = device_client.request_download().headers["ETag"]
+    session.execute(text(statement))
+    session.commit()
+
+    assert device_client.request_download(etag).status_code == 200
+
+
+def test_etag_does_not_depend_on_the_physical_row_order(device_client, session, term, teacher):
+    students = [builders.create_student(session) for _ in range(3)]
+    course = builders.create_course(session, term, [teacher], students)
+    column = builders.create_column(session, course)
+    for student in students:
+        builders.create_student_records(session, course, column, student, teacher)
+    etag = device_client.request_download().headers["ETag"]
+    # PostgreSQL stores an updated row after the others.
+    for table in ("enrollments", "partial_grades", "report_grades", "absences", "warning_notices"):
+        session.execute(text(f"UPDATE {table} SET course_id = course_id WHERE student_id = '{students[0].id}'"))
+    session.commit()
+
+    assert device_client.request_download(etag).status_code == 304
+
+
+def test_download_is_compressed(device_client, column):
+    assert device_client.request_download().headers["Content-Encoding"] == "gzip"
+
+
+def test_download_records_the_devices_last_sync(device_client, session, device):
+    device_client.download_term()
+
+    session.refresh(device)
+    assert device.last_sync_at > device.paired_at
