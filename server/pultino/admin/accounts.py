@@ -1,5 +1,7 @@
 """Administrator accounts and their passwords."""
 
+from threading import BoundedSemaphore
+
 from passlib.context import CryptContext
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
@@ -10,6 +12,8 @@ MIN_PASSWORD_LENGTH = 12
 MAX_PASSWORD_LENGTH = 200
 
 password_context = CryptContext(schemes=["argon2"])
+# Each check takes 64 MiB, and the login needs no session.
+verification_semaphore = BoundedSemaphore(2)
 
 
 class AccountError(ValueError):
@@ -63,4 +67,5 @@ def verify_password(administrator: Administrator | None, password: str) -> bool:
     """Check the password. Without an administrator, passlib checks a dummy hash, so timing reveals no username."""
     if len(password) > MAX_PASSWORD_LENGTH:
         return False
-    return password_context.verify(password, administrator.password_hash if administrator else None)
+    with verification_semaphore:
+        return password_context.verify(password, administrator.password_hash if administrator else None)

@@ -38,7 +38,6 @@ ActionKind = Literal[
     "student_exported",
     "access_granted",
     "access_removed",
-    "access_reset",
     "exposure_enabled",
     "exposure_disabled",
     "connection_saved",
@@ -46,7 +45,8 @@ ActionKind = Literal[
     "absence_mode_changed",
     "account_mapped",
     "account_unmapped",
-    "unknown_outcome_dismissed",
+    "absence_total_confirmed",
+    "absence_total_resent",
     "licence_saved",
 ]
 

@@ -1,0 +1,77 @@
+"""Search and paging of long lists."""
+
+import math
+import re
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from typing import Annotated, Any
+
+from pydantic import BaseModel, Field, StringConstraints
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, func, select, true
+from sqlalchemy.orm import Session
+
+from pultino.queries import AnySelect
+from pultino.schemas import StorableText
+
+PAGE_SIZE = 25
+
+AnyRow = Row[*tuple[Any, ...]]
+# The empty string means that the filter is not set.
+FilterValue = Annotated[StorableText, StringConstraints(max_length=200)]
+
+
+class ListFilters(BaseModel):
+    search: FilterValue = ""
+    page: int = Field(default=1, ge=1)
+
+    @property
+    def is_narrowed(self) -> bool:
+        """Whether an empty list may be the result of the search or a filter."""
+        return bool(self.model_dump(exclude={"page", "term"}, exclude_defaults=True))
+
+
+class TermFilters(ListFilters):
+    term: FilterValue = ""
+
+
+@dataclass(frozen=True)
+class Page:
+    rows: Sequence[AnyRow]
+    number: int
+    total_count: int
+
+    @property
+    def first_position(self) -> int:
+        return (self.number - 1) * PAGE_SIZE + 1
+
+    @property
+    def last_position(self) -> int:
+        return self.first_position + len(self.rows) - 1
+
+
+def count_rows(session: Session, statement: AnySelect) -> int:
+    return session.execute(select(func.count()).select_from(statement.order_by(None).subquery())).scalar_one()
+
+
+def fetch_page(session: Session, statement: AnySelect, page_number: int) -> Page:
+    """Return the requested page, or the last one if page_number is past the end."""
+    total_count = count_rows(session, statement)
+    page_number = min(page_number, max(1, math.ceil(total_count / PAGE_SIZE)))
+    rows = session.execute(statement.limit(PAGE_SIZE).offset((page_number - 1) * PAGE_SIZE)).all()
+    return Page(rows, page_number, total_count)
+
+
+def fold_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
+    return func.lower(func.unaccent(text).collate("und-x-icu"))
+
+
+def match_search(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Match rows in whose columns every word of search occurs, ignoring case and diacritics."""
+    row_text = fold_text(func.concat_ws(" ", *columns))
+    words = search.replace(",", " ").split()
+    return and_(true(), *(func.strpos(row_text, fold_text(word)) > 0 for word in words))
+
+
+def sort_naturally(labels: Iterable[str | None]) -> list[str]:
+    """Sort "9b" before "10a", and drop empty labels."""
+    return sorted(filter(None, labels), key=lambda label: re.sub(r"\d+", lambda digits: digits[0].zfill(8), label))

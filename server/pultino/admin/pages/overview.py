@@ -1,0 +1,30 @@
+from fastapi import APIRouter, Response
+
+from pultino.admin.context import AdminContext
+from pultino.admin.queries.overview import get_set_up_counts
+from pultino.admin.queries.report_grades import get_term_progress
+from pultino.admin.queries.sync_log import select_sync_events
+from pultino.admin.queries.terms import resolve_term_id
+from pultino.jobs.status import get_job_status
+from pultino.roster.models import Term
+from pultino.school_system.status import get_exchange_status
+
+RECENT_SYNC_COUNT = 5
+
+router = APIRouter()
+
+
+@router.get("/")
+def show_overview(context: AdminContext) -> Response:
+    session = context.session
+    term_id = resolve_term_id(session, "")
+    return context.render_page(
+        "overview",
+        term=session.get(Term, term_id),
+        has_valid_licence=context.has_valid_licence,
+        counts=get_set_up_counts(session, term_id),
+        progress=get_term_progress(session, term_id),
+        exchange=get_exchange_status(session),
+        jobs=get_job_status(session),
+        recent_syncs=session.execute(select_sync_events().limit(RECENT_SYNC_COUNT)).all(),
+    )

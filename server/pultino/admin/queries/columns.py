@@ -1,0 +1,61 @@
+from collections import Counter, defaultdict
+from collections.abc import Iterable, Sequence
+from typing import Literal
+
+from sqlalchemy import Select, exists, func, select
+from sqlalchemy.orm import Session
+
+from pultino.admin.queries.courses import CourseFilters, select_courses
+from pultino.bulk import match_any
+from pultino.grades.models import PartialColumn, PartialGrade
+from pultino.roster.models import Course, Term
+from pultino.roster.scope import IS_CLASS_TEACHER_COURSE
+
+HAS_COLUMNS = exists().where(PartialColumn.course_id == Course.id, ~PartialColumn.is_archived)
+
+
+class ColumnFilters(CourseFilters):
+    state: Literal["", "without_columns"] = ""
+
+
+def select_subject_courses(filters: ColumnFilters) -> Select[Course]:
+    statement = select_courses(filters).where(~IS_CLASS_TEACHER_COURSE)
+    return statement.where(~HAS_COLUMNS) if filters.state else statement
+
+
+def get_columns_by_course_id(
+    session: Session, course_ids: Iterable[str], is_archived: bool = False
+) -> defaultdict[str, list[PartialColumn]]:
+    columns = session.scalars(
+        select(PartialColumn)
+        .where(match_any(PartialColumn.course_id, course_ids), PartialColumn.is_archived == is_archived)
+        .order_by(PartialColumn.order, PartialColumn.id)
+    )
+    columns_by_course_id = defaultdict(list)
+    for column in columns:
+        columns_by_course_id[column.course_id].append(column)
+    return columns_by_course_id
+
+
+def count_grades_by_column_id(session: Session, course_id: str) -> Counter[str]:
+    rows = session.execute(
+        select(PartialGrade.column_id, func.count())
+        .where(PartialGrade.course_id == course_id)
+        .group_by(PartialGrade.column_id)
+    )
+    return Counter(dict(rows.all()))
+
+
+def find_source_courses(session: Session, courses: Sequence[Course], previous_term: Term) -> dict[str, Course]:
+    """Return, by course ID, the course of previous_term whose columns the course inherits.
+
+    It has the same subject and year group. Among those, the one with the same name is preferred.
+    """
+    candidates_by_group = defaultdict(list)
+    for candidate in session.scalars(select_courses(CourseFilters(term=previous_term.id)).where(HAS_COLUMNS)):
+        candidates_by_group[candidate.subject, candidate.year_group].append(candidate)
+    return {
+        course.id: next((candidate for candidate in candidates if candidate.name == course.name), candidates[0])
+        for course in courses
+        if (candidates := candidates_by_group[course.subject, course.year_group])
+    }
