@@ -83,7 +83,9 @@ def reset_environment(database_url: DatabaseUrl, data_directory: DataDirectory) 
 def verify_export(school_export: ExportArgument, database_url: DatabaseUrl) -> None:
     """Import a gzipped SVWS export into a temporary database, download as every teacher, and print the counts."""
     with create_temporary_database(database_url) as temporary_url, TemporaryDirectory() as data_directory:
-        options = DevOptions(temporary_url, Path(data_directory), school_export=school_export, reconcile_seconds=3600)
+        options = DevOptions(
+            temporary_url, Path(data_directory), school_export=school_export, reconcile_seconds=3600, prints_mail=False
+        )
         try:
             with run_dev_environment(options) as environment:
                 print(json.dumps(count_downloaded_records(environment)))

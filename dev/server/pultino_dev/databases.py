@@ -6,7 +6,8 @@ from uuid import uuid4
 
 import psycopg
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import make_url, text
+from sqlalchemy import MetaData, delete, make_url, select, text, tuple_
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from pultino.migrations import load_metadata, migrate_database
@@ -60,10 +61,16 @@ def save_database_snapshot(session: Session) -> None:
     session.execute(text("DROP SCHEMA IF EXISTS snapshot CASCADE; CREATE SCHEMA snapshot"))
     for table in load_metadata().sorted_tables:
         session.execute(text(f"CREATE TABLE snapshot.{table.name} AS TABLE {table.name}"))
+    session.execute(text("ANALYZE"))
 
 
 def restore_database_snapshot(session: Session) -> None:
-    table_names = [table.name for table in load_metadata().sorted_tables]
-    session.execute(text(f"TRUNCATE {', '.join(table_names)}"))
-    for table_name in table_names:
-        session.execute(text(f"INSERT INTO {table_name} TABLE snapshot.{table_name}"))
+    """Write only the rows that differ, which is several times faster than reloading every table."""
+    tables = load_metadata().sorted_tables
+    snapshots = {table: table.to_metadata(MetaData(), schema="snapshot") for table in tables}
+    for table in reversed(tables):
+        added_keys = select(*table.primary_key).except_(select(*snapshots[table].primary_key))
+        session.execute(delete(table).where(tuple_(*table.primary_key).in_(added_keys)))
+    for table in tables:
+        upsert = insert(table).from_select(table.columns.keys(), select(snapshots[table]).except_(select(table)))
+        session.execute(upsert.on_conflict_do_update(constraint=table.primary_key, set_=upsert.excluded))

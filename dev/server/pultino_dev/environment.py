@@ -35,6 +35,7 @@ class DevOptions:
     school_export: Path | None = None
     reconcile_seconds: float = 10
     lan_address: str | None = None
+    prints_mail: bool = True
 
     @property
     def svws_state_path(self) -> Path:
@@ -64,7 +65,7 @@ def create_settings(options: DevOptions, api_port: int) -> Settings:
         public_url=f"https://{options.lan_address or 'localhost'}:{api_port}",
         photo_directory=options.data_directory / "photos",
         # These two only enable the outbox. TerminalMailer connects to no host.
-        smtp_host="localhost",
+        smtp_host="localhost" if options.prints_mail else None,
         mail_sender="pultino@lindenberg.example",
         mail_language="en",
     )
