@@ -1,18 +1,29 @@
-/** The network adapter with a switch in place of the device's connection state. */
-export function createSwitchableNetwork() {
+import { createTransportError } from "../fake-server/transportErrors";
+
+/** Returns the network and httpAdapter adapters. After network.setConnected(false), no request reaches sendRequest. */
+export function createSwitchableNetwork(sendRequest) {
   const listeners = new Set();
   let isConnected = true;
   return {
-    checkConnection: async () => isConnected,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
+    network: {
+      checkConnection: async () => isConnected,
+      subscribe(listener) {
+        listeners.add(listener);
+        return () => {
+          listeners.delete(listener);
+        };
+      },
+      setConnected(nextIsConnected) {
+        isConnected = nextIsConnected;
+        listeners.forEach((listener) => listener(isConnected));
+      },
     },
-    setConnected(nextIsConnected) {
-      isConnected = nextIsConnected;
-      listeners.forEach((listener) => listener(isConnected));
+
+    async httpAdapter(config) {
+      if (!isConnected) {
+        throw createTransportError("offline", config);
+      }
+      return sendRequest(config);
     },
   };
 }

@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { createElement } from "react";
-import { createTransportError } from "../../dev/fake-server/transportErrors";
 import { createSwitchableNetwork } from "../../dev/adapters/createSwitchableNetwork";
 import { createTestDatabase } from "./adapters/createTestDatabase";
 import { createTestPhotoFiles, createTestSecureStore } from "./adapters/createTestStorage";
@@ -12,7 +11,6 @@ function DatePicker({ value, onChange, label }) {
 
 /** The adapters of one simulated device. Its storage lasts as long as the returned object. */
 export function createTestAdapters({ httpAdapter } = {}) {
-  const network = createSwitchableNetwork();
   return {
     database: createTestDatabase(),
     secureStore: createTestSecureStore(),
@@ -21,13 +19,7 @@ export function createTestAdapters({ httpAdapter } = {}) {
       getRandomBytes: async (byteCount) => new Uint8Array(randomBytes(byteCount)),
       createUuid: () => randomUUID(),
     },
-    network,
-    async httpAdapter(config) {
-      if (!(await network.checkConnection())) {
-        throw createTransportError("offline", config);
-      }
-      return httpAdapter(config);
-    },
+    ...createSwitchableNetwork(httpAdapter),
     deviceInfo: {
       describeDevice: async () => ({ deviceName: "Test phone", appVersion: "1.0.0", platformIdentifier: "test-phone" }),
     },

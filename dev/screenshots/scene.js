@@ -1,0 +1,31 @@
+import path from "node:path";
+import { expect, test } from "@playwright/test";
+import { createPreviewDevice } from "../playwright/createPreviewDevice";
+import { findAccessibilityViolations } from "../playwright/findAccessibilityViolations";
+
+// Animations driven by JavaScript give no signal when they end.
+const ANIMATION_DURATION_MS = 400;
+// Scrolling with the keyboard is a concern of browsers only.
+const BROWSER_ONLY_RULES = ["scrollable-region-focusable"];
+
+export { expect };
+
+/** A Playwright test whose `app` is a preview device on the demo school, with captureScreen(name). */
+export const scene = test.extend({
+  screenshotDirectory: ["", { option: true }],
+
+  async app({ page, locale, screenshotDirectory }, provideFixture, testInfo) {
+    const device = await createPreviewDevice(page, { language: locale });
+
+    async function captureScreen(name) {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      const fileName = `${path.basename(testInfo.file, ".js")}-${name}.${testInfo.project.name}.png`;
+      await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
+      const violations = await findAccessibilityViolations(page, { disabledRules: BROWSER_ONLY_RULES });
+      expect.soft(violations, `accessibility violations in ${fileName}`).toEqual([]);
+    }
+
+    await provideFixture({ ...device, captureScreen });
+    expect(device.pageErrors).toEqual([]);
+  },
+});
