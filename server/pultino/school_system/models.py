@@ -75,6 +75,7 @@ class CourseExchangeState(Base):
     course_id: Mapped[CourseId] = mapped_column(primary_key=True)
     results_digest: Mapped[str]
     settled_version: Mapped[Version | None]
+    has_missing_cells: Mapped[bool]
     is_fully_delivered: Mapped[bool]
 
 

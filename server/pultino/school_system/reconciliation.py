@@ -6,16 +6,17 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session, sessionmaker
 
 from pultino.bulk import upsert_rows
+from pultino.live_updates import notify_admin_pages
 from pultino.school.models import SCHOOL_ID
 from pultino.school_system.absence_exchange import merge_absence_totals
 from pultino.school_system.changed_courses import merge_changed_courses
 from pultino.school_system.connection import SchoolSystemFactory, open_school_system
+from pultino.school_system.course_states import mark_delivered_courses
 from pultino.school_system.details_import import import_student_details
 from pultino.school_system.errors import SchoolSystemError
 from pultino.school_system.models import LastExchange
 from pultino.school_system.protocol import FieldWrite, SchoolSystem
 from pultino.school_system.roster_import import import_roster
-from pultino.school_system.status import mark_delivered_courses
 from pultino.settings import Settings
 
 ADVISORY_LOCK_KEY = int.from_bytes(b"exchange")
@@ -100,3 +101,4 @@ def require_same_school(session: Session, school_number: str) -> None:
 def update_last_exchange(session_factory: sessionmaker[Session], **columns: object) -> None:
     with session_factory.begin() as session:
         upsert_rows(session, LastExchange, [{"id": SCHOOL_ID, **columns}])
+        notify_admin_pages(session, "exchange")

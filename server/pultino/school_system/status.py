@@ -4,15 +4,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, any_, exists, func, select, update
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
-from pultino.bulk import get_table
 from pultino.roster.models import Course, Student, Teacher
 from pultino.school.models import SCHOOL_ID
-from pultino.school_system.changed_courses import IS_SETTLED_COURSE_STATE
+from pultino.school_system.course_states import MAY_HAVE_UNDELIVERED_VALUES, build_course_filter
 from pultino.school_system.errors import SchoolSystemErrorCode
-from pultino.school_system.models import CourseExchangeState, LastExchange
+from pultino.school_system.models import LastExchange
 from pultino.school_system.undelivered_values import select_undelivered_values
 from pultino.school_system.unknown_outcomes import select_unknown_outcomes
 
@@ -31,7 +30,7 @@ class ExchangeStatus:
 
 def get_exchange_status(session: Session) -> ExchangeStatus:
     last_exchange = session.get(LastExchange, SCHOOL_ID, populate_existing=True) or LastExchange()
-    is_waiting = select_undelivered_values(match_unchecked_course).c.reason == "waiting"
+    is_waiting = select_undelivered_values(build_course_filter(MAY_HAVE_UNDELIVERED_VALUES)).c.reason == "waiting"
     value_counts = select(func.count().filter(is_waiting), func.count().filter(~is_waiting))
     waiting_count, untransferable_count = session.execute(value_counts).one()
     outcome_count = select(func.count()).select_from(select_unknown_outcomes().subquery())
@@ -58,7 +57,7 @@ def select_untransferable_values(term_id: str | None = None) -> Select[*tuple[An
 
 def select_described_values() -> Select[*tuple[Any, ...]]:
     """Select the columns of select_undelivered_values, with the term ID and the names of course, student and author."""
-    values = select_undelivered_values(match_unchecked_course)
+    values = select_undelivered_values(build_course_filter(MAY_HAVE_UNDELIVERED_VALUES))
     return (
         select(
             values,
@@ -73,21 +72,3 @@ def select_described_values() -> Select[*tuple[Any, ...]]:
         .outerjoin(Teacher, Teacher.id == values.c.author_id)
         .order_by(Course.name, Course.id, Student.last_name, Student.first_name, values.c.entity, values.c.record_id)
     )
-
-
-def mark_delivered_courses(session: Session) -> None:
-    """Record the courses without undelivered values, so that the statements above skip them until they change."""
-    values = select_undelivered_values(match_unchecked_course)
-    undelivered_course_ids = select(values.c.course_id).distinct()
-    session.execute(
-        update(get_table(CourseExchangeState))
-        .where(~CourseExchangeState.is_fully_delivered, CourseExchangeState.course_id.not_in(undelivered_course_ids))
-        .values(is_fully_delivered=True)
-    )
-
-
-def match_unchecked_course(course_id: SQLColumnExpression[str]) -> ColumnElement[bool]:
-    is_delivered = exists().where(IS_SETTLED_COURSE_STATE, CourseExchangeState.is_fully_delivered).correlate(Course)
-    unchecked_course_ids = select(Course.id).where(~is_delivered).correlate(None).scalar_subquery()
-    # Unlike IN, an array lets PostgreSQL use the index on course_id whatever it estimates for the subquery.
-    return course_id == any_(func.array(unchecked_course_ids))

@@ -92,7 +92,7 @@ def select_undelivered_absences(match_course: CourseFilter) -> Select[*tuple[Any
 def select_withdrawn_notices(match_course: CourseFilter) -> Select[*tuple[Any, ...]]:
     return select(
         literal("warning"),
-        cast(WarningNotice.id, Text),
+        cast(WarningNotice.id, Text).label("record_id"),
         WarningNotice.course_id,
         WarningNotice.student_id,
         literal(None, Text),

@@ -29,17 +29,13 @@ POINTS_STAGES = ("SII-2", "SII-3")
 # SchILD's default types "Sek1-KAG" and "Sek1-SomiG" summarise other columns, so they must not count again.
 SUMMARY_TITLE_PATTERN = re.compile(r"-(KA|Somi)G$", re.IGNORECASE)
 
+# A column type ID and an occurrence, counted from 1: one student can have several cells of one type.
+ColumnKey = tuple[int, int]
+
 
 class Member(NamedTuple):
     student: ExportStudent
     enrollment: ExportEnrollment
-
-
-class ColumnKey(NamedTuple):
-    """One student can have several cells of one type. occurrence counts them from 1."""
-
-    column_type_id: int
-    occurrence: int
 
 
 class CourseBuilder:
@@ -122,16 +118,18 @@ class CourseBuilder:
         )
 
     def build_column(self, course_id: str, key: ColumnKey) -> SnapshotColumn:
-        column_type = self.column_types[key.column_type_id]
+        column_type_id, occurrence = key
+        column_type = self.column_types[column_type_id]
         weight = 1.0 if column_type.weight is None else max(column_type.weight, 0.0)
         return SnapshotColumn(
-            id=f"{course_id}_{key.column_type_id}_{key.occurrence}",
-            title=number_repeated_name(column_type.title or str(column_type.id), key.occurrence),
+            id=f"{course_id}_{column_type_id}_{occurrence}",
+            title=number_repeated_name(column_type.title or str(column_type.id), occurrence),
             relative_weight=0.0 if SUMMARY_TITLE_PATTERN.search(column_type.title) else weight,
         )
 
     def get_column_order(self, key: ColumnKey) -> tuple[int, ColumnKey]:
-        return self.column_types[key.column_type_id].order or 0, key
+        column_type_id, _ = key
+        return self.column_types[column_type_id].order or 0, key
 
     def list_year_groups(self, students: Iterable[ExportStudent]) -> list[ExportYearGroup]:
         year_groups = [self.year_groups[key] for key in {student.year_group_id for student in students}]
@@ -146,7 +144,7 @@ def index_cells(enrollment: ExportEnrollment) -> dict[ColumnKey, ExportCell]:
     cells = {}
     for cell in sorted(enrollment.cells, key=lambda cell: cell.id):
         occurrence_counts[cell.column_type_id] += 1
-        cells[ColumnKey(cell.column_type_id, occurrence_counts[cell.column_type_id])] = cell
+        cells[cell.column_type_id, occurrence_counts[cell.column_type_id]] = cell
     return cells
 
 

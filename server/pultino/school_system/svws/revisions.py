@@ -1,33 +1,37 @@
-"""A field's revision is its SVWS timestamp in milliseconds since the epoch."""
+"""A field's revision is its SVWS timestamp as a number of milliseconds."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
 from pydantic import PlainValidator
 
 SVWS_TIME_ZONE = ZoneInfo("Europe/Berlin")
-EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MILLISECOND = timedelta(milliseconds=1)
-# The revision of a field without a timestamp. It is earlier than any edit.
-INITIAL_REVISION = (datetime(2000, 1, 1, tzinfo=UTC) - EPOCH) // MILLISECOND
+# A field without a timestamp has INITIAL_REVISION. Its time is earlier than any edit.
+INITIAL_REVISION = 0
+INITIAL_TIME = datetime.fromisoformat("2000-01-01 00:00:00")
 
 
 def parse_revision(timestamp: object) -> int:
     if timestamp is None:
         return INITIAL_REVISION
-    parsed = datetime.fromisoformat(str(timestamp))
-    local_time = datetime.combine(parsed, parsed.time(), SVWS_TIME_ZONE)
-    # Timestamps have no offset. In the hour that repeats in autumn, one millisecond later could be read as an
-    # hour earlier, and SVWS would skip every write. The hour's last millisecond makes the next revision 03:00.
-    if local_time.hour == 2 and local_time.dst() and not local_time.replace(fold=1).dst():
-        local_time = local_time.replace(minute=59, second=59, microsecond=999_000, fold=1)
-    return (local_time - EPOCH) // MILLISECOND
+    local_time = datetime.fromisoformat(str(timestamp))
+    if local_time.tzinfo is not None:
+        raise ValueError("timestamp must be a local time without an offset")
+    # In the hour that repeats in autumn, SVWS could read one millisecond later as an hour earlier, and would then
+    # skip every write. With that hour's last millisecond as the revision, the next one is the unambiguous 03:00.
+    if local_time.hour == 2 and is_repeated_time(local_time):
+        local_time = local_time.replace(minute=59, second=59, microsecond=999_000)
+    return (local_time - INITIAL_TIME) // MILLISECOND
 
 
 def format_revision(revision: int) -> str:
-    local_time = (EPOCH + revision * MILLISECOND).astimezone(SVWS_TIME_ZONE)
-    return local_time.replace(tzinfo=None).isoformat(" ", "milliseconds")
+    return (INITIAL_TIME + revision * MILLISECOND).isoformat(" ", "milliseconds")
+
+
+def is_repeated_time(local_time: datetime) -> bool:
+    return bool(SVWS_TIME_ZONE.dst(local_time)) and not SVWS_TIME_ZONE.dst(local_time.replace(fold=1))
 
 
 Revision = Annotated[int, PlainValidator(parse_revision)]
