@@ -1,7 +1,8 @@
 import { AppError, SERVER_ERROR_CODES } from "../domain/errors";
 
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
-const CERTIFICATE_PATTERN = /certificate|CertPath|trust anchor|SSLHandshake|SSLPeerUnverified|not verified|CERT_/i;
+const CERTIFICATE_PATTERN =
+  /certificate|Zertifikat|CertPath|trust anchor|SSLHandshake|SSLPeerUnverified|not verified|CERT_/i;
 const TIMEOUT_PATTERN = /ETIMEDOUT|ECONNABORTED|timeout|timed out/i;
 
 /**

@@ -29,7 +29,9 @@ export function createChangeService({ database }) {
   function restoreChange(change) {
     return database.runTransaction(async (transaction) => {
       const changes = await listChangesOfRecords(transaction, [change.recordId]);
-      const isSuperseded = changes.some((other) => other.entity === change.entity && other.state === "pending");
+      const isSuperseded = changes.some(
+        (other) => other.entity === change.entity && (other.state === "pending" || other.id === change.id),
+      );
       if (!isSuperseded) await writeChanges(transaction, [change]);
     });
   }

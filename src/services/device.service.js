@@ -63,8 +63,8 @@ export function createDeviceService({ api, secureItems, random, deviceInfo, wipe
   }
 
   async function unpairAndWipe() {
-    const device = await readPairedDevice();
-    await wipeService.wipeDevice(null);
+    // An unreadable secure store must not prevent the wipe, which is the only way out of that state.
+    const device = await readPairedDevice().finally(() => wipeService.wipeDevice(null));
     return revokeOnServer(device);
   }
 

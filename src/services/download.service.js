@@ -13,7 +13,7 @@ export function createDownloadService({ api, database, random, photoService }) {
   /** After the server was restored from a backup, keeps each stored value that it lacks as a conflict. */
   async function offerLostRecords(transaction, download, downloadedRecords) {
     const termIds = selectRestoredTerms(await listTerms(transaction), download).map((term) => term.id);
-    if (termIds.length === 0) return;
+    if (termIds.length === 0) return [];
     const roster = buildRoster(await readRosterRows(transaction));
     const storedRecords = (await listRecords(transaction)).filter((record) => termIds.includes(record.termId));
     const conflicts = selectLostRecords(storedRecords, downloadedRecords).map((record) => ({
@@ -25,13 +25,14 @@ export function createDownloadService({ api, database, random, photoService }) {
       state: "conflict",
     }));
     await writeChanges(transaction, conflicts);
+    return conflicts;
   }
 
   function storeDownload({ download, etag }) {
     const { teacher, exposure } = download;
     const records = extractRecords(download);
     return database.runTransaction(async (transaction) => {
-      await offerLostRecords(transaction, download, records);
+      const conflicts = await offerLostRecords(transaction, download, records);
       // New exposure settings also change the students of other terms, which then no longer match their ETags.
       if (!isDeepEqual((await readMetadata(transaction)).exposure, exposure)) await clearEtags(transaction);
       await writeMetadata(transaction, { teacher, exposure });
@@ -39,6 +40,7 @@ export function createDownloadService({ api, database, random, photoService }) {
       await replaceRoster(transaction, download);
       await replaceRecords(transaction, download.termId, records);
       await pruneFlaggedRows(transaction);
+      return conflicts;
     });
   }
 
@@ -50,7 +52,8 @@ export function createDownloadService({ api, database, random, photoService }) {
   async function downloadTerm(session, request, observer) {
     const response = await api.downloadTerm(session, request);
     if (response) {
-      await storeDownload(response);
+      const conflicts = await storeDownload(response);
+      observer.reportResults(conflicts.map((conflict) => conflict.state));
       await observer.reloadSnapshot();
     }
     // This also runs after a 304, to complete a deletion that a termination of the app interrupted.

@@ -5,6 +5,7 @@ export const DEFAULT_SETTINGS = {
   language: "system",
   appearance: "system",
   autoLockMinutes: DEFAULT_AUTO_LOCK_MINUTES,
+  showsTeacherView: false,
 };
 
 /** Settings are in the secure store, because the screens before the first PIN and after a wipe need them too. */

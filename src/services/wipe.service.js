@@ -20,7 +20,6 @@ export function createWipeService({ database, secureItems, photoFiles }) {
 
   function announceWipe(notice) {
     abortController.abort();
-    abortController = new AbortController();
     listeners.forEach((listener) => listener(notice));
   }
 
@@ -45,7 +44,9 @@ export function createWipeService({ database, secureItems, photoFiles }) {
         await secureItems.wipeMarker.writeValue({ notice, isComplete: false });
       } finally {
         // A full disk refuses the marker, but it still allows deleting.
-        await eraseStorage(notice);
+        await eraseStorage(notice).finally(() => {
+          abortController = new AbortController();
+        });
       }
     });
   }
@@ -70,7 +71,7 @@ export function createWipeService({ database, secureItems, photoFiles }) {
     finishWipe,
     /** listener(notice) is called when a wipe starts. */
     addWipeListener: (listener) => listeners.push(listener),
-    /** A signal that aborts at the next wipe, so that work which started before it stores and shows nothing after it. */
+    /** Aborts when a wipe starts, so that work which began before its end stores and shows nothing after it. */
     getAbortSignal: () => abortController.signal,
   };
 }

@@ -50,6 +50,7 @@ export function createLockStore({ lockService, screenPrivacy, dataStore, deviceS
       async unlock(pin) {
         if (!(await get().verifyPin(pin))) return false;
         await dataStore.getState().reloadSnapshot();
+        if (get().status === "unset") return false;
         set({ status: "unlocked" });
         if (syncStore.getState().isOnline) deviceStore.getState().checkDeviceStatus();
         return true;

@@ -61,3 +61,7 @@ export function buildStudents(studentCount, fields) {
     ...fields,
   }));
 }
+
+export function syncWithFailingSecondTerm(device) {
+  return syncWithPause(device, "/sync/download", () => device.server.setFault("timeout", { count: 1 }));
+}

@@ -27,7 +27,8 @@ function findClassCourse(roster, termId, studentId) {
 export function locateRecord(roster, record) {
   const { courseId, studentId, columnId } = readReferences(roster, record);
   let course = roster.coursesById[courseId];
-  if (record.entity === "absence" && (!course || course.isFlagged)) {
+  const isEnrolled = findEnrolledStudent(roster, courseId, studentId)?.isFlagged === false;
+  if (record.entity === "absence" && !isEnrolled) {
     course = findClassCourse(roster, record.termId, studentId) ?? course;
   }
   return {

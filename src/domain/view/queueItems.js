@@ -23,6 +23,7 @@ function describeChange(view, change) {
     code: change.code,
     createdAt: change.createdAt,
     isLate: change.isLate ?? false,
+    refusalCode,
     canDiscard: change.state !== "sent",
     canReapply: !isOpenChange(change) && !refusalCode,
     // The discard also deletes the flagged course, student or column that was kept for this change.
@@ -44,7 +45,11 @@ export function describeQueue(view) {
   return {
     openChanges: [...view.overlay.values()].map((change) => describeChange(view, change)),
     refusedChanges: refusedChanges.map((change) => describeChange(view, change)),
-    oldestOpenAt: view.changes.find(isOpenChange)?.createdAt ?? null,
+    oldestOpenAt:
+      view.changes
+        .filter(isOpenChange)
+        .map((change) => change.createdAt)
+        .sort()[0] ?? null,
   };
 }
 

@@ -1,0 +1,77 @@
+import { DEFAULT_COURSE } from "../../dev/fake-server/buildSchool";
+import { createSyncedDevice } from "../support/createTestDevice";
+import {
+  ABSENCE,
+  createDeviceWithGrade,
+  readServerGrade,
+  syncWithFailingSecondTerm,
+  TWO_TERMS,
+  WARNING,
+} from "../support/syncScenarios";
+
+const PREVIOUS_TERM_SCHOOL = { terms: TWO_TERMS, courses: [{ ...DEFAULT_COURSE, termId: "previous-term" }] };
+
+/** Syncs the edits of makeEdits, and then restores the backup from before them. */
+async function loseEditsInRestore(device, makeEdits) {
+  const backup = device.server.createBackup();
+  await makeEdits();
+  await device.runSync();
+  device.server.restoreBackup(backup);
+}
+
+test("a grade that the backup missed is offered once as a conflict", async () => {
+  const device = await createDeviceWithGrade("3");
+  await loseEditsInRestore(device, () => device.setPartialGrade("2"));
+
+  const { summary } = await device.runSync();
+  await device.runSync();
+
+  expect(summary.conflictCount).toBe(1);
+  expect(device.getQueue().refusedChanges).toMatchObject([{ payload: { value: "2" }, serverPayload: { value: "3" } }]);
+});
+
+test("records that the restore lost can all be reapplied", async () => {
+  const device = await createSyncedDevice();
+  await loseEditsInRestore(device, async () => {
+    await device.setPartialGrade("2");
+    await device.actions.saveAbsences([ABSENCE]);
+    await device.actions.saveWarning(WARNING);
+  });
+  await device.runSync();
+
+  for (const { id } of device.getQueue().refusedChanges) await device.actions.reapplyChange(id);
+  await device.runSync();
+
+  expect(readServerGrade(device)).toBe("2");
+  expect(device.server.listRecords("absence")).toMatchObject([{ payload: ABSENCE }]);
+  expect(device.server.listRecords("warning")).toMatchObject([{ payload: WARNING }]);
+});
+
+test("values that the backup has cause no conflict", async () => {
+  const device = await createDeviceWithGrade("3");
+  device.server.restoreBackup(device.server.createBackup());
+
+  await device.runSync();
+
+  expect(device.getQueue().refusedChanges).toEqual([]);
+});
+
+test("the second term is compared too when its first download after the restore fails", async () => {
+  const device = await createSyncedDevice({ school: PREVIOUS_TERM_SCHOOL });
+  await loseEditsInRestore(device, () => device.setPartialGrade("2"));
+  await syncWithFailingSecondTerm(device);
+
+  await device.runSync();
+
+  expect(device.getQueue().refusedChanges).toMatchObject([{ payload: { value: "2" }, serverPayload: null }]);
+});
+
+test("the grades of a term that the restored server lacks are kept", async () => {
+  const device = await createSyncedDevice({ school: PREVIOUS_TERM_SCHOOL });
+  await loseEditsInRestore(device, () => device.setPartialGrade("2"));
+  device.server.school.terms.pop();
+
+  await device.runSync();
+
+  expect(device.getQueue().refusedChanges).toMatchObject([{ payload: { value: "2" }, course: { isFlagged: true } }]);
+});
