@@ -4,7 +4,7 @@ from collections.abc import Collection
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ARRAY, CompoundSelect, Select, Text, any_, bindparam, case, func, select, union
+from sqlalchemy import ARRAY, CompoundSelect, Select, Subquery, Text, any_, bindparam, case, func, select, union
 from sqlalchemy.orm import Session
 
 from pultino.absences.schemas import ExternalAbsenceTotalSchema
@@ -42,11 +42,22 @@ def select_untransferable_record_ids() -> CompoundSelect[str]:
         build_course_filter(is_requested, is_in_past_term, MAY_HAVE_UNDELIVERED_VALUES)
     )
     withdrawn_notices = select_withdrawn_notices(build_course_filter(is_requested)).subquery()
+    hidden_column_ids = select(PartialColumn.id).where(
+        PartialColumn.course_id == any_(COURSE_IDS), PartialColumn.is_hidden | PartialColumn.is_archived
+    )
     return union(
         select_missing_cells(build_course_filter(is_requested, HAS_MISSING_CELLS)).where(~PartialColumn.is_hidden),
-        select(past_values.c.record_id).where(past_values.c.reason == "past_term"),
-        select(withdrawn_notices.c.record_id),
+        select_enrolled_record_ids(withdrawn_notices),
+        select_enrolled_record_ids(past_values).where(
+            past_values.c.reason == "past_term",
+            past_values.c.column_id.is_(None) | past_values.c.column_id.not_in(hidden_column_ids),
+        ),
     )
+
+
+def select_enrolled_record_ids(values: Subquery) -> Select[str]:
+    is_enrollment = (Enrollment.course_id == values.c.course_id) & (Enrollment.student_id == values.c.student_id)
+    return select(values.c.record_id).join_from(values, Enrollment, is_enrollment).where(Enrollment.is_active)
 
 
 @cache

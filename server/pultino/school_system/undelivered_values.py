@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, Subquery, Text, and_, case, cast, exists, func, literal, select, union_all
+from sqlalchemy import Select, Subquery, Text, and_, case, cast, exists, func, literal, null, select, union_all
 
 from pultino.absences.models import Absence
 from pultino.grades.models import PartialColumn
@@ -16,6 +16,7 @@ from pultino.school_system.server_values import (
 )
 from pultino.warning_notices.models import WarningNotice
 
+NO_COLUMN = (null().label("column_id"), null().label("column_title"))
 IS_TRANSFERRED_ABSENCE = exists().where(
     TransferredAbsence.absence_id == Absence.id,
     TransferredAbsence.hours == Absence.hours,
@@ -24,7 +25,7 @@ IS_TRANSFERRED_ABSENCE = exists().where(
 
 
 def select_undelivered_values(match_course: CourseFilter) -> Subquery:
-    """Select entity, record_id, course_id, student_id, column_title, value, author_id and reason.
+    """Select entity, record_id, course_id, student_id, column_id, column_title, value, author_id and reason.
 
     reason is "waiting" for a value that the exchange will transfer. Otherwise it is "local_column", "missing_field",
     "past_term" or "withdrawn". value is null for a cleared field.
@@ -51,6 +52,7 @@ def select_undelivered_fields(match_course: CourseFilter) -> Select[*tuple[Any, 
             func.coalesce(values.c.record_id, cleared_record_id).label("record_id"),
             course_id.label("course_id"),
             student_id.label("student_id"),
+            PartialColumn.id.label("column_id"),
             PartialColumn.title.label("column_title"),
             values.c.grade.label("value"),
             values.c.author_id,
@@ -77,7 +79,7 @@ def select_undelivered_absences(match_course: CourseFilter) -> Select[*tuple[Any
             cast(Absence.id, Text),
             Absence.course_id,
             Absence.student_id,
-            literal(None, Text),
+            *NO_COLUMN,
             cast(Absence.hours, Text),
             Absence.author_id,
             case((~Term.is_current, "past_term"), (Student.is_active, "waiting"), else_="missing_field"),
@@ -95,7 +97,7 @@ def select_withdrawn_notices(match_course: CourseFilter) -> Select[*tuple[Any, .
         cast(WarningNotice.id, Text).label("record_id"),
         WarningNotice.course_id,
         WarningNotice.student_id,
-        literal(None, Text),
+        *NO_COLUMN,
         WarningNotice.grade,
         WarningNotice.author_id,
         literal("withdrawn"),

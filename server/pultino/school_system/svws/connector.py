@@ -91,7 +91,8 @@ class SvwsConnector:
 
 
 def fetch_supported_version(client: SvwsClient) -> str:
-    version = client.fetch_json("/status/version", str)
+    # SVWS-Server serves this route to anyone, so a 403 comes from a proxy.
+    version = client.fetch_json("/status/version", str, error_codes={403: "unexpected_response"})
     match = re.match(r"(\d+)\.(\d+)\.(\d+)", version)
     if match is None:
         raise SchoolSystemError("unexpected_response", "/status/version returned no version number")

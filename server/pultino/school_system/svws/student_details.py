@@ -1,6 +1,5 @@
 """Reads photos, dates of birth and contacts. A route is called only if exposure allows its data."""
 
-import binascii
 import logging
 from base64 import b64decode
 from collections import defaultdict
@@ -90,6 +89,6 @@ class StudentDetailsReader:
 def decode_photo(profile: SvwsStudentProfile) -> bytes | None:
     try:
         return b64decode(profile.photo_base64) or None
-    except binascii.Error:
+    except ValueError:
         logger.warning("Skipped a photo from the school system: not valid Base64")
         return None
