@@ -1,19 +1,16 @@
 """Administrator accounts and their passwords."""
 
-from threading import BoundedSemaphore
-
 from passlib.context import CryptContext
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from pultino.admin.models import Administrator, AdminSession
+from pultino.auth.throttle import reset_attempts
 
 MIN_PASSWORD_LENGTH = 12
 MAX_PASSWORD_LENGTH = 200
 
 password_context = CryptContext(schemes=["argon2"])
-# Each check takes 64 MiB, and the login needs no session.
-verification_semaphore = BoundedSemaphore(2)
 
 
 class AccountError(ValueError):
@@ -22,6 +19,10 @@ class AccountError(ValueError):
 
 def normalize_username(username: str) -> str:
     return username.strip().casefold()
+
+
+def get_throttle_key(username: str) -> str:
+    return f"admin:{normalize_username(username)}"
 
 
 def find_administrator(session: Session, username: str) -> Administrator | None:
@@ -55,17 +56,17 @@ def create_administrator(
 
 
 def reset_password(session: Session, username: str, password: str) -> None:
-    """Set the password and end all of the administrator's sessions."""
+    """Set the password, end all of the administrator's sessions and reset the login throttle."""
     administrator = find_administrator(session, username)
     if administrator is None:
         raise AccountError(f"no administrator has username {username!r}")
     administrator.password_hash = hash_password(password)
     session.execute(delete(AdminSession).where(AdminSession.administrator_id == administrator.id))
+    reset_attempts(session, get_throttle_key(username))
 
 
 def verify_password(administrator: Administrator | None, password: str) -> bool:
     """Check the password. Without an administrator, passlib checks a dummy hash, so timing reveals no username."""
     if len(password) > MAX_PASSWORD_LENGTH:
         return False
-    with verification_semaphore:
-        return password_context.verify(password, administrator.password_hash if administrator else None)
+    return password_context.verify(password, administrator.password_hash if administrator else None)

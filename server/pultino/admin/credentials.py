@@ -4,7 +4,7 @@ import math
 
 from sqlalchemy.orm import Session
 
-from pultino.admin.accounts import find_administrator, normalize_username, verify_password
+from pultino.admin.accounts import find_administrator, get_throttle_key, verify_password
 from pultino.admin.errors import FormError
 from pultino.admin.i18n import translate_plural
 from pultino.admin.models import Administrator
@@ -13,7 +13,7 @@ from pultino.auth.throttle import TooManyAttemptsError, count_attempt, reset_att
 
 def check_credentials(session: Session, username: str, password: str) -> Administrator | None:
     """Return None for wrong credentials. Raises FormError for the field "password" after too many of them."""
-    throttle_key = f"admin:{normalize_username(username)}"
+    throttle_key = get_throttle_key(username)
     try:
         count_attempt(session, throttle_key)
     except TooManyAttemptsError as error:

@@ -1,7 +1,9 @@
 import re
+from collections.abc import AsyncIterator
 from datetime import UTC, datetime
+from typing import Annotated
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Depends, Request, Response
 from fastapi.responses import RedirectResponse
 from pydantic import BaseModel
 from sqlalchemy.orm import Session
@@ -28,6 +30,14 @@ class LoginForm(BaseModel):
     password: str
 
 
+async def limit_password_checks(form: SubmittedForm) -> AsyncIterator[FormData]:
+    yield form
+
+
+# Anyone can start a password check, and each takes 64 MiB. Waiting requests hold no database connection.
+LimitedForm = Annotated[FormData, Depends(limit_password_checks, scope="function", max_concurrency=2)]
+
+
 def authenticate_form(session: Session, form: FormData) -> Administrator:
     credentials = parse_form(LoginForm, form)
     administrator = check_credentials(session, credentials.username, credentials.password)
@@ -42,7 +52,7 @@ def show_login(request: Request) -> Response:
 
 
 @router.post("/login")
-def sign_in(request: Request, form: SubmittedForm, session: DatabaseSession) -> Response:
+def sign_in(request: Request, form: LimitedForm, session: DatabaseSession) -> Response:
     try:
         administrator = authenticate_form(session, form)
     except FormError as error:

@@ -52,6 +52,10 @@ button.navigation-item { justify-content: center; min-width: var(--control-heigh
 
 .snackbar { position: fixed; bottom: 20px; left: 50%; z-index: 6; display: flex; align-items: center; gap: 10px; width: max-content; max-width: min(640px, 100vw - 32px); padding: 12px 16px; translate: -50%; border-radius: var(--card-radius); background: var(--sidebar); box-shadow: 0 8px 24px rgb(15 23 42 / 25%); color: var(--surface); font-weight: 500; pointer-events: none; animation: hide 0s 8s forwards; }
 
+.snackbar.refusal { background: var(--error); }
+
+.connection-error { position: sticky; top: 64px; z-index: 4; }
+
 @keyframes hide { to { visibility: hidden; } }
 
 @media screen and (min-width: 1024px) {

@@ -49,7 +49,7 @@ td > .chips, .multiline { padding-block: 8px; }
 
 .column-editor tr > :first-child { padding-left: 16px; }
 
-.column-editor .cluster { min-height: var(--control-height); }
+.column-editor tr > :last-child { padding-right: 16px; }
 
 .matrix .table-scroller { max-height: max(320px, 100vh - 310px); overflow: auto; scroll-padding: 120px 0 0 220px; }
 

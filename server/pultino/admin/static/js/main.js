@@ -28,6 +28,12 @@ function submitWithoutReload(event) {
   }
 }
 
+function ignoreRepeatedClick(event) {
+  if (event.detail > 1 && event.target.closest("form button")) {
+    event.preventDefault();
+  }
+}
+
 function moveFocusInMatrix(event) {
   const cell = event.target.closest(".matrix td");
   if (cell && event.key in OFFSET_BY_ARROW_KEY) {
@@ -49,6 +55,7 @@ function limitFileSize(input) {
 document.querySelectorAll("form[data-filters]").forEach(filterWhileTyping);
 document.querySelectorAll("input[data-max-bytes]").forEach(limitFileSize);
 document.addEventListener("submit", submitWithoutReload);
+document.addEventListener("click", ignoreRepeatedClick);
 document.addEventListener("keydown", moveFocusInMatrix);
 document.querySelector("[data-print]")?.addEventListener("click", () => window.print());
 document.querySelector("[aria-invalid='true']")?.focus();

@@ -26,22 +26,27 @@ async function fetchDocument(url, options) {
   try {
     const response = await fetch(url, options);
     const nextDocument = new DOMParser().parseFromString(await response.text(), "text/html");
+    if (!nextDocument.querySelector("main")) {
+      throw new Error(`the response with status ${response.status} is not one of our pages`);
+    }
     connectionError.hidden = true;
-    return { response, nextDocument };
+    return { responseUrl: new URL(response.url), nextDocument };
   } catch (error) {
     connectionError.hidden = false;
     throw error;
   }
 }
 
-/** Requests a page and shows its regions. An error page or the login replaces the whole page. */
+/** Requests a page and shows its regions, or the message of an error page. Follows a redirect to the login. */
 export async function updateRegions(url, options = {}, selector = "[data-region]") {
   const requestNumber = ++latestRequestNumber;
-  const { response, nextDocument } = await fetchDocument(url, options);
-  if (!response.ok) {
-    document.body.replaceWith(nextDocument.body);
-  } else if (new URL(response.url).pathname !== location.pathname) {
-    location.assign(response.url);
+  const { responseUrl, nextDocument } = await fetchDocument(url, options);
+  const errorMessage = nextDocument.getElementById("error-message");
+  if (errorMessage) {
+    errorMessage.className = "snackbar refusal";
+    document.getElementById("flash").replaceChildren(errorMessage);
+  } else if (responseUrl.pathname !== location.pathname) {
+    location.assign(responseUrl);
   } else if (requestNumber === latestRequestNumber || options.method === "POST") {
     replaceRegions(nextDocument, selector);
   }

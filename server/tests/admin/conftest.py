@@ -1,0 +1,37 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from pultino.admin.accounts import hash_password
+from pultino.admin.models import Administrator
+from tests.support.admin_client import ADMIN_PASSWORD, ADMIN_USERNAME, AdminClient
+from tests.support.builders import save_row
+
+
+@pytest.fixture
+def settings(settings):
+    return settings.model_copy(update={"smtp_host": "localhost", "mail_sender": "pultino@school.example"})
+
+
+@pytest.fixture(scope="session")
+def password_hash():
+    return hash_password(ADMIN_PASSWORD)
+
+
+@pytest.fixture
+def administrator(session, password_hash):
+    return save_row(
+        session, Administrator(username=ADMIN_USERNAME, display_name="Karin Sommer", password_hash=password_hash)
+    )
+
+
+@pytest.fixture
+def admin_client(client, administrator):
+    signed_in_client = AdminClient(client)
+    signed_in_client.sign_in(follow_redirects=False)
+    return signed_in_client
+
+
+@pytest.fixture
+def anonymous_client(app, settings, administrator):
+    with TestClient(app, base_url=settings.public_url) as test_client:
+        yield AdminClient(test_client)

@@ -1,0 +1,67 @@
+from datetime import date
+
+import pytest
+
+from pultino.admin.labels import EXPOSURE_FIELDS
+from pultino.school.service import get_exposure, get_school
+from tests.support.admin_client import get_field_errors, get_field_value, get_text, select_elements
+from tests.support.builders import update_row, update_school
+
+LICENCE = {"school_name": "Goethe-Gymnasium", "licence_number": "L-17", "valid_until": "2999-07-31"}
+
+
+def test_all_exposure_switches_of_a_new_installation_are_off(admin_client):
+    switches = select_elements(admin_client.open_page("/exposure"), "[role=switch]")
+
+    assert [switch["aria-checked"] for switch in switches] == ["false"] * 5
+
+
+@pytest.mark.parametrize("field_name", EXPOSURE_FIELDS)
+def test_switch_exposes_only_its_field_and_starts_an_exchange(session, admin_client, job_queue, field_name):
+    admin_client.submit_form(f"/exposure/{field_name}", is_on="true")
+
+    assert [name for name, is_exposed in get_exposure(get_school(session)) if is_exposed] == [field_name]
+    assert job_queue.job_names == ["reconcile_school_system"]
+
+
+@pytest.mark.usefixtures("course")
+def test_switching_photos_off_removes_them_from_the_download(session, admin_client, device_client, student):
+    update_school(session, exposes_photos=True)
+    update_row(session, student, photo_version="1")
+
+    admin_client.submit_form("/exposure/photos", is_on="false")
+
+    assert "photoVersion" not in device_client.download_term()["students"][0]
+
+
+def test_licence_is_stored_without_surrounding_spaces(session, admin_client):
+    response = admin_client.submit_form("/licence", **LICENCE | {"licence_number": " L-17 "})
+
+    school = get_school(session)
+    assert (school.licence_number, school.licence_valid_until) == ("L-17", date(2999, 7, 31))
+    assert get_text(response, "main .badge") == "Valid"
+
+
+def test_licence_in_the_past_is_marked_as_expired(admin_client):
+    response = admin_client.submit_form("/licence", **LICENCE | {"valid_until": "2020-07-31"})
+
+    assert get_text(response, "main .badge") == "Expired"
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value", "expected_message"),
+    [
+        ("licence_number", "  ", "Fill in this field."),
+        ("licence_number", "7" * 201, "Use at most 200 characters."),
+        ("valid_until", "2027-02-30", "Enter a valid date."),
+    ],
+    ids=["blank", "too long", "impossible date"],
+)
+def test_refused_licence_says_why_and_keeps_what_was_typed(session, admin_client, field_name, value, expected_message):
+    fields = LICENCE | {field_name: value}
+
+    response = admin_client.submit_form("/licence", **fields)
+
+    assert get_field_errors(response) == {field_name: expected_message}
+    assert {name: get_field_value(response, name) for name in fields} == fields
+    assert get_school(session).name is None
