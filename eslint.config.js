@@ -24,7 +24,7 @@ const boundaryZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(["server", "build", "android", "ios", ".data", "test-results", "**/dist", "**/.expo", "**/*.d.ts"]),
+  globalIgnores(["**/.venv", "build", "android", "ios", ".data", "test-results", "**/dist", "**/.expo", "**/*.d.ts"]),
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: "error" },

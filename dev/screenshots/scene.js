@@ -10,21 +10,23 @@ const BROWSER_ONLY_RULES = ["scrollable-region-focusable"];
 
 export { expect };
 
-/** A Playwright test whose `app` is a preview device on the demo school, with captureScreen(name). */
 export const scene = test.extend({
   screenshotDirectory: ["", { option: true }],
 
-  async app({ page, locale, screenshotDirectory }, provideFixture, testInfo) {
-    const device = await createPreviewDevice(page, { language: locale });
-
-    async function captureScreen(name) {
+  /** captureScreen(name) writes the page as a PNG file and checks it with axe. */
+  async captureScreen({ page, screenshotDirectory }, provideFixture, testInfo) {
+    await provideFixture(async (name) => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       const fileName = `${path.basename(testInfo.file, ".js")}-${name}.${testInfo.project.name}.png`;
       await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
       const violations = await findAccessibilityViolations(page, { disabledRules: BROWSER_ONLY_RULES });
       expect.soft(violations, `accessibility violations in ${fileName}`).toEqual([]);
-    }
+    });
+  },
 
+  /** A preview device on the fake server's demo school. */
+  async app({ page, locale, captureScreen }, provideFixture) {
+    const device = await createPreviewDevice(page, { language: locale });
     await provideFixture({ ...device, captureScreen });
     expect(device.pageErrors).toEqual([]);
   },

@@ -6,6 +6,12 @@ import { PHONE_SIZE, setWindowSize } from "./setWindowSize";
 
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
+jest.mock("expo-constants", () => {
+  const actualModule = jest.requireActual("expo-constants");
+  const constants = { executionEnvironment: "bare", expoConfig: require("../../app.json").expo };
+  return { ...actualModule, __esModule: true, default: constants };
+});
+
 // Without a layout engine FlashList measures nothing and renders no row.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 2000 });
