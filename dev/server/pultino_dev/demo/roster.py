@@ -44,10 +44,16 @@ SUBJECTS = {
     "GE": "History",
     "KU": "Art",
     "SP": "Sport",
+    "L": "Latin",
 }
 COLUMN_WEIGHTS = {"Test 1": 2.5, "Oral": 2.0, "Test 2": 2.5, "Quiz": 1.0, "Project": 2.0}
 # A subject that is not listed has every column.
-COLUMN_TITLES_BY_SUBJECT = {"PH": ("Test 1", "Test 2"), "BI": ("Test 1", "Oral", "Project"), "SP": ()}
+COLUMN_TITLES_BY_SUBJECT = {
+    "PH": ("Test 1", "Test 2"),
+    "BI": ("Test 1", "Oral", "Project"),
+    "SP": (),
+    "L": ("Test 1", "Test 2"),
+}
 UPPER_STAGE_LABEL = "Q1"
 # Label, student count, class teacher, and the teacher of each subject. HAD has exactly two courses.
 CLASSES = (
@@ -58,10 +64,11 @@ CLASSES = (
     ("9a", 26, "NOV", {"M": "NOV", "PH": "ROT", "CH": "DIE", "E": "SAN"}),
     ("9b", 21, "ROT", {"M": "WEB", "PH": "ROT", "D": "LIN", "SP": "CLA"}),
     ("10a", 30, "CLA", {"M": "WEB", "SP": "CLA", "F": "KRA", "GE": "LIN"}),
-    ("10b", 24, "SAN", {"E": "SAN", "CH": "DIE", "KU": "BOE", "M": "NOV"}),
+    ("10b", 24, "SAN", {"E": "SAN", "CH": "DIE", "KU": "BOE", "M": "NOV", "L": "KRA"}),
     (UPPER_STAGE_LABEL, 28, "DIE", {"M": "WEB", "CH": "DIE", "E": "AYD", "GE": "ADL"}),
 )
 UPPER_STAGE_COURSE_SIZE = 19
+ELECTIVE_SIZE_BY_SUBJECT = {"L": 4}
 
 
 def create_roster(random: Random, school_year: int, half: int) -> SvwsSchool:
@@ -88,7 +95,7 @@ def create_roster(random: Random, school_year: int, half: int) -> SvwsSchool:
                 members = random.sample(students, UPPER_STAGE_COURSE_SIZE)
             else:
                 group = builder.add_class_group(school_class, subject, teacher)
-                members = students
+                members = students[: ELECTIVE_SIZE_BY_SUBJECT.get(subject_code)]
             groups[label, subject_code] = group
             column_titles = COLUMN_TITLES_BY_SUBJECT.get(subject_code, tuple(COLUMN_WEIGHTS))
             for student in members:
