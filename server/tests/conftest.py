@@ -2,10 +2,9 @@ import pytest
 from fastapi.testclient import TestClient
 
 from pultino.app import create_app
-from pultino.database import create_session_factory
 from pultino.integrations import Integrations
 from pultino.settings import Settings
-from tests.support.database import create_temporary_database, get_engine, reset_database
+from tests.support.database import create_temporary_database, open_session_factory, reset_database
 from tests.support.job_queue import RecordingJobQueue
 
 pytest_plugins = ["tests.support.classroom"]
@@ -19,9 +18,15 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def shared_session_factory(database_url):
-    factory = create_session_factory(database_url)
-    yield factory
-    get_engine(factory).dispose()
+    with open_session_factory(database_url) as factory:
+        yield factory
+
+
+@pytest.fixture(scope="session")
+def app_session_factory(database_url):
+    """All tests' apps share one engine, so that each statement is compiled once per run."""
+    with open_session_factory(database_url) as factory:
+        yield factory
 
 
 @pytest.fixture
@@ -58,10 +63,10 @@ def integrations(job_queue):
 
 
 @pytest.fixture
-def app(settings, integrations):
+def app(settings, integrations, app_session_factory):
     application = create_app(settings, integrations)
-    yield application
-    get_engine(application.state.session_factory).dispose()
+    application.state.session_factory = app_session_factory
+    return application
 
 
 @pytest.fixture

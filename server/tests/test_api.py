@@ -2,15 +2,13 @@
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import event, make_url
+from sqlalchemy import make_url
 
 from pultino.database import create_session_factory
 from pultino.schemas import MAX_BODY_BYTES
 from tests.support.changes import build_grade_change
-from tests.support.database import get_engine
-from tests.support.device_client import build_session_request, get_error
-
-JSON_HEADERS = {"Content-Type": "application/json"}
+from tests.support.database import listen_to_engine
+from tests.support.device_client import JSON_HEADERS, build_session_request, get_error
 
 
 @pytest.fixture
@@ -26,11 +24,12 @@ def assert_uncached_error(response, expected_status, expected_code):
 
 
 def test_failed_commit_is_a_500_and_not_an_applied_result(app, device_client, column, student):
-    @event.listens_for(get_engine(app.state.session_factory), "commit")
-    def fail_commit(_):
-        raise ConnectionError("Mia Keller")
+    def violate_deferred_constraint(conn):
+        conn.exec_driver_sql("CREATE TEMPORARY TABLE names (name text UNIQUE DEFERRABLE INITIALLY DEFERRED)")
+        conn.exec_driver_sql("INSERT INTO names VALUES ('Mia Keller'), ('Mia Keller')")
 
-    response = device_client.post_changes(build_grade_change(column, student, "2"))
+    with listen_to_engine(app.state.session_factory, "commit", violate_deferred_constraint):
+        response = device_client.post_changes(build_grade_change(column, student, "2"))
 
     assert_uncached_error(response, 500, "server_error")
     assert "Mia Keller" not in response.text

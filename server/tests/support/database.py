@@ -7,7 +7,7 @@ from uuid import uuid4
 import psycopg
 from sqlalchemy import NullPool, create_engine, event, make_url, text
 
-from pultino.database import Base
+from pultino.database import Base, create_session_factory
 from pultino.live_updates import NOTIFICATION_CHANNEL
 from pultino.migrations import migrate_database
 from pultino.school.models import SCHOOL_ID
@@ -45,6 +45,25 @@ def get_engine(session_factory):
 
 
 @contextmanager
+def open_session_factory(database_url):
+    session_factory = create_session_factory(database_url)
+    try:
+        yield session_factory
+    finally:
+        get_engine(session_factory).dispose()
+
+
+@contextmanager
+def listen_to_engine(session_factory, event_name, listener):
+    engine = get_engine(session_factory)
+    event.listen(engine, event_name, listener, named=True)
+    try:
+        yield
+    finally:
+        event.remove(engine, event_name, listener)
+
+
+@contextmanager
 def record_statements(session_factory):
     """Yield a list that receives the SQL text of each statement executed through session_factory."""
     statements = []
@@ -52,12 +71,8 @@ def record_statements(session_factory):
     def append_statement(statement, **_):
         statements.append(statement)
 
-    engine = get_engine(session_factory)
-    event.listen(engine, "after_cursor_execute", append_statement, named=True)
-    try:
+    with listen_to_engine(session_factory, "after_cursor_execute", append_statement):
         yield statements
-    finally:
-        event.remove(engine, "after_cursor_execute", append_statement)
 
 
 @contextmanager

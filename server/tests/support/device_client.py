@@ -1,11 +1,14 @@
 """The requests of one signed-in device."""
 
+import json
 from uuid import uuid4
 
 from pultino.auth.tokens import TOKEN_LIFETIME, Caller, create_token
 from pultino.sync.events import record_sync_event
 from tests.support.builders import DEVICE_SECRET
 from tests.support.school_system import PASSWORD
+
+JSON_HEADERS = {"Content-Type": "application/json"}
 
 
 def build_pair_request(pairing_code, **fields):
@@ -43,7 +46,9 @@ class DeviceClient:
         return self.client.request(method, path, headers=self.headers | (headers or {}), **options)
 
     def post_changes(self, *changes):
-        return self.send_request("POST", "/sync/changes", json={"changes": changes})
+        # json.dumps escapes a lone surrogate, as JSON.stringify does. The client's own encoder raises an error.
+        content = json.dumps({"changes": changes})
+        return self.send_request("POST", "/sync/changes", JSON_HEADERS, content=content)
 
     def upload_changes(self, *changes):
         return self.post_changes(*changes).json()["results"]

@@ -1,8 +1,8 @@
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 from tests.support import builders
-from tests.support.database import get_engine
+from tests.support.database import listen_to_engine
 from tests.support.device_client import get_error
 
 
@@ -60,12 +60,12 @@ def test_term_that_is_not_offered_is_refused(device_client, session, term):
 def test_write_during_a_download_is_not_in_its_snapshot(app, device_client, session, column, student):
     builders.create_partial_grade(session, column, student, "3")
 
-    @event.listens_for(get_engine(app.state.session_factory), "before_cursor_execute", named=True)
     def write_before_grades_are_read(statement, **_):
         if "FROM partial_grades" in statement:
             builders.create_partial_grade(session, column, student, "5")
 
-    download = device_client.download_term()
+    with listen_to_engine(app.state.session_factory, "before_cursor_execute", write_before_grades_are_read):
+        download = device_client.download_term()
 
     assert download["partialGrades"][0]["value"] == "3"
     assert session.scalar(text("SELECT value FROM partial_grades")) == "5"

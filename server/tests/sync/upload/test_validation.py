@@ -1,4 +1,3 @@
-import json
 from uuid import uuid4
 
 import pytest
@@ -30,9 +29,7 @@ def test_rejection_names_the_field_and_its_limit(device_client, course, student)
 def test_text_that_postgresql_cannot_store_rejects_only_its_change(device_client, course, student, note):
     changes = [build_new_absence_change(course, student, note=note), build_new_absence_change(course, student)]
 
-    response = device_client.send_request(
-        "POST", "/sync/changes", {"Content-Type": "application/json"}, content=json.dumps({"changes": changes})
-    )
+    response = device_client.post_changes(*changes)
 
     assert [result["code"] for result in response.json()["results"]] == ["invalid_value", None]
 
