@@ -1,4 +1,4 @@
-"""What the exchange contributes to a device's download. Building a statement takes longer than running it."""
+"""What the exchange contributes to a device's download."""
 
 from collections.abc import Collection
 from functools import cache
@@ -34,6 +34,7 @@ def list_external_absence_totals(session: Session, course_ids: Collection[str]) 
     return [ExternalAbsenceTotalSchema.model_validate(row) for row in rows.mappings()]
 
 
+# The statements are cached because building one takes longer than executing it.
 @cache
 def select_untransferable_record_ids() -> CompoundSelect[str]:
     is_requested = Course.id == any_(COURSE_IDS)

@@ -15,6 +15,22 @@ from pultino.school_system.svws.export_models import (
 )
 from pultino.school_system.svws.revisions import format_revision
 
+# The OpenAPI schema of the import requires these lists. An element in "lehrer" could overwrite that teacher's
+# password for the vendor's grade tool.
+EMPTY_ROOT_LISTS = (
+    "abteilungen",
+    "faecher",
+    "floskelgruppen",
+    "foerderschwerpunkte",
+    "jahrgaenge",
+    "klassen",
+    "lehrer",
+    "lerngruppen",
+    "noten",
+    "teilleistungsarten",
+)
+EMPTY_STUDENT_LISTS = ("ankreuzkompetenzen", "sprachenfolge", "zp10")
+
 # A field ID is "<record kind>:<record ID>:<JSON property>". These are the properties to send, by kind and ID.
 ChangedRecords = dict[tuple[str, int], JsonObject]
 
@@ -51,8 +67,12 @@ def build_absences(record: ExportEnrollment | ExportTermRecord, hours_id: str, u
 
 
 def build_import_body(import_students: list[JsonObject]) -> JsonObject:
-    # An element in "lehrer" could overwrite that teacher's password for the vendor's grade tool.
-    return {"enmRevision": 2, "lehrer": [], "schueler": import_students}
+    return {
+        "enmRevision": 2,
+        **{name: [] for name in EMPTY_ROOT_LISTS},
+        "ankreuzkompetenzen": {"textStufen": [], "kompetenzen": []},
+        "schueler": import_students,
+    }
 
 
 def build_import_students(export: Export, writes: Sequence[FieldWrite]) -> list[JsonObject]:
@@ -78,7 +98,7 @@ def build_import_student(student: ExportStudent, changed_records: ChangedRecords
     return {
         "id": student.id,
         "lernabschnitt": {"id": student.term_record.id, **term_changes},
-        "ankreuzkompetenzen": [],
+        **{name: [] for name in EMPTY_STUDENT_LISTS},
         "bemerkungen": student.remarks,
         "leistungsdaten": enrollments,
     }
