@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useLayout } from "../hooks/useLayout";
@@ -5,14 +6,21 @@ import { useTranslation } from "../i18n";
 import { MAX_FORM_WIDTH, spacing } from "../theme";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
+import { useSnackbar } from "./SnackbarProvider";
 import { Text } from "./Text";
 
 /** A sheet at the bottom of a phone, and a centered panel on a tablet. Its children scroll; its footer does not. */
 export function BottomSheet({ visible = true, title, subtitle, onClose, footer, isPadded = true, children }) {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  if (!visible) return null;
+  const { hideSnackbar } = useSnackbar();
 
+  // An earlier message would cover the sheet's last rows.
+  useEffect(() => {
+    if (visible) hideSnackbar();
+  }, [visible, hideSnackbar]);
+
+  if (!visible) return null;
   return (
     <Overlay role="dialog" label={title} maxWidth={MAX_FORM_WIDTH} isDocked={!isTablet} onDismiss={onClose}>
       <View style={styles.header}>

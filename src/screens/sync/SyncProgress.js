@@ -1,6 +1,4 @@
-import { StyleSheet } from "react-native";
-import { Circle } from "react-native-progress";
-import { useReducedMotion } from "react-native-reanimated";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { FormScreen, IconSquare, ListRow, ProgressBar, RowGroup, StackHeader, Text } from "../../components";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -17,44 +15,33 @@ const ICON_BY_STEP = {
 const STEPS = Object.keys(ICON_BY_STEP);
 const ICON_SIZE = 36;
 
-function RunningStep({ step }) {
+function StepRow({ step, progress, ...listRowProps }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const { completedCount, totalCount } = useSyncStore((state) => state.progress);
   const title = t(`sync.steps.${step}`);
-  useAnnouncement(title);
-
   return (
-    <ListRow
-      title={title}
-      subtitle={totalCount > 0 ? t("sync.progress.count", { completedCount, totalCount }) : t("sync.progress.running")}
-      leading={<IconSquare icon={ICON_BY_STEP[step]} size={ICON_SIZE} />}
-      trailing={
-        !isMotionReduced && <Circle indeterminate size={22} borderWidth={2} color={colors.primary} aria-hidden />
-      }
-      style={styles.step}
-    >
-      {totalCount > 0 && <ProgressBar label={title} progress={completedCount / totalCount} style={styles.bar} />}
+    <ListRow title={title} style={styles.step} {...listRowProps}>
+      <ProgressBar label={title} progress={progress} style={styles.bar} />
     </ListRow>
   );
 }
 
-function IdleStep({ step, isDone }) {
+function RunningStep({ step }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { completedCount, totalCount } = useSyncStore((state) => state.progress);
+  const hasTotal = totalCount > 0;
+  useAnnouncement(t(`sync.steps.${step}`));
+
   return (
-    <ListRow
-      title={t(`sync.steps.${step}`)}
-      titleColor={isDone ? "text" : "textSubtle"}
-      subtitle={t(isDone ? "sync.progress.done" : "sync.progress.waiting")}
+    <StepRow
+      step={step}
+      progress={hasTotal ? completedCount / totalCount : 0}
+      subtitle={hasTotal ? t("sync.progress.count", { completedCount, totalCount }) : t("sync.progress.running")}
       leading={
-        <IconSquare
-          icon={isDone ? "checkmark" : ICON_BY_STEP[step]}
-          tone={isDone ? "success" : "neutral"}
-          size={ICON_SIZE}
-        />
+        <View aria-hidden style={styles.spinner}>
+          <ActivityIndicator color={colors.primary} />
+        </View>
       }
-      style={styles.step}
     />
   );
 }
@@ -65,13 +52,26 @@ export function SyncProgress({ runningStep }) {
   return (
     <FormScreen header={<StackHeader title={t("sync.status.syncing")} />}>
       <RowGroup>
-        {STEPS.map((step, index) =>
-          index === runningIndex ? (
-            <RunningStep key={step} step={step} />
-          ) : (
-            <IdleStep key={step} step={step} isDone={index < runningIndex} />
-          ),
-        )}
+        {STEPS.slice(0, runningIndex).map((step) => (
+          <StepRow
+            key={step}
+            step={step}
+            progress={1}
+            subtitle={t("sync.progress.done")}
+            leading={<IconSquare icon="checkmark" tone="success" size={ICON_SIZE} />}
+          />
+        ))}
+        <RunningStep step={runningStep} />
+        {STEPS.slice(runningIndex + 1).map((step) => (
+          <StepRow
+            key={step}
+            step={step}
+            progress={0}
+            titleColor="textSubtle"
+            subtitle={t("sync.progress.waiting")}
+            leading={<IconSquare icon={ICON_BY_STEP[step]} tone="neutral" size={ICON_SIZE} />}
+          />
+        ))}
       </RowGroup>
       <Text variant="metadata" color="textSubtle" align="center">
         {t("sync.progress.note")}
@@ -81,6 +81,7 @@ export function SyncProgress({ runningStep }) {
 }
 
 const styles = StyleSheet.create({
-  step: { minHeight: 72 },
-  bar: { marginTop: spacing.xs },
+  step: { paddingVertical: spacing.md },
+  bar: { marginVertical: spacing.xs },
+  spinner: { width: ICON_SIZE },
 });

@@ -1,0 +1,28 @@
+import { scene } from "../scene";
+
+scene("pairing form", async ({ app, page }) => {
+  await app.openApp({ stage: "unpaired" });
+  await app.captureScreen("form");
+  await app.openRoute("/pair?server=http%3A%2F%2Fpultino.school.example&code=7KQ2-M9XD-41TB");
+  await page.getByRole("button", { name: app.t("pairing.submit") }).click();
+  await app.captureScreen("http-refused");
+  await app.openRoute("/unknown");
+  await app.captureScreen("unknown-link");
+});
+
+scene("waiting for approval", async ({ app, page }) => {
+  await app.openApp({ stage: "pending" });
+  await page.getByRole("button", { name: app.t("pairing.approval.check") }).click();
+  await app.captureScreen("waiting");
+});
+
+scene("revocation", async ({ app, page }) => {
+  await app.openApp({
+    prepare: async ({ actions, server }) => {
+      await actions.setPartialGrade({ columnId: "maths-9b-5", studentId: "mia", value: "2-" });
+      server.revokeDevice();
+    },
+  });
+  await page.getByText(app.t("pairing.wipe.revoked.title")).waitFor();
+  await app.captureScreen("revoked");
+});

@@ -1,0 +1,133 @@
+import { screen } from "@testing-library/react-native";
+
+import { DAY_MS } from "../../../src/domain/dates";
+import { renderApp } from "../../support/renderApp";
+import { enterPendingGrade, pressButton } from "../../support/screenActions";
+import { setClock } from "../../support/setClock";
+import { writeColleagueGrade } from "../../support/syncScenarios";
+
+const PENDING_GRADE = "Mia Keller, Maths 9b, Test 1: 2−";
+
+function renderSyncTab(prepare) {
+  return renderApp({ route: "/sync", prepare });
+}
+
+async function createConflict(device) {
+  await enterPendingGrade(device);
+  writeColleagueGrade(device, "3");
+  await device.runSync();
+}
+
+async function createTermLockRejection({ actions, server, runSync }) {
+  await actions.setReportGrades("maths-9b", [{ studentId: "mia", value: "2" }]);
+  server.setTermLocked(true);
+  await runSync();
+}
+
+test("an empty queue shows the last sync time", async () => {
+  await renderSyncTab();
+
+  expect(await screen.findByText("All changes sent")).toBeVisible();
+  expect(screen.getByText(/^Last sync today, \d+:\d\d$/)).toBeVisible();
+});
+
+test("without a connection the button says that changes are kept", async () => {
+  const app = await renderSyncTab();
+
+  await app.setOffline(true);
+
+  expect(screen.getByRole("button", { name: "Offline – changes are kept" })).toBeVisible();
+});
+
+test("a discard can be undone", async () => {
+  await renderSyncTab(enterPendingGrade);
+  await pressButton(`Discard ${PENDING_GRADE}`);
+  await screen.findByText("All changes sent");
+
+  await pressButton("Undo");
+
+  expect(await screen.findByLabelText(PENDING_GRADE)).toBeOnTheScreen();
+});
+
+test("a change with an unknown outcome cannot be discarded", async () => {
+  await renderSyncTab(async (device) => {
+    await enterPendingGrade(device);
+    device.server.setFault("lostResponse", { path: "/sync/changes", count: 1 });
+    await expect(device.runSync()).rejects.toThrow();
+  });
+
+  expect(await screen.findByText("Sent, not confirmed")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: `Discard ${PENDING_GRADE}` })).toBeDisabled();
+});
+
+test("a reminder appears when a change is more than a day old", async () => {
+  await renderSyncTab(enterPendingGrade);
+  expect(screen.queryByText(/more than a day old/)).toBeNull();
+
+  setClock(Date.now() + DAY_MS);
+
+  expect(await screen.findByText(/more than a day old/)).toBeVisible();
+});
+
+test("Reapply queues the own value over the colleague's", async () => {
+  await renderSyncTab(createConflict);
+
+  await pressButton("Reapply 2−");
+
+  expect(await screen.findByLabelText("Mia Keller, Maths 9b, Test 1: 3 → 2−")).toBeOnTheScreen();
+  expect(screen.queryByText("Conflict")).toBeNull();
+});
+
+test("Keep resolves a conflict without a new change", async () => {
+  await renderSyncTab(createConflict);
+
+  await pressButton("Keep 3");
+
+  expect(await screen.findByText("All changes sent")).toBeVisible();
+});
+
+test("a late conflict names the school system", async () => {
+  await renderSyncTab(async (device) => {
+    await enterPendingGrade(device);
+    await device.runSync();
+    device.server.createLateConflict({ entity: "partialGrade", recordId: "test-1:mia", value: "4" });
+    await device.runSync();
+  });
+
+  expect(await screen.findByText(/changed in the school system/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Kept, from the school: 4")).toBeOnTheScreen();
+});
+
+test("a rejection in a locked term shows the reason and the entered value", async () => {
+  await renderSyncTab(createTermLockRejection);
+
+  expect(await screen.findByText(/Grade entry for this term is locked/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Your value: 2")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Reapply 2" })).toBeDisabled();
+});
+
+test("a rejection can be reapplied once the term is open again", async () => {
+  await renderSyncTab(async (device) => {
+    await createTermLockRejection(device);
+    device.server.setTermLocked(false);
+    await device.runSync();
+  });
+
+  await pressButton("Reapply 2");
+
+  expect(await screen.findByText("1 change to send")).toBeVisible();
+});
+
+test("discarding the change of a flagged course asks first", async () => {
+  await renderSyncTab(async (device) => {
+    await enterPendingGrade(device);
+    device.server.setCourseAccess({ courseId: "maths-9b", hasAccess: false });
+    await device.runSync();
+  });
+
+  await pressButton("Discard mine");
+
+  expect(await screen.findByText("Discard this change?")).toBeOnTheScreen();
+  await pressButton("Discard");
+  expect(await screen.findByText("All changes sent")).toBeVisible();
+});
