@@ -14,9 +14,7 @@ export function CourseList({ courses, selectedCourseId, onOpen }) {
   const { showError } = useSnackbar();
   const { terms, selectedTerm, selectTerm } = useTerms();
   const lastSyncAt = useSyncStore((state) => state.lastSyncAt);
-  const subtitle = lastSyncAt
-    ? t("courses.lastSync", { time: formatRelativeTime(lastSyncAt) })
-    : t("courses.neverSynced");
+  const subtitle = lastSyncAt ? t("sync.lastSync", { time: formatRelativeTime(lastSyncAt) }) : t("sync.neverSynced");
 
   return (
     <>

@@ -25,7 +25,7 @@ export function PartialGradesSegment({ gradebook, width }) {
           icon="grid-outline"
           title={t("grades.noColumns.title")}
           message={t("grades.noColumns.message")}
-          actionLabel={t("courses.syncNow")}
+          actionLabel={t("sync.syncNow")}
           actionIcon="sync-outline"
           onAction={openSignIn}
         />

@@ -15,7 +15,7 @@ export function StudentProfile({ student }) {
   ];
 
   return (
-    <View style={styles.profile}>
+    <View testID="student-profile" style={styles.profile}>
       <Avatar student={student} size={88} />
       <View>
         <Text role="heading" variant="title" align="center">

@@ -1,11 +1,14 @@
+import { memo } from "react";
 import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 
-import { Icon, Touchable } from "../../../components";
+import { Icon } from "../../../components";
 import { formatGrade, listGradeValues } from "../../../domain/grades";
 import { useTranslation } from "../../../i18n";
-import { createThemedStyles, fonts, MIN_TOUCH_SIZE, radii, spacing } from "../../../theme";
+import { createThemedStyles, fonts, MIN_TOUCH_SIZE, radii, spacing, useTheme } from "../../../theme";
 import { TableText } from "../TableText";
 
+const KEY_MARGIN = 3;
 const UNDO_KEY = "undo";
 const CLEAR_KEY = "clear";
 const POINT_VALUES = listGradeValues("points0to15");
@@ -19,17 +22,26 @@ const KEY_ROWS_BY_SCALE = {
   points0to15: [POINT_VALUES.slice(0, 8), POINT_VALUES.slice(8), [UNDO_KEY, CLEAR_KEY]],
 };
 
-/** The gap between keys is inside the touch target, so that no tap falls between two keys. */
-function Key({ faceStyle, children, ...touchableProps }) {
+/** The hit slop fills the gap between keys, so that no tap falls between two of them. */
+function Key({ faceStyle, disabled, children, ...touchableProps }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <Touchable style={styles.target} {...touchableProps}>
-      <View style={[styles.face, faceStyle]}>{children}</View>
-    </Touchable>
+    <TouchableRipple
+      role="button"
+      borderless
+      disabled={disabled}
+      hitSlop={KEY_MARGIN}
+      rippleColor={colors.pressed}
+      style={[styles.face, faceStyle, disabled && styles.disabled]}
+      {...touchableProps}
+    >
+      <View style={styles.content}>{children}</View>
+    </TouchableRipple>
   );
 }
 
-export function GradeKeys({ gradeScale, canEnter, canUndo, onEnter, onUndo }) {
+export const GradeKeys = memo(function GradeKeys({ gradeScale, canEnter, canUndo, onEnter, onUndo }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasWideActions = gradeScale === "points0to15";
@@ -69,22 +81,24 @@ export function GradeKeys({ gradeScale, canEnter, canUndo, onEnter, onUndo }) {
       {keys.map(renderKey)}
     </View>
   ));
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row" },
-  target: { flex: 1, padding: 3 },
+  content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  disabled: { opacity: 0.4 },
   face: {
     minHeight: MIN_TOUCH_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
+    flex: 1,
     justifyContent: "center",
-    gap: spacing.sm,
+    margin: KEY_MARGIN,
+    borderWidth: 1,
+    borderColor: "transparent",
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
   wholeFace: { minHeight: 52, backgroundColor: colors.primaryTint },
-  actionFace: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  actionFace: { borderColor: colors.border, backgroundColor: colors.surface },
   wholeLabel: { color: colors.primaryStrong, fontSize: 21, lineHeight: 28 },
   tendencyLabel: { color: colors.textSecondary, fontFamily: fonts.semibold },
 }));

@@ -5,6 +5,7 @@ import { Avatar, IconButton, IconSquare, Touchable } from "../../../components";
 import { formatFullName } from "../../../domain/names";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useBackButton } from "../../../hooks/useBackButton";
+import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme";
 import { TableText } from "../TableText";
@@ -78,6 +79,8 @@ function BackButtonHandler({ onPress }) {
 export function Keypad({ entry, gradeScale, hasDoneButton, style }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const enterValue = useStableCallback(entry.enterValue);
+  const undoEntry = useStableCallback(entry.undoEntry);
   return (
     <View role="group" aria-label={t("grades.keypad.title")} style={[styles.keypad, style]}>
       {entry.selection ? <SelectionHeader entry={entry} hasDoneButton={hasDoneButton} /> : <HintHeader />}
@@ -86,8 +89,8 @@ export function Keypad({ entry, gradeScale, hasDoneButton, style }) {
         gradeScale={gradeScale}
         canEnter={entry.selection?.isAtEnd === false}
         canUndo={entry.canUndo}
-        onEnter={entry.enterValue}
-        onUndo={entry.undoEntry}
+        onEnter={enterValue}
+        onUndo={undoEntry}
       />
     </View>
   );

@@ -1,4 +1,6 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+
+import { useSnackbar } from "../../../components";
 
 function excludeCell(failures, { studentId, columnId }) {
   return failures.filter(({ edit }) => edit.studentId !== studentId || edit.columnId !== columnId);
@@ -12,6 +14,15 @@ export function useGradeEdits({ getCell, storeEdit, onFailure }) {
   const inverseEdits = useRef([]);
   const [canUndo, setCanUndo] = useState(false);
   const [failures, setFailures] = useState([]);
+  const { showError } = useSnackbar();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function saveEdit(edit) {
     setFailures((current) => excludeCell(current, edit));
@@ -20,6 +31,8 @@ export function useGradeEdits({ getCell, storeEdit, onFailure }) {
     } catch (error) {
       setFailures((current) => [...excludeCell(current, edit), { edit, error }]);
       onFailure();
+      // The teacher has left the table that would show the failure.
+      if (!isMounted.current) showError(error);
     }
   }
 

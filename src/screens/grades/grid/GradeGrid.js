@@ -37,7 +37,7 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
   const columnListRef = useRef(null);
   const scrollX = useSharedValue(0);
   const handleColumnScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
-  const handleColumnListLayout = useScrollIntoView({
+  const measureColumnList = useScrollIntoView({
     selection,
     index: columns.findIndex((column) => column.id === selection?.columnId),
     itemSize: metrics.columnWidth,
@@ -46,11 +46,18 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
     scrollToOffset: (offset) => columnListRef.current.scrollToOffset({ offset, animated: false }),
   });
 
+  function handleColumnListLayout(event) {
+    measureColumnList(event);
+    // A list that was hidden can lose its offset without a scroll event, which would put grades under the wrong title.
+    columnListRef.current?.scrollToOffset({ offset: scrollX.get(), animated: false });
+  }
+
   return (
     <View style={styles.grid}>
       <GridHeader columns={columns} selectedColumnId={selection?.columnId} metrics={metrics} scrollX={scrollX} />
       <ScrollView
         ref={rowListRef}
+        testID="grid-rows"
         scrollEventThrottle={16}
         onScroll={(event) => (scrollY.current = event.nativeEvent.contentOffset.y)}
         onLayout={handleRowListLayout}

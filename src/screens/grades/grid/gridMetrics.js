@@ -13,16 +13,18 @@ function calculateColumnWidth(viewportWidth, columnCount, minWidth) {
 
 /** The sizes of the grid's parts in points. `scale` is the factor of the system's text size. */
 export function calculateGridMetrics({ width, columnCount, scale }) {
-  const nameWidth = Math.round(Math.min(Math.max(width * NAME_WIDTH_RATIO, NAME_WIDTH.min), NAME_WIDTH.max));
   const averageWidth = Math.round(AVERAGE_WIDTH * scale);
+  const minColumnWidth = Math.round(COLUMN_WIDTH.min * scale);
+  const preferredNameWidth = Math.max(Math.round(width * NAME_WIDTH_RATIO), Math.round(NAME_WIDTH.min * scale));
+  const nameWidth = Math.min(preferredNameWidth, NAME_WIDTH.max, width - averageWidth - minColumnWidth);
   const viewportWidth = width - nameWidth - averageWidth;
-  const columnWidth = Math.floor(calculateColumnWidth(viewportWidth, columnCount, COLUMN_WIDTH.min * scale));
+  const columnWidth = Math.floor(calculateColumnWidth(viewportWidth, columnCount, minColumnWidth));
   return {
     rowHeight: Math.round(ROW_HEIGHT * scale),
     nameWidth,
     averageWidth,
     columnWidth,
-    visibleColumnCount: Math.max(Math.ceil(viewportWidth / columnWidth), 1),
+    visibleColumnCount: Math.ceil(viewportWidth / columnWidth),
     hasAvatars: nameWidth >= NAME_WIDTH.withAvatar * scale,
   };
 }
