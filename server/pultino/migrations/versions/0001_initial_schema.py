@@ -295,7 +295,7 @@ def upgrade() -> None:
         sa.Column("results_digest", sa.Text(), nullable=False),
         sa.Column("settled_version", sa.BigInteger(), nullable=True),
         sa.Column("has_missing_cells", sa.Boolean(), nullable=False),
-        sa.Column("is_fully_delivered", sa.Boolean(), nullable=False),
+        sa.Column("untransferable_count", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["course_id"], ["courses.id"], name=op.f("fk_course_exchange_states_course_id"), ondelete="CASCADE"
         ),
