@@ -1,4 +1,5 @@
-import { calculateAverage, divideHalfUp, getGradeHundredths, isFailingAverage, isSpecialCode } from "./grades";
+import { divideHalfUp, getGradeHundredths, isFailingAverage, isSpecialCode } from "./grades";
+import { summarizeGrades } from "./gradeSummary";
 
 // A gradebook is { course, students, columns, partialGrades, reportGrades }.
 // A source is a column ID or one of these constants, which no ID can equal because IDs contain no colon.
@@ -27,20 +28,17 @@ function createValueResult(value, gradeScale) {
 }
 
 /** A student who has special codes and no numeric grade is not missing, so the first code stands in for the average. */
-function createAverageResult(cells, gradeScale) {
-  const hundredths = calculateAverage(cells, gradeScale);
-  const codeCell = hundredths === null ? cells.find((cell) => isSpecialCode(cell.value, gradeScale)) : undefined;
-  return { value: codeCell?.value ?? null, hundredths };
+function createAverageResult(columns, cells, gradeScale) {
+  const { average } = summarizeGrades(columns, cells, gradeScale);
+  if (average !== null) return { value: null, hundredths: average };
+  const code = columns.map(({ id }) => cells?.[id]?.value).find((value) => isSpecialCode(value, gradeScale));
+  return createValueResult(code ?? null, gradeScale);
 }
 
 function getStudentResult({ course, columns, partialGrades, reportGrades }, studentId, source) {
-  const getPartialValue = (columnId) => partialGrades[studentId]?.[columnId]?.value ?? null;
-  if (source === AVERAGE_SOURCE) {
-    const cells = columns.map(({ id, weightPercent }) => ({ value: getPartialValue(id), weightPercent }));
-    return createAverageResult(cells, course.gradeScale);
-  }
-  const value = source === REPORT_GRADE_SOURCE ? (reportGrades[studentId]?.value ?? null) : getPartialValue(source);
-  return createValueResult(value, course.gradeScale);
+  if (source === AVERAGE_SOURCE) return createAverageResult(columns, partialGrades[studentId], course.gradeScale);
+  const cell = source === REPORT_GRADE_SOURCE ? reportGrades[studentId] : partialGrades[studentId]?.[source];
+  return createValueResult(cell?.value ?? null, course.gradeScale);
 }
 
 /** Leaves out the students and columns that the device keeps only for their unresolved changes. */
@@ -92,13 +90,18 @@ function calculateMean(gradebook, source) {
   return summarizeResults(listResults(gradebook, source), gradebook.course.gradeScale).mean;
 }
 
+function listFilledSources(gradebook) {
+  const sources = [REPORT_GRADE_SOURCE, ...gradebook.columns.map((column) => column.id)];
+  return sources.filter((source) => calculateMean(gradebook, source) !== null);
+}
+
+export function hasGrades(gradebook) {
+  return listFilledSources(gradebook).length > 0;
+}
+
 /** The last column with a grade, else the report grades if there are any, else the first column. */
 export function findDefaultSource(gradebook) {
-  const columnIds = gradebook.columns.map((column) => column.id);
-  const filledSources = [REPORT_GRADE_SOURCE, ...columnIds].filter(
-    (source) => calculateMean(gradebook, source) !== null,
-  );
-  return filledSources.at(-1) ?? columnIds[0] ?? REPORT_GRADE_SOURCE;
+  return listFilledSources(gradebook).at(-1) ?? gradebook.columns[0]?.id ?? REPORT_GRADE_SOURCE;
 }
 
 export function listColumnMeans(gradebook) {

@@ -1,11 +1,10 @@
-import { router } from "expo-router";
 import { useState } from "react";
 
 import { Field, SelectField } from "../../components";
 import { createRoom, suggestRoomSize } from "../../domain/seating";
 import { useTranslation } from "../../i18n";
+import { openPlan } from "./navigation";
 import { PlanNameSheet } from "./PlanNameSheet";
-import { getPlanRoute } from "./planRoute";
 import { formatCapacity } from "./planTexts";
 import { RoomSizeFields } from "./RoomSizeFields";
 
@@ -17,9 +16,9 @@ export function NewPlanSheet({ courses, onClose }) {
   const size = chosenSize ?? suggestRoomSize(course.studentCount);
   const plan = { ...createRoom(size.rows, size.cols), courseId: course.id, name: "", sharedFrom: null };
 
-  function openPlan(planId) {
+  function handleSaved(planId) {
     onClose();
-    router.push(getPlanRoute(planId));
+    openPlan(planId);
   }
 
   return (
@@ -27,7 +26,7 @@ export function NewPlanSheet({ courses, onClose }) {
       title={t("seating.newPlan")}
       submitLabel={t("seating.form.create")}
       plan={plan}
-      onSaved={openPlan}
+      onSaved={handleSaved}
       onClose={onClose}
     >
       <SelectField

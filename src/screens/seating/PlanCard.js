@@ -1,13 +1,12 @@
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
-import { Badge, Card, IconButton, Text, Touchable } from "../../components";
-import { retainStudents } from "../../domain/seating";
+import { Card, IconButton, IconSquare, Text, Touchable } from "../../components";
 import { useCourse } from "../../hooks/useCourse";
 import { useCourseStudents } from "../../hooks/useCourseStudents";
 import { useTranslation } from "../../i18n";
-import { MIN_TOUCH_SIZE, selectAccent, spacing, useTheme } from "../../theme";
-import { getPlanRoute } from "./planRoute";
+import { MIN_TOUCH_SIZE, spacing, useTheme } from "../../theme";
+import { getSubjectAppearance } from "../courses/subjectAppearance";
+import { openPlan } from "./navigation";
 import { formatSeatedCount } from "./planTexts";
 import { RoomThumbnail } from "./RoomThumbnail";
 
@@ -16,15 +15,11 @@ const THUMBNAIL_HEIGHT = 116;
 export function PlanCard({ plan, onOpenMenu }) {
   const { t, formatCourseName } = useTranslation();
   const course = useCourse(plan.courseId);
-  const accent = selectAccent(useTheme(), course.subject ?? course.name);
+  const { accent } = getSubjectAppearance(useTheme(), course.subject);
   const students = useCourseStudents(plan.courseId).filter((student) => !student.isFlagged);
-  const room = retainStudents(
-    plan,
-    students.map((student) => student.id),
-  );
   const details = [
     formatCourseName(course),
-    formatSeatedCount(room, students, t),
+    formatSeatedCount(plan, students, t),
     plan.sharedFrom && t("seating.incoming.from", { name: plan.sharedFrom }),
   ].filter(Boolean);
   const pendingLabel = plan.dirty && t("seating.notSynced");
@@ -33,10 +28,10 @@ export function PlanCard({ plan, onOpenMenu }) {
     <Card style={styles.card}>
       <Touchable
         aria-label={[plan.name, ...details, pendingLabel].filter(Boolean).join(", ")}
-        onPress={() => router.push(getPlanRoute(plan.id))}
+        onPress={() => openPlan(plan.id)}
         style={styles.link}
       >
-        <RoomThumbnail room={room} accent={accent} style={styles.thumbnail} />
+        <RoomThumbnail room={plan} accent={accent} style={styles.thumbnail} />
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
             {plan.name}
@@ -46,10 +41,12 @@ export function PlanCard({ plan, onOpenMenu }) {
               {detail}
             </Text>
           ))}
-          {pendingLabel && (
-            <Badge tone="pending" icon="cloud-upload-outline" label={pendingLabel} style={styles.badge} />
-          )}
         </View>
+        {plan.dirty && (
+          <View style={styles.pendingMark}>
+            <IconSquare icon="cloud-upload-outline" tone="pending" size={26} />
+          </View>
+        )}
       </Touchable>
       {!course.isFlagged && (
         <IconButton
@@ -57,7 +54,7 @@ export function PlanCard({ plan, onOpenMenu }) {
           size={18}
           color="textSecondary"
           label={t("seating.menu.open", { name: plan.name })}
-          onPress={() => onOpenMenu(room)}
+          onPress={() => onOpenMenu(plan)}
           style={styles.menuButton}
         />
       )}
@@ -71,6 +68,6 @@ const styles = StyleSheet.create({
   thumbnail: { height: THUMBNAIL_HEIGHT, padding: spacing.lg },
   texts: { padding: spacing.md },
   name: { marginRight: MIN_TOUCH_SIZE - spacing.lg, marginBottom: 2 },
-  badge: { alignSelf: "flex-start", marginTop: spacing.sm },
+  pendingMark: { position: "absolute", top: spacing.sm, right: spacing.sm },
   menuButton: { position: "absolute", top: THUMBNAIL_HEIGHT, right: 0 },
 });

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState } from "react";
 
 import { BottomSheet, useSnackbar } from "../../components";
@@ -8,10 +7,9 @@ import { useEditActions } from "../../hooks/useEditActions";
 import { usePlanOffers } from "../../hooks/usePlanOffers";
 import { useTranslation } from "../../i18n";
 import { MenuRow } from "./MenuRow";
+import { openPlan, openShareForm } from "./navigation";
 import { PlanNameSheet } from "./PlanNameSheet";
 import { createPlanPayload } from "./planPayload";
-import { getPlanRoute } from "./planRoute";
-import { SharePlanSheet } from "./sharing/SharePlanSheet";
 
 function appendNameSuffix(name, suffix) {
   return (
@@ -27,14 +25,14 @@ export function PlanMenu({ plan, onClose, onDelete }) {
   const { savePlan, deletePlan, sharePlan } = useEditActions();
   const { showSnackbar, showError } = useSnackbar();
   const pendingOffers = usePlanOffers(plan.id).filter((offer) => offer.state === "pending");
-  const [step, setStep] = useState("menu");
+  const [isRenaming, setIsRenaming] = useState(false);
   const payload = createPlanPayload(plan);
   const savedPlan = { ...payload, id: plan.id };
 
   async function duplicatePlan() {
     onClose();
     const name = appendNameSuffix(plan.name, t("seating.menu.copySuffix"));
-    router.push(getPlanRoute(await savePlan({ ...payload, name, sharedFrom: null })));
+    openPlan(await savePlan({ ...payload, name, sharedFrom: null }));
   }
 
   // deletePlan also discards the plan's pending offers.
@@ -50,8 +48,12 @@ export function PlanMenu({ plan, onClose, onDelete }) {
     showSnackbar({ message: t("seating.menu.deleted", { name: plan.name }), onUndo: restorePlan });
   }
 
-  if (step === "share") return <SharePlanSheet plan={plan} onClose={onClose} />;
-  if (step === "rename") {
+  function handleShare() {
+    onClose();
+    openShareForm(plan.id);
+  }
+
+  if (isRenaming) {
     return (
       <PlanNameSheet
         title={t("seating.menu.rename")}
@@ -64,13 +66,13 @@ export function PlanMenu({ plan, onClose, onDelete }) {
   }
   return (
     <BottomSheet title={plan.name} isPadded={false} onClose={onClose}>
-      <MenuRow icon="pencil-outline" title={t("seating.menu.rename")} onPress={() => setStep("rename")} />
+      <MenuRow icon="pencil-outline" title={t("seating.menu.rename")} onPress={() => setIsRenaming(true)} />
       <MenuRow
         icon="copy-outline"
         title={t("seating.menu.duplicate")}
         onPress={() => duplicatePlan().catch(showError)}
       />
-      <MenuRow icon="share-outline" title={t("seating.share.title")} onPress={() => setStep("share")} />
+      <MenuRow icon="share-outline" title={t("seating.share.title")} onPress={handleShare} />
       <MenuRow
         icon="trash-outline"
         title={t("common.delete")}

@@ -5,7 +5,8 @@ import { useViewSize } from "../../hooks/useViewSize";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
 import { FrontMarker } from "./FrontMarker";
-import { calculateRoomLayout, getSeatOrigin } from "./roomLayout";
+import { getSeatOrigin } from "./roomCoordinates";
+import { calculateRoomLayout, listAisleCols } from "./roomLayout";
 import { SeatFace } from "./SeatFace";
 
 const ROW_HEIGHT = 72;
@@ -17,7 +18,7 @@ export function RoomPreview({ room, students }) {
   const [viewport, handleLayout] = useViewSize();
   const occupants = room.seats.map((seat) => students.find((student) => student.id === seat.studentId));
   const names = occupants.filter(Boolean).map(formatFullName).join(", ");
-  const layout = viewport && calculateRoomLayout(room, { viewport, isOverview: true });
+  const layout = viewport && calculateRoomLayout(room, { viewport, aisleCols: listAisleCols(room), isOverview: true });
 
   function renderSeat(seat, seatIndex) {
     if (!seat.active) return null;

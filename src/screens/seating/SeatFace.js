@@ -21,7 +21,7 @@ function Occupant({ student, width, height }) {
   const nameProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_SEAT_FONT_SCALE, style: styles.name };
   return (
     <>
-      <Avatar student={student} size={Math.round(Math.min(width * 0.62, height * 0.48))} />
+      <Avatar student={student} size={Math.round(Math.min(width * 0.7, height * 0.5))} />
       <View style={styles.names}>
         <Text variant={isLarge ? "metadata" : "caption"} weight="semibold" {...nameProps}>
           {isLarge ? student.firstName : student.seatName}

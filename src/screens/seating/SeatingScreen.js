@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -11,6 +10,7 @@ import { usePlans } from "../../hooks/usePlans";
 import { useTerms } from "../../hooks/useTerms";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
+import { openSignIn } from "../courses/navigation";
 import { NewPlanSheet } from "./NewPlanSheet";
 import { PlanCard } from "./PlanCard";
 import { PlanMenu } from "./PlanMenu";
@@ -27,7 +27,7 @@ function NoPlans({ hasCourses, onCreate }) {
         message: t("seating.empty.noCourses"),
         actionLabel: t("seating.empty.sync"),
         actionIcon: "sync-outline",
-        onAction: () => router.push("/sign-in"),
+        onAction: openSignIn,
       };
   return (
     <ScrollContent>

@@ -22,7 +22,7 @@ export function CourseStatistics({ gradebook, gradebooks, source, sourceName }) 
 
   function openGradeEntry() {
     const segment = source === REPORT_GRADE_SOURCE ? "reportGrades" : "partialGrades";
-    router.push({ pathname: "/courses/[courseId]", params: { courseId: course.id, segment } });
+    router.navigate({ pathname: "/courses/[courseId]", params: { courseId: course.id, segment } });
   }
 
   return (

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { View } from "react-native";
 
 import { Avatar, BottomSheet, ListRow, Text } from "../../components";
@@ -7,6 +6,7 @@ import { formatFullName } from "../../domain/names";
 import { groupResults } from "../../domain/statistics";
 import { useTranslation } from "../../i18n";
 import { createThemedStyles, spacing } from "../../theme";
+import { openStudent } from "../courses/navigation";
 import { BandSwatch } from "./BandSwatch";
 import { useBands } from "./useBands";
 
@@ -21,9 +21,9 @@ export function ResultsSheet({ course, sourceName, results, onClose }) {
     { name: t("statistics.missing"), results: groups.missing },
   ].filter((section) => section.results.length > 0);
 
-  function openStudent(studentId) {
+  function handleStudentPress(studentId) {
     onClose();
-    router.push({ pathname: "/courses/[courseId]/students/[studentId]", params: { courseId: course.id, studentId } });
+    openStudent(course.id, studentId);
   }
 
   const renderResult = ({ student, value, hundredths }) => (
@@ -36,7 +36,7 @@ export function ResultsSheet({ course, sourceName, results, onClose }) {
           {formatGrade(value) || formatAverage(hundredths, locale)}
         </Text>
       }
-      onPress={() => openStudent(student.id)}
+      onPress={() => handleStudentPress(student.id)}
       style={styles.row}
     />
   );

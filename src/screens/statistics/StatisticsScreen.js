@@ -1,14 +1,20 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState, Screen, ScrollContent, SelectField, TabHeader } from "../../components";
-import { AVERAGE_SOURCE, excludeFlaggedRecords, findDefaultSource, REPORT_GRADE_SOURCE } from "../../domain/statistics";
+import {
+  AVERAGE_SOURCE,
+  excludeFlaggedRecords,
+  findDefaultSource,
+  hasGrades,
+  REPORT_GRADE_SOURCE,
+} from "../../domain/statistics";
 import { useGradebooks } from "../../hooks/useGradebooks";
 import { useLayout } from "../../hooks/useLayout";
 import { useTerms } from "../../hooks/useTerms";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
+import { openSignIn } from "../courses/navigation";
 import { CourseStatistics } from "./CourseStatistics";
 
 const MIN_PICKER_WIDTH = 140;
@@ -27,7 +33,10 @@ function StatisticsContent({ gradebooks, termGradebooks }) {
   const [chosenCourseId, setChosenCourseId] = useState(null);
   const [chosenSource, setChosenSource] = useState(null);
 
-  const gradebook = termGradebooks.find(({ course }) => course.id === chosenCourseId) ?? termGradebooks[0];
+  const gradebook =
+    termGradebooks.find(({ course }) => course.id === chosenCourseId) ??
+    termGradebooks.find(hasGrades) ??
+    termGradebooks[0];
   const sourceOptions = listSourceOptions(gradebook, t);
   const findOption = (source) => sourceOptions.find((option) => option.value === source);
   const sourceOption = findOption(chosenSource) ?? findOption(findDefaultSource(gradebook));
@@ -82,7 +91,7 @@ export function StatisticsScreen() {
             message={t("statistics.noCourses.message")}
             actionLabel={t("statistics.noCourses.action")}
             actionIcon="sync-outline"
-            onAction={() => router.push("/sign-in")}
+            onAction={openSignIn}
           />
         )}
       </ScrollContent>

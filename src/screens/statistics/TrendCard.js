@@ -10,12 +10,13 @@ import { useTranslation } from "../../i18n";
 import { ChartCard } from "./ChartCard";
 
 const AXES = ["columns", "terms"];
+const AXIS_CONTROL_WIDTH = 176;
 const TABLET_CHART_HEIGHT = 210;
 
 export function TrendCard({ gradebook, gradebooks, style }) {
   const { t, formatTerm } = useTranslation();
   const { terms } = useTerms();
-  const { isTablet } = useLayout();
+  const { fontScale, isTablet } = useLayout();
   const [chosenAxis, setChosenAxis] = useState(null);
   const axis = chosenAxis ?? (gradebook.columns.length > 0 ? "columns" : "terms");
   const title = t("statistics.trend.title");
@@ -27,12 +28,15 @@ export function TrendCard({ gradebook, gradebooks, style }) {
           label: formatTerm(term),
           hundredths,
         }));
+  const controlStyle = { width: AXIS_CONTROL_WIDTH * Math.max(fontScale, 1), maxWidth: "100%" };
   const hasSingleTerm = axis === "terms" && points.length === 1 && points[0].hundredths !== null;
 
   return (
     <ChartCard
       title={title}
-      action={<SegmentedControl label={title} options={options} value={axis} onChange={setChosenAxis} />}
+      action={
+        <SegmentedControl label={title} options={options} value={axis} onChange={setChosenAxis} style={controlStyle} />
+      }
       style={style}
     >
       {points.length > 0 ? (

@@ -1,7 +1,7 @@
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { createThemedStyles } from "../../../theme";
-import { getSeatOrigin } from "../roomLayout";
+import { getSeatOrigin } from "../roomCoordinates";
 import { SeatFace } from "../SeatFace";
 
 const MIN_LIFTED_SIZE = { width: 56, height: 66 };
@@ -49,7 +49,7 @@ export function LiftedTile({ student, layout, touch, tileCenter, viewportOrigin 
   });
   return (
     <Animated.View aria-hidden style={[styles.overlay, positionStyle]}>
-      <Animated.View style={liftStyle}>
+      <Animated.View testID="lifted-tile" style={liftStyle}>
         {student && (
           <SeatFace
             appearance="occupied"

@@ -5,18 +5,18 @@ import { IconButton, navigateBack, SegmentedControl, StackHeader } from "../../.
 import { useLayout } from "../../../hooks/useLayout";
 import { useTranslation } from "../../../i18n";
 import { createThemedStyles, spacing } from "../../../theme";
+import { openShareForm } from "../navigation";
 import { PlanMenu } from "../PlanMenu";
-import { SharePlanSheet } from "../sharing/SharePlanSheet";
 
 const MODES = ["students", "seats", "rollCall"];
+const INLINE_MODES_WIDTH = 320;
 const MIN_SINGLE_ROW_WIDTH = 720;
 
 export function EditorHeader({ plan, subtitle, mode, onChangeMode, canUndo, onUndo }) {
   const { t } = useTranslation();
   const { width, fontScale } = useLayout();
   const styles = useStyles();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
   const modeControl = (
     <SegmentedControl
@@ -24,7 +24,7 @@ export function EditorHeader({ plan, subtitle, mode, onChangeMode, canUndo, onUn
       options={MODES.map((value) => ({ value, label: t(`seating.mode.${value}`) }))}
       value={mode}
       onChange={onChangeMode}
-      style={isSingleRow ? styles.inlineModes : styles.modes}
+      style={isSingleRow ? [styles.inlineModes, { width: INLINE_MODES_WIDTH * fontScale }] : styles.modes}
     />
   );
 
@@ -34,17 +34,16 @@ export function EditorHeader({ plan, subtitle, mode, onChangeMode, canUndo, onUn
         {isSingleRow && modeControl}
         <View style={styles.actions}>
           <IconButton icon="arrow-undo-outline" label={t("common.undo")} disabled={!canUndo} onPress={onUndo} />
-          <IconButton icon="share-outline" label={t("seating.menu.share")} onPress={() => setOpenSheet("share")} />
+          <IconButton icon="share-outline" label={t("seating.menu.share")} onPress={() => openShareForm(plan.id)} />
           <IconButton
             icon="ellipsis-horizontal"
             label={t("seating.menu.open", { name: plan.name })}
-            onPress={() => setOpenSheet("menu")}
+            onPress={() => setIsMenuOpen(true)}
           />
         </View>
       </StackHeader>
       {!isSingleRow && modeControl}
-      {openSheet === "share" && <SharePlanSheet plan={plan} onClose={closeSheet} />}
-      {openSheet === "menu" && <PlanMenu plan={plan} onClose={closeSheet} onDelete={navigateBack} />}
+      {isMenuOpen && <PlanMenu plan={plan} onClose={() => setIsMenuOpen(false)} onDelete={navigateBack} />}
     </View>
   );
 }
@@ -53,5 +52,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { borderBottomWidth: 1, borderColor: colors.border },
   actions: { flexDirection: "row", marginRight: -spacing.xs },
   modes: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  inlineModes: { minWidth: 320, marginHorizontal: spacing.sm },
+  inlineModes: { marginHorizontal: spacing.sm },
 }));

@@ -26,12 +26,13 @@ export function PlanEditor({ plan, course, students }) {
   const styles = useStyles();
   const [mode, setMode] = useState("students");
   const studentsById = new Map(students.map((student) => [student.id, student]));
-  const { room, changeRoom, undoChange, canUndo } = useRoomHistory(plan, students);
-  const assignment = useSeatAssignment({ room, changeRoom, studentsById });
+  const { changeRoom, undoChange, canUndo } = useRoomHistory(plan, students);
+  const assignment = useSeatAssignment({ room: plan, changeRoom, studentsById });
   const rollCall = useRollCall(course.id);
-  const view = useRoomLayout(room);
+  const view = useRoomLayout(plan, mode);
   const drag = useSeatDrag({
-    room,
+    room: plan,
+    mode,
     layout: view.layout,
     onDropOnSeat: assignment.moveToSeat,
     onDropOnPanel: assignment.moveToUnseated,
@@ -40,10 +41,10 @@ export function PlanEditor({ plan, course, students }) {
   const handleSeatPress = useStableCallback((seatIndex) => {
     if (drag.draggedStudentId !== null) return;
     if (mode === "students") assignment.selectSeat(seatIndex);
-    if (mode === "rollCall") rollCall.toggleStudent(room.seats[seatIndex].studentId);
+    if (mode === "rollCall") rollCall.toggleStudent(plan.seats[seatIndex].studentId);
     if (mode === "seats") {
       playLightHaptic();
-      changeRoom(toggleSeat(room, seatIndex));
+      changeRoom(toggleSeat(plan, seatIndex));
     }
   });
 
@@ -82,8 +83,8 @@ export function PlanEditor({ plan, course, students }) {
   return (
     <Screen background="surface">
       <EditorHeader
-        plan={room}
-        subtitle={`${formatCourseName(course)} · ${formatSeatedCount(room, students, t)}`}
+        plan={plan}
+        subtitle={`${formatCourseName(course)} · ${formatSeatedCount(plan, students, t)}`}
         mode={mode}
         onChangeMode={handleModeChange}
         canUndo={canUndo}
@@ -91,20 +92,20 @@ export function PlanEditor({ plan, course, students }) {
       />
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <RoomView view={view} drag={drag} draggedStudent={studentsById.get(drag.draggedStudentId)}>
-          {room.seats.map(renderSeat)}
+          {plan.seats.map(renderSeat)}
         </RoomView>
         <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}>
           {mode === "students" && (
             <StudentsPanel
-              room={room}
+              room={plan}
               students={students}
               assignment={assignment}
               drag={drag}
               onChangeRoom={changeRoom}
             />
           )}
-          {mode === "seats" && <SeatsPanel room={room} students={students} onChangeRoom={changeRoom} />}
-          {mode === "rollCall" && <RollCallPanel room={room} students={students} rollCall={rollCall} drag={drag} />}
+          {mode === "seats" && <SeatsPanel room={plan} students={students} onChangeRoom={changeRoom} />}
+          {mode === "rollCall" && <RollCallPanel room={plan} students={students} rollCall={rollCall} drag={drag} />}
         </View>
       </View>
     </Screen>

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Text, Touchable } from "../../../components";
 import { useTranslation } from "../../../i18n";
 import { createThemedStyles, radii, spacing } from "../../../theme";
-import { getSeatOrigin } from "../roomLayout";
+import { getSeatOrigin } from "../roomCoordinates";
 import { SeatFace } from "../SeatFace";
 import { describeSeat } from "./describeSeat";
 import { DraggableStudent } from "./DraggableStudent";

@@ -10,12 +10,15 @@ import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from "../../../the
 import { MAX_SEAT_FONT_SCALE } from "../roomLayout";
 import { DraggableStudent } from "./DraggableStudent";
 
+const MIN_HEIGHT_FOR_TWO_ROWS = 760;
+const MAX_SINGLE_ROW_COUNT = 3;
+
 const StudentChip = memo(function StudentChip({
   student,
   isRollCall,
   isMarked,
   isDragged,
-  isInRow,
+  scrollsHorizontally,
   createDragCallbacks,
   onPress,
 }) {
@@ -25,8 +28,8 @@ const StudentChip = memo(function StudentChip({
     <DraggableStudent
       studentId={isRollCall ? null : student.id}
       createDragCallbacks={createDragCallbacks}
-      scrollsHorizontally={isInRow}
-      scrollsVertically={!isInRow}
+      scrollsHorizontally={scrollsHorizontally}
+      scrollsVertically={!scrollsHorizontally}
     >
       <Touchable
         role="checkbox"
@@ -53,38 +56,44 @@ const StudentChip = memo(function StudentChip({
   );
 });
 
-/** The unseated students: one scrolling row on an upright phone, and wrapping rows elsewhere. */
+/** The unseated students: in rows that scroll sideways on an upright phone, and in wrapping rows elsewhere. */
 export function StudentChips({ students, markedIds, isRollCall = false, drag, onPress }) {
-  const { isLandscape, isTablet } = useLayout();
+  const { height, isLandscape, isTablet } = useLayout();
   const styles = useStyles();
   const handlePress = useStableCallback((studentId) => drag.draggedStudentId === null && onPress(studentId));
-  const isInRow = !isLandscape && !isTablet;
+  const scrollsHorizontally = !isLandscape && !isTablet;
+  const hasTwoRows = scrollsHorizontally && height >= MIN_HEIGHT_FOR_TWO_ROWS && students.length > MAX_SINGLE_ROW_COUNT;
+  const rows = hasTwoRows ? [0, 1].map((row) => students.filter((_, index) => index % 2 === row)) : [students];
+
+  const renderChip = (student) => (
+    <StudentChip
+      key={student.id}
+      student={student}
+      isRollCall={isRollCall}
+      isMarked={markedIds.includes(student.id)}
+      isDragged={student.id === drag.draggedStudentId}
+      scrollsHorizontally={scrollsHorizontally}
+      createDragCallbacks={drag.createDragCallbacks}
+      onPress={handlePress}
+    />
+  );
+
   return (
-    <ScrollView
-      horizontal={isInRow}
-      showsHorizontalScrollIndicator={false}
-      style={isInRow && styles.row}
-      contentContainerStyle={[styles.chips, !isInRow && styles.wrapped]}
-    >
-      {students.map((student) => (
-        <StudentChip
-          key={student.id}
-          student={student}
-          isRollCall={isRollCall}
-          isMarked={markedIds.includes(student.id)}
-          isDragged={student.id === drag.draggedStudentId}
-          isInRow={isInRow}
-          createDragCallbacks={drag.createDragCallbacks}
-          onPress={handlePress}
-        />
-      ))}
+    <ScrollView horizontal={scrollsHorizontally} showsHorizontalScrollIndicator={false}>
+      <View style={styles.rows}>
+        {rows.map((rowStudents, rowIndex) => (
+          <View key={rowIndex} style={[styles.row, !scrollsHorizontally && styles.wrapped]}>
+            {rowStudents.map(renderChip)}
+          </View>
+        ))}
+      </View>
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.lg },
+  rows: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: "row", gap: spacing.sm },
   wrapped: { flexWrap: "wrap" },
   chip: {
     minHeight: MIN_TOUCH_SIZE,

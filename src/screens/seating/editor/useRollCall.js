@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import { useState } from "react";
 
 import { playLightHaptic } from "../../../components";
 import { getTodayDate } from "../../../domain/dates";
 import { useAbsences } from "../../../hooks/useAbsences";
+import { openNewAbsence } from "../../courses/navigation";
 
 export function useRollCall(courseId) {
   const absences = useAbsences(courseId);
@@ -25,9 +25,5 @@ export function useRollCall(courseId) {
     setMarks({ studentIds, absenceCount: absences.length });
   }
 
-  function openAbsenceForm() {
-    router.push({ pathname: "/courses/[courseId]/absence", params: { courseId, studentIds: absentIds.join(",") } });
-  }
-
-  return { absentIds, recordedHoursById, toggleStudent, openAbsenceForm };
+  return { absentIds, recordedHoursById, toggleStudent, openAbsenceForm: () => openNewAbsence(courseId, absentIds) };
 }

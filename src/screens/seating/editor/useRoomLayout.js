@@ -4,10 +4,11 @@ import { useSnackbar } from "../../../components";
 import { useLayout } from "../../../hooks/useLayout";
 import { useSettingsStore } from "../../../hooks/useSettingsStore";
 import { useViewSize } from "../../../hooks/useViewSize";
-import { calculateRoomLayout } from "../roomLayout";
+import { calculateRoomLayout, listAisleCols } from "../roomLayout";
 
 /** The room's geometry in the measured viewport, with the teacher's choice of flip and zoom. */
-export function useRoomLayout({ rows, cols }) {
+export function useRoomLayout(room, mode) {
+  const { rows, cols } = room;
   const windowLayout = useLayout();
   const [measuredSize, onViewportLayout] = useViewSize();
   const isFlipped = useSettingsStore((state) => state.showsTeacherView);
@@ -16,14 +17,16 @@ export function useRoomLayout({ rows, cols }) {
   const [prefersOverview, setPrefersOverview] = useState(false);
   const { width, height } = measuredSize ?? windowLayout;
   const { fontScale } = windowLayout;
+  // An aisle keeps its full width while its seats can be switched on. The JSON text is stable between renders.
+  const aisleColsJson = JSON.stringify(mode === "seats" ? [] : listAisleCols(room));
 
   const { layout, canZoom } = useMemo(() => {
-    const calculateLayout = (isOverview) =>
-      calculateRoomLayout({ rows, cols }, { viewport: { width, height }, fontScale, isFlipped, isOverview });
+    const options = { viewport: { width, height }, aisleCols: JSON.parse(aisleColsJson), fontScale, isFlipped };
+    const calculateLayout = (isOverview) => calculateRoomLayout({ rows, cols }, { ...options, isOverview });
     const { maxScrollX, maxScrollY } = calculateLayout(false);
     const overflows = maxScrollX + maxScrollY > 0;
     return { layout: calculateLayout(overflows && prefersOverview), canZoom: overflows };
-  }, [rows, cols, width, height, fontScale, isFlipped, prefersOverview]);
+  }, [rows, cols, aisleColsJson, width, height, fontScale, isFlipped, prefersOverview]);
 
   return {
     layout,

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { clamp, scrollTo, useAnimatedRef, useFrameCallback, useScrollOffset } from "react-native-reanimated";
 
-import { calculateEdgeScrollSpeed, isInViewport } from "../roomLayout";
+import { calculateEdgeScrollSpeed, isInViewport } from "../roomCoordinates";
 
 /** Tracks the room's scroll offsets, and scrolls the room while a dragged tile is near an edge of the viewport. */
 export function useRoomScroll({ layout, pointer, isDragging }) {

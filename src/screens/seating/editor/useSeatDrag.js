@@ -1,10 +1,10 @@
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { playLightHaptic } from "../../../components";
 import { useStableCallback } from "../../../hooks/useStableCallback";
-import { findSeatIndex, getSeatOrigin, isInViewport, isOverPanel } from "../roomLayout";
+import { findSeatIndex, getSeatOrigin, isInViewport, isOverPanel } from "../roomCoordinates";
 import { useRoomScroll } from "./useRoomScroll";
 
 const DROP_DURATION_MS = 140;
@@ -18,7 +18,7 @@ function subtractPoint(point, origin) {
  * Drags a student over the room. The tile and the target follow the finger on the UI thread, so React renders only at
  * the lift and at the drop. `touch` and `tileCenter` are in window coordinates, `pointer` in viewport coordinates.
  */
-export function useSeatDrag({ room, layout, onDropOnSeat, onDropOnPanel }) {
+export function useSeatDrag({ room, mode, layout, onDropOnSeat, onDropOnPanel }) {
   const [draggedStudentId, setDraggedStudentId] = useState(null);
   const viewportRef = useRef(null);
   const viewportOrigin = useSharedValue({ x: 0, y: 0 });
@@ -71,6 +71,18 @@ export function useSeatDrag({ room, layout, onDropOnSeat, onDropOnPanel }) {
       animateDrop(start);
     }
   });
+
+  // A change of mode or seats during a drag can replace the gesture that would have ended it.
+  const occupantsKey = room.seats.map((seat) => seat.studentId).join();
+  useEffect(
+    () =>
+      function cancelDrag() {
+        if (touch.get() === null) return;
+        touch.set(null);
+        setDraggedStudentId(null);
+      },
+    [mode, occupantsKey, touch],
+  );
 
   const createDragCallbacks = useCallback(
     (studentId) => ({

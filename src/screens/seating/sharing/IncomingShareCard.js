@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { Card, Text } from "../../../components";
 import { useTranslation } from "../../../i18n";
 import { radii, spacing, useTheme } from "../../../theme";
+import { openIncomingShare } from "../navigation";
 import { RoomThumbnail } from "../RoomThumbnail";
 import { ShareAnswerButtons } from "./ShareAnswerButtons";
 import { useShareAnswer } from "./useShareAnswer";
@@ -12,7 +12,7 @@ export function IncomingShareCard({ share }) {
   const { t, formatRelativeTime } = useTranslation();
   const { accents } = useTheme();
   const { declinePlan } = useShareAnswer(share);
-  const openPreview = () => router.push({ pathname: "/shares/[shareId]", params: { shareId: share.id } });
+  const openPreview = () => openIncomingShare(share.id);
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>

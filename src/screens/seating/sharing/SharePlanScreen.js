@@ -1,11 +1,25 @@
 import { useState } from "react";
 
-import { Banner, BottomSheet, Button, SelectField, Text, useSnackbar } from "../../../components";
+import {
+  Banner,
+  Button,
+  FormScreen,
+  navigateBack,
+  SelectField,
+  StackHeader,
+  Text,
+  useSnackbar,
+} from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useColleagues } from "../../../hooks/useColleagues";
+import { useCourseStudents } from "../../../hooks/useCourseStudents";
 import { useEditActions } from "../../../hooks/useEditActions";
+import { usePlan } from "../../../hooks/usePlan";
 import { usePlanOffers } from "../../../hooks/usePlanOffers";
 import { useTranslation } from "../../../i18n";
+import { MissingPlanScreen } from "../MissingPlanScreen";
+import { RoomPreview } from "../RoomPreview";
+import { listSeatableStudents } from "../seatNames";
 
 function OfferBanner({ offer }) {
   const { t, formatError } = useTranslation();
@@ -24,10 +38,11 @@ function OfferBanner({ offer }) {
   );
 }
 
-export function SharePlanSheet({ plan, onClose }) {
+function ShareForm({ plan }) {
   const { t, formatError } = useTranslation();
   const { sharePlan } = useEditActions();
   const { showSnackbar } = useSnackbar();
+  const students = listSeatableStudents(useCourseStudents(plan.courseId));
   const offers = usePlanOffers(plan.id);
   const colleagues = useColleagues().filter(({ id }) => !offers.some((offer) => offer.payload.toTeacherId === id));
   const [colleagueId, setColleagueId] = useState(null);
@@ -39,15 +54,13 @@ export function SharePlanSheet({ plan, onClose }) {
     error,
   } = useAsyncAction(async () => {
     await sharePlan({ planId: plan.id, toTeacherId: colleague.id });
-    onClose();
+    navigateBack();
     showSnackbar({ message: t("seating.share.queued", { name: colleague.displayName }) });
   });
 
   return (
-    <BottomSheet
-      title={t("seating.share.title")}
-      subtitle={plan.name}
-      onClose={onClose}
+    <FormScreen
+      header={<StackHeader title={t("seating.share.title")} subtitle={plan.name} />}
       footer={
         <Button
           icon="share-outline"
@@ -77,6 +90,12 @@ export function SharePlanSheet({ plan, onClose }) {
       {offers.map((offer) => (
         <OfferBanner key={offer.id} offer={offer} />
       ))}
-    </BottomSheet>
+      <RoomPreview room={plan} students={students} />
+    </FormScreen>
   );
+}
+
+export function SharePlanScreen({ planId }) {
+  const plan = usePlan(planId);
+  return plan ? <ShareForm plan={plan} /> : <MissingPlanScreen />;
 }

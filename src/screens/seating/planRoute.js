@@ -1,3 +1,0 @@
-export function getPlanRoute(planId) {
-  return { pathname: "/plans/[planId]", params: { planId } };
-}

@@ -1,0 +1,43 @@
+import { screen } from "@testing-library/react-native";
+
+import { getTodayDate } from "../../../src/domain/dates";
+import { pressButton, pressControl } from "../../support/screenActions";
+import { runSync } from "../courses/runSync";
+import { pressSeat, renderEditor } from "./seatingSteps";
+
+async function openAbsenceFormForLenaAndMia() {
+  const app = await renderEditor();
+  await pressControl("radio", "Roll call");
+  await pressSeat(/Lena Albrecht/);
+  await pressSeat(/Mia Keller/);
+  await pressButton("Record 2 absences");
+  return app;
+}
+
+test("a roll call records seated and unseated students in one step", async () => {
+  const { server } = await openAbsenceFormForLenaAndMia();
+
+  await pressButton(/^Save/);
+  await runSync(server);
+
+  expect(server.listRecords("absence").map((record) => record.payload)).toMatchObject([
+    { studentId: "lena", date: getTodayDate() },
+    { studentId: "mia", date: getTodayDate() },
+  ]);
+});
+
+test("after saving, the marks give way to the recorded hours", async () => {
+  await openAbsenceFormForLenaAndMia();
+
+  await pressButton(/^Save/);
+
+  expect(await screen.findByRole("checkbox", { name: /Lena Albrecht.*1 hour recorded today/ })).not.toBeChecked();
+});
+
+test("leaving the form without saving keeps the marks", async () => {
+  await openAbsenceFormForLenaAndMia();
+
+  await pressButton("Back");
+
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
+});
