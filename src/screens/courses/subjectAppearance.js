@@ -7,7 +7,7 @@ const SUBJECT_APPEARANCES = [
   { pattern: /math|rechnen/i, icon: "calculator", accentName: "blue" },
   { pattern: /sport|physical ed|^pe$|tanz|dance|schwimm/i, icon: "football", accentName: "teal" },
   { pattern: /physi|astro/i, icon: "planet", accentName: "violet" },
-  { pattern: /informati|comput/i, icon: "code-slash", accentName: "sky" },
+  { pattern: /informati|comput/i, icon: "code-slash", accentName: "teal" },
   { pattern: /bio|sachunterricht/i, icon: "leaf", accentName: "green" },
   { pattern: /chemi|naturwissen|^(natural )?science/i, icon: "flask", accentName: "teal" },
   { pattern: /deutsch|german|literatur/i, icon: "book", accentName: "violet" },

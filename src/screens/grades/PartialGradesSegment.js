@@ -42,7 +42,7 @@ export function PartialGradesSegment({ gradebook, width }) {
       renderTable={(tableWidth) => (
         <>
           <GradeGrid gradebook={gradebook} width={tableWidth} selection={entry.selection} onSelect={entry.selectCell} />
-          <StatusLegend columns={columns} cells={Object.values(partialGrades).flatMap(Object.values)} />
+          <StatusLegend records={[...columns, ...Object.values(partialGrades).flatMap(Object.values)]} entry={entry} />
         </>
       )}
     />

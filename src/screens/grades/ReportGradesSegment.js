@@ -62,7 +62,7 @@ export function ReportGradesSegment({ gradebook, width }) {
           isReadOnly={isReadOnly}
           onSelect={entry.selectCell}
         />
-        <StatusLegend cells={Object.values(reportGrades)} />
+        <StatusLegend records={Object.values(reportGrades)} entry={entry} />
       </>
     );
   }

@@ -3,12 +3,13 @@ import { View } from "react-native";
 import { createThemedStyles, spacing } from "../../theme";
 import { StatusBadge } from "../courses/StatusBadge";
 
-/** Explains the status icons that occur among `cells` and `columns`. */
-export function StatusLegend({ cells, columns = [] }) {
+/** Explains the status icons among `records`, the table's cells and columns, or during entry the selected cell's. */
+export function StatusLegend({ records, entry }) {
   const styles = useStyles();
+  const describedRecords = entry.selection ? [entry.getCell(entry.selection) ?? entry.column] : records;
   const statuses = [
-    cells.some((cell) => cell.hasConflict) && "conflict",
-    [...columns, ...cells].some((record) => !record.isTransferable) && "notTransferable",
+    describedRecords.some((record) => record.hasConflict) && "conflict",
+    describedRecords.some((record) => !record.isTransferable) && "notTransferable",
   ].filter(Boolean);
   if (statuses.length === 0) return null;
   return (

@@ -40,8 +40,9 @@ export function WarningsSegment({ gradebook }) {
   const { course, students } = gradebook;
   const warnings = useWarnings(course.id);
   const listStudentWarnings = (student) => warnings.filter((warning) => warning.studentId === student.id);
-  const studentsAtRisk = students.filter(
-    (student) => !student.isFlagged && isAtRisk(summarizeStudent(gradebook, student.id), course.gradeScale),
+  const candidates = students.filter((student) => !course.isFlagged && !student.isFlagged);
+  const studentsAtRisk = candidates.filter((student) =>
+    isAtRisk(summarizeStudent(gradebook, student.id), course.gradeScale),
   );
 
   function renderCandidate(student) {
@@ -70,7 +71,7 @@ export function WarningsSegment({ gradebook }) {
     },
     {
       title: t("warnings.sections.notAtRisk"),
-      items: students.filter((student) => !student.isFlagged && !studentsAtRisk.includes(student)),
+      items: candidates.filter((student) => !studentsAtRisk.includes(student)),
       renderRow: renderCandidate,
     },
   ];

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from "react";
+import { useDeferredValue, useMemo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 
@@ -17,11 +17,15 @@ import { GridRow } from "./GridRow";
  */
 export function GradeGrid({ gradebook, width, selection, onSelect }) {
   const { course, students, columns, partialGrades } = gradebook;
-  const { fontScale } = useLayout();
+  const { height, fontScale } = useLayout();
   const metrics = useMemo(
     () => calculateGridMetrics({ width, columnCount: columns.length, scale: getTableScale(fontScale) }),
     [width, columns.length, fontScale],
   );
+
+  // The first frame has only the rows that can be on screen. The others follow in a background render.
+  const rowLimit = useDeferredValue(Infinity, Math.floor(height / metrics.rowHeight));
+  const renderedStudents = students.slice(0, rowLimit);
 
   const rowListRef = useRef(null);
   const scrollY = useRef(0);
@@ -62,7 +66,7 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
         onScroll={(event) => (scrollY.current = event.nativeEvent.contentOffset.y)}
         onLayout={handleRowListLayout}
       >
-        {students.map((student) => (
+        {renderedStudents.map((student) => (
           <GridRow
             key={student.id}
             courseId={course.id}
@@ -82,6 +86,7 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
             renderItem={({ item }) => (
               <GridColumn
                 gradebook={gradebook}
+                students={renderedStudents}
                 column={item}
                 selection={selection}
                 metrics={metrics}
@@ -90,8 +95,11 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
             )}
             getItemLayout={(_, index) => ({ index, length: metrics.columnWidth, offset: index * metrics.columnWidth })}
             initialNumToRender={metrics.visibleColumnCount}
-            maxToRenderPerBatch={2}
+            maxToRenderPerBatch={1}
+            updateCellsBatchingPeriod={16}
             windowSize={7}
+            snapToInterval={metrics.columnWidth}
+            decelerationRate="fast"
             bounces={false}
             overScrollMode="never"
             showsHorizontalScrollIndicator={false}

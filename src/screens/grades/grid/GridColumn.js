@@ -2,8 +2,8 @@ import { View } from "react-native";
 
 import { GradeCell } from "../GradeCell";
 
-export function GridColumn({ gradebook, column, selection, metrics, onSelect }) {
-  const { course, students, partialGrades } = gradebook;
+export function GridColumn({ gradebook, students, column, selection, metrics, onSelect }) {
+  const { course, partialGrades } = gradebook;
   return (
     <View style={{ width: metrics.columnWidth, height: students.length * metrics.rowHeight }}>
       {students.map((student) => (

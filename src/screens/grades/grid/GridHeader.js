@@ -7,6 +7,7 @@ import { useTranslation } from "../../../i18n";
 import { createThemedStyles, spacing } from "../../../theme";
 import { STATUS_ICONS } from "../../courses/StatusBadge";
 import { TableText } from "../TableText";
+import { ScrollIndicator } from "./ScrollIndicator";
 
 /** "Klassenarbeit 2" becomes ["Klassenarbeit", " 2"], so that truncation keeps what tells similar columns apart. */
 function splitTrailingNumber(title) {
@@ -40,6 +41,7 @@ const ColumnHeader = memo(function ColumnHeader({ column, width, isSelected }) {
 export const GridHeader = memo(function GridHeader({ columns, selectedColumnId, metrics, scrollX }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const visibleRatio = metrics.visibleColumnCount / columns.length;
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   return (
     <View style={[styles.header, { height: metrics.rowHeight }]}>
@@ -59,6 +61,7 @@ export const GridHeader = memo(function GridHeader({ columns, selectedColumnId, 
             />
           ))}
         </Animated.View>
+        {visibleRatio < 1 && <ScrollIndicator scrollX={scrollX} visibleRatio={visibleRatio} />}
       </View>
       <View style={[styles.column, styles.average, { width: metrics.averageWidth }]}>
         <TableText variant="label">{t("grades.average")}</TableText>
