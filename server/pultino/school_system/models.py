@@ -67,7 +67,7 @@ class LastExchange(Base):
 class CourseExchangeState(Base):
     """The inputs of a course's last merge. settled_version is null while the course has a pending write.
 
-    is_fully_delivered is true when the school system had every value of the course at settled_version.
+    untransferable_count holds at settled_version. It is null until it is counted, and while values are waiting.
     """
 
     __tablename__ = "course_exchange_states"
@@ -76,7 +76,7 @@ class CourseExchangeState(Base):
     results_digest: Mapped[str]
     settled_version: Mapped[Version | None]
     has_missing_cells: Mapped[bool]
-    is_fully_delivered: Mapped[bool]
+    untransferable_count: Mapped[int | None]
 
 
 class FieldExchangeState(Base):

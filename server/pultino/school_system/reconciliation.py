@@ -11,7 +11,7 @@ from pultino.school.models import SCHOOL_ID
 from pultino.school_system.absence_exchange import merge_absence_totals
 from pultino.school_system.changed_courses import merge_changed_courses
 from pultino.school_system.connection import SchoolSystemFactory, open_school_system
-from pultino.school_system.course_states import mark_delivered_courses
+from pultino.school_system.course_states import store_untransferable_counts
 from pultino.school_system.details_import import import_student_details
 from pultino.school_system.errors import SchoolSystemError
 from pultino.school_system.models import LastExchange
@@ -58,7 +58,7 @@ def exchange_results(session_factory: sessionmaker[Session], school_system: Scho
             break
         writes = send_and_settle_writes(session_factory, school_system, writes)
     with session_factory.begin() as session:
-        mark_delivered_courses(session)
+        store_untransferable_counts(session)
 
 
 def send_and_settle_writes(

@@ -4,12 +4,17 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, func, literal_column, select, true
 from sqlalchemy.orm import Session
 
 from pultino.roster.models import Course, Student, Teacher
 from pultino.school.models import SCHOOL_ID
-from pultino.school_system.course_states import MAY_HAVE_UNDELIVERED_VALUES, build_course_filter
+from pultino.school_system.course_states import (
+    MAY_HAVE_UNDELIVERED_VALUES,
+    MAY_HAVE_WAITING_VALUES,
+    build_course_filter,
+    sum_untransferable_counts,
+)
 from pultino.school_system.errors import SchoolSystemErrorCode
 from pultino.school_system.models import LastExchange
 from pultino.school_system.undelivered_values import select_undelivered_values
@@ -30,7 +35,7 @@ class ExchangeStatus:
 
 def get_exchange_status(session: Session) -> ExchangeStatus:
     last_exchange = session.get(LastExchange, SCHOOL_ID, populate_existing=True) or LastExchange()
-    is_waiting = select_undelivered_values(build_course_filter(MAY_HAVE_UNDELIVERED_VALUES)).c.reason == "waiting"
+    is_waiting = select_undelivered_values(build_course_filter(MAY_HAVE_WAITING_VALUES)).c.reason == "waiting"
     value_counts = select(func.count().filter(is_waiting), func.count().filter(~is_waiting))
     waiting_count, untransferable_count = session.execute(value_counts).one()
     outcome_count = select(func.count()).select_from(select_unknown_outcomes().subquery())
@@ -39,36 +44,39 @@ def get_exchange_status(session: Session) -> ExchangeStatus:
         succeeded_at=last_exchange.succeeded_at,
         error_code=last_exchange.error_code,
         waiting_count=waiting_count,
-        untransferable_count=untransferable_count,
+        untransferable_count=untransferable_count + sum_untransferable_counts(session),
         unknown_outcome_count=session.execute(outcome_count).scalar_one(),
     )
 
 
 def select_waiting_values() -> Select[*tuple[Any, ...]]:
-    statement = select_described_values()
+    statement = select_described_values(MAY_HAVE_WAITING_VALUES)
     return statement.where(statement.selected_columns.reason == "waiting")
 
 
 def select_untransferable_values(term_id: str | None = None) -> Select[*tuple[Any, ...]]:
-    statement = select_described_values()
+    statement = select_described_values(MAY_HAVE_UNDELIVERED_VALUES)
     statement = statement.where(statement.selected_columns.reason != "waiting")
-    return statement if term_id is None else statement.where(Course.term_id == term_id)
+    return statement if term_id is None else statement.where(statement.selected_columns.term_id == term_id)
 
 
-def select_described_values() -> Select[*tuple[Any, ...]]:
+def select_described_values(course_condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     """Select the columns of select_undelivered_values, with the term ID and the names of course, student and author."""
-    values = select_undelivered_values(build_course_filter(MAY_HAVE_UNDELIVERED_VALUES))
+    courses = select(Course).where(course_condition).order_by(Course.name, Course.id).subquery("sorted_courses")
+    # With a lateral join to sorted courses, a page reads only the values of the courses up to that page.
+    values = select_undelivered_values(lambda course_id: course_id == literal_column("sorted_courses.id")).lateral()
     return (
         select(
             values,
-            Course.term_id,
-            Course.name.label("course_name"),
+            courses.c.term_id,
+            courses.c.name.label("course_name"),
             Student.first_name,
             Student.last_name,
             Teacher.display_name.label("author_name"),
         )
-        .join_from(values, Course, Course.id == values.c.course_id)
+        .join_from(courses, values, true())
         .join(Student, Student.id == values.c.student_id)
         .outerjoin(Teacher, Teacher.id == values.c.author_id)
-        .order_by(Course.name, Course.id, Student.last_name, Student.first_name, values.c.entity, values.c.record_id)
+        .order_by(courses.c.name, courses.c.id, Student.last_name, Student.first_name)
+        .order_by(values.c.entity, values.c.record_id)
     )

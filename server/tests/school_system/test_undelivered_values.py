@@ -114,3 +114,16 @@ def test_download_marks_no_record_of_a_former_student(course, enter_grade, offic
     run_exchange()
 
     assert device_client.download_term(term=course.term_id)["untransferableRecordIds"] == []
+
+
+def test_counts_include_the_uploads_since_the_last_exchange(
+    session, course, student, teacher, enter_grade, run_exchange
+):
+    create_partial_grade(session, create_column(session, course, source="administrator"), student, "2", teacher)
+    run_exchange()
+    create_partial_grade(session, create_column(session, course, source="administrator"), student, "3", teacher)
+    enter_grade("4")
+
+    status = get_exchange_status(session)
+
+    assert (status.waiting_count, status.untransferable_count) == (1, 2)
