@@ -1,31 +1,46 @@
-"""Set-based SQL: one statement for any number of rows, with one array parameter per column."""
+"""Set-based SQL: one statement for any number of rows, which travel in one parameter."""
 
-from collections.abc import Collection, Iterable, Mapping, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Table, any_, delete, func, literal, select, tuple_
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Table,
+    any_,
+    cast,
+    column,
+    delete,
+    func,
+    literal,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.orm import Session
 
 from pultino.database import Base
 
 # Every row of one call has the same column names.
-Rows = Sequence[Mapping[str, Any]]
+Rows = Sequence[dict[str, Any]]
 
 
 def get_table(model: type[Base]) -> Table:
     return Base.metadata.tables[model.__tablename__]
 
 
-def match_any(column: SQLColumnExpression[Any], values: Iterable[object]) -> ColumnElement[bool]:
-    """Like column.in_(values), but with one parameter, so the statement's text is the same for any values."""
-    return column == any_(literal(list(values), ARRAY(column.label(None).type, dimensions=1)))
+def match_any(expression: SQLColumnExpression[Any], values: Iterable[object]) -> ColumnElement[bool]:
+    """Like expression.in_(values), but with one parameter, so the statement's text is the same for any values."""
+    return expression == any_(literal(list(values), ARRAY(expression.label(None).type, dimensions=1)))
 
 
 def match_rows(model: type[Base], rows: Rows) -> ColumnElement[bool]:
     """Match the table's rows that equal one of rows in all of its columns. rows must not be empty."""
     table = get_table(model)
-    return tuple_(*(table.c[name] for name in rows[0])).in_(select_unnested_rows(table, rows))
+    return tuple_(*(table.c[name] for name in rows[0])).in_(select_given_rows(table, rows))
 
 
 def insert_rows(session: Session, model: type[Base], rows: Rows) -> None:
@@ -58,10 +73,11 @@ def delete_rows(session: Session, model: type[Base], keys: Rows) -> None:
 
 
 def build_insert(table: Table, rows: Rows) -> Insert:
-    return insert(table).from_select(list(rows[0]), select_unnested_rows(table, rows))
+    return insert(table).from_select(list(rows[0]), select_given_rows(table, rows))
 
 
-def select_unnested_rows(table: Table, rows: Rows) -> Select[Any]:
-    names = list(rows[0])
-    arrays = [literal([row[name] for row in rows], ARRAY(table.c[name].type, dimensions=1)) for name in names]
-    return select(func.unnest(*arrays).table_valued(*names).render_derived())
+def select_given_rows(table: Table, rows: Rows) -> Select[Any]:
+    # One JSON text costs a fraction of the CPU time of one array per column, whose items psycopg encodes in Python.
+    records = func.json_to_recordset(cast(literal(to_json(rows).decode()), JSON))
+    columns = [column(name, table.c[name].type) for name in rows[0]]
+    return select(records.table_valued(*columns).render_derived(with_types=True))

@@ -20,7 +20,7 @@ def select_columns(model: type[Base], names: Container[str]) -> AnySelect:
 
 
 def fetch_rows(session: Session, statement: Executable) -> list[dict[str, Any]]:
-    result = session.execute(statement)
+    result = session.connection().execute(statement)
     names = list(result.keys())
     return [dict(zip(names, row, strict=True)) for row in result.all()]
 

@@ -11,6 +11,7 @@ MAX_SAFE_JAVASCRIPT_INTEGER = 2**53 - 1
 # PostgreSQL stores neither U+0000 nor a lone surrogate. Any pattern makes Pydantic refuse the latter.
 StorableText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 Identifier = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,100}$")]
+Author = Annotated[str | None, Field(description="Name of the teacher who wrote it last; null for the school.")]
 VersionNumber = Annotated[int, Field(ge=0, le=MAX_SAFE_JAVASCRIPT_INTEGER)]
 
 
@@ -20,4 +21,4 @@ class ApiModel(BaseModel):
 
 class VersionedRecord(ApiModel):
     version: int
-    author: str | None = Field(description="Name of the teacher who wrote it last; null for the school.")
+    author: Author

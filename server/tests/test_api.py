@@ -3,6 +3,7 @@
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url
+from starlette.testclient import WebSocketDenialResponse
 
 from pultino.database import create_session_factory
 from pultino.schemas import MAX_BODY_BYTES
@@ -96,3 +97,10 @@ def test_health_fails_without_the_database(app, client, database_url):
     app.state.session_factory = create_session_factory(url.set(database=f"{url.database}_missing"))
 
     assert get_error(client.get("/health")) == (500, "server_error")
+
+
+def test_websocket_without_tls_is_refused(client):
+    with pytest.raises(WebSocketDenialResponse) as denial, client.websocket_connect("ws://testserver/admin/live"):
+        pass
+
+    assert get_error(denial.value) == (400, "https_required")

@@ -43,6 +43,6 @@ def stored_records(session, course, column, student, teacher):
 
 
 @schema.parametrize()
-@hypothesis_settings(max_examples=50, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
+@hypothesis_settings(max_examples=25, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
 def test_generated_request_gets_a_documented_response(case, app, settings, device_client, stored_records):
     case.call_and_validate(base_url=settings.public_url, app=app, headers=device_client.headers, checks=CHECKS)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 
 from pultino.absences.models import Absence
@@ -11,7 +11,7 @@ from pultino.bulk import match_any
 from pultino.queries import AnySelect, fetch_schemas, select_columns
 from pultino.roster.models import Course, Enrollment
 from pultino.roster.schemas import CourseSchema
-from pultino.roster.scope import match_enrollments
+from pultino.roster.scope import match_enrollments, select_enrollments
 from pultino.sync.queries import select_versioned_records
 
 
@@ -34,9 +34,7 @@ def list_colleague_absences(
 def match_own_absences(courses: Sequence[CourseSchema]) -> ColumnElement[bool]:
     """Match the absences in courses, and every absence of a student in a class teacher's course among them."""
     class_course_ids = [course.id for course in courses if course.subject is None]
-    class_student_ids = select(Enrollment.student_id).where(
-        match_any(Enrollment.course_id, class_course_ids), Enrollment.is_active
-    )
+    class_student_ids = select_enrollments(class_course_ids).with_only_columns(Enrollment.student_id)
     return Absence.student_id.in_(class_student_ids) | match_enrollments(Absence, [course.id for course in courses])
 
 

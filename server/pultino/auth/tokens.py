@@ -37,6 +37,7 @@ def verify_token(settings: Settings, token: str) -> Caller:
     options = {"require_exp": True, "require_aud": True}
     try:
         claims = jwt.decode(token, derive_key(settings, KEY_PURPOSE), [ALGORITHM], options, AUDIENCE)
-    except JWTError as error:
+    # python-jose does not catch the RecursionError of a deeply nested token header.
+    except (JWTError, RecursionError) as error:
         raise ApiError("session_expired", "the bearer token is invalid or expired") from error
     return Caller(claims["sub"], UUID(claims["device"]), UUID(claims["jti"]))

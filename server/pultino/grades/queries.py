@@ -1,6 +1,7 @@
 """Columns and grades as devices receive them."""
 
 from collections.abc import Collection
+from dataclasses import fields
 
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
@@ -31,13 +32,15 @@ def list_columns(session: Session, course_ids: Collection[str]) -> list[ColumnSc
 
 
 def list_partial_grades(session: Session, course_ids: Collection[str]) -> list[PartialGradeSchema]:
+    field_names = [field.name for field in fields(PartialGradeSchema)]
     statement = (
-        select_versioned_records(PartialGrade, PartialGradeSchema.model_fields)
+        select_versioned_records(PartialGrade, field_names)
         .where(match_enrollments(PartialGrade, course_ids))
         .where(PartialGrade.column_id.in_(select_visible_columns(course_ids)))
         .order_by(PartialGrade.column_id, PartialGrade.student_id)
     )
-    return fetch_schemas(session, PartialGradeSchema, statement)
+    rows = session.connection().execute(statement).columns(*field_names).all()
+    return [PartialGradeSchema(*row) for row in rows]
 
 
 def list_report_grades(session: Session, course_ids: Collection[str]) -> list[ReportGradeSchema]:

@@ -1,8 +1,9 @@
+from dataclasses import dataclass
 from datetime import datetime
 
 from pydantic import Field
 
-from pultino.schemas import ApiModel, StorableText, VersionedRecord
+from pultino.schemas import ApiModel, Author, StorableText, VersionedRecord
 
 
 class GradePayload(ApiModel):
@@ -18,7 +19,11 @@ class ColumnSchema(ApiModel):
     is_transferable: bool = Field(description="False for a column that exists only on this server.")
 
 
-class PartialGradeSchema(VersionedRecord):
+# A download has thousands of these, and a dataclass is much cheaper to create than a model.
+@dataclass(slots=True)
+class PartialGradeSchema:
+    version: int
+    author: Author
     column_id: str
     student_id: str
     value: str

@@ -8,9 +8,9 @@ from sqlalchemy.orm import Session
 
 from pultino.bulk import get_table, match_any
 from pultino.queries import fetch_rows, fetch_schemas, select_columns
-from pultino.roster.models import Course, Enrollment, Student, Teacher, Term
+from pultino.roster.models import Course, Student, Teacher, Term
 from pultino.roster.schemas import CourseSchema, StudentSchema, TeacherSchema, TermSchema
-from pultino.roster.scope import select_assigned_courses
+from pultino.roster.scope import select_assigned_courses, select_enrollments
 from pultino.school.schemas import ExposureSchema
 
 
@@ -44,10 +44,7 @@ def list_courses(session: Session, teacher_id: str, term_id: str | None) -> list
 def get_student_ids_by_course(session: Session, course_ids: Collection[str]) -> dict[str, set[str]]:
     """Return the enrolled students of each of course_ids, also of a course without students."""
     student_ids_by_course: dict[str, set[str]] = {course_id: set() for course_id in course_ids}
-    statement = select(Enrollment.course_id, Enrollment.student_id).where(
-        match_any(Enrollment.course_id, course_ids), Enrollment.is_active
-    )
-    for course_id, student_id in session.execute(statement):
+    for course_id, student_id in session.execute(select_enrollments(course_ids)):
         student_ids_by_course[course_id].add(student_id)
     return student_ids_by_course
 

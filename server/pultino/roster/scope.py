@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import ColumnElement, Select, exists, func, select
+from sqlalchemy import ColumnElement, Select, func, select, tuple_
 
 from pultino.bulk import get_table, match_any
 from pultino.database import Base
@@ -33,10 +33,16 @@ def select_visible_student_ids(teacher_id: str) -> Select[str]:
     )
 
 
+def select_enrollments(course_ids: Collection[str]) -> Select[str, str]:
+    """Select course ID and student ID of each active enrollment in course_ids."""
+    return select(Enrollment.course_id, Enrollment.student_id).where(
+        match_any(Enrollment.course_id, course_ids), Enrollment.is_active
+    )
+
+
 def match_enrollments(model: type[Base], course_ids: Collection[str]) -> ColumnElement[bool]:
     """Match the model's rows that belong to one of course_ids and to a student who is still enrolled in it."""
     columns = get_table(model).c
-    is_enrolled = exists().where(
-        Enrollment.course_id == columns.course_id, Enrollment.student_id == columns.student_id, Enrollment.is_active
-    )
-    return match_any(columns.course_id, course_ids) & is_enrolled.where(match_any(Enrollment.course_id, course_ids))
+    # IS TRUE makes PostgreSQL hash the enrollments once. As a join, it would probe an index for each row.
+    is_enrolled = tuple_(columns.course_id, columns.student_id).in_(select_enrollments(course_ids)).is_(True)
+    return match_any(columns.course_id, course_ids) & is_enrolled

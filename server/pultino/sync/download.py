@@ -1,10 +1,16 @@
 """Builds the download: everything of one term that the teacher may see, in a deterministic order."""
 
+import hashlib
+from typing import NamedTuple
+
+from pydantic_core import to_json
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from pultino.absences.queries import list_absences, list_colleague_absences
 from pultino.errors import ApiError
 from pultino.grades.queries import list_columns, list_partial_grades, list_report_grades
+from pultino.roster.models import Teacher
 from pultino.roster.queries import (
     get_student_ids_by_course,
     get_teacher,
@@ -21,10 +27,36 @@ from pultino.sync.schemas import Download
 from pultino.warning_notices.queries import list_warnings
 
 
-def build_download(session: Session, teacher_id: str, requested_term_id: str | None) -> Download:
+class ConditionalDownload(NamedTuple):
+    """download is None when the device already has the body with this etag."""
+
+    etag: str
+    download: Download | None
+
+
+def read_download(session: Session, teacher_id: str, term_id: str | None, known_etags: str = "") -> ConditionalDownload:
     """Read one snapshot in a new transaction. session must not have one in progress."""
     # With a snapshot per statement, a course's serverVersion and its records could disagree.
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    download = read_all_but_partial_grades(session, teacher_id, term_id)
+    etag = calculate_etag(session, download)
+    if etag in known_etags:
+        return ConditionalDownload(etag, None)
+    download.partial_grades = list_partial_grades(session, [course.id for course in download.courses])
+    return ConditionalDownload(etag, download)
+
+
+def calculate_etag(session: Session, download: Download) -> str:
+    """Hash the body without reading the partial grades, which are most of it.
+
+    They follow from the authors' names and from what download has: course versions, columns and enrollments.
+    The ETag is weak because the compressed and the uncompressed body share it.
+    """
+    author_names = session.scalars(select(Teacher.display_name).order_by(Teacher.id)).all()
+    return f'W/"{hashlib.sha256(to_json([download, author_names])).hexdigest()}"'
+
+
+def read_all_but_partial_grades(session: Session, teacher_id: str, requested_term_id: str | None) -> Download:
     school = get_school(session)
     exposure = get_exposure(school)
     terms = list_offered_terms(session)
@@ -47,7 +79,7 @@ def build_download(session: Session, teacher_id: str, requested_term_id: str | N
             for student_id in sorted(student_ids_by_course[course_id])
         ],
         columns=list_columns(session, course_ids),
-        partial_grades=list_partial_grades(session, course_ids),
+        partial_grades=[],
         report_grades=list_report_grades(session, course_ids),
         absences=list_absences(session, courses, student_ids),
         colleague_absences=list_colleague_absences(session, courses, student_ids),

@@ -32,10 +32,10 @@ class RecordType:
     def parse_record_id(self, record_id: str) -> dict[str, str]:
         return dict(zip(self.key_columns, record_id.split(KEY_SEPARATOR), strict=True))
 
-    def format_record_id(self, row: Mapping[Any, Any]) -> str:
+    def format_record_id(self, row: Mapping[str, Any]) -> str:
         return KEY_SEPARATOR.join([str(row[column]) for column in self.key_columns])
 
-    def build_payload(self, row: Mapping[Any, Any]) -> JsonObject:
+    def build_payload(self, row: Mapping[str, Any]) -> JsonObject:
         return {field: to_jsonable_python(row[column]) for field, column in self.column_by_field.items()}
 
 

@@ -1,4 +1,3 @@
-import hashlib
 from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Header, Query, Response, status
@@ -9,7 +8,7 @@ from pultino.dependencies import AppIntegrations, DatabaseSession
 from pultino.devices.service import record_last_sync
 from pultino.errors import declare_errors
 from pultino.schemas import Identifier
-from pultino.sync.download import build_download
+from pultino.sync.download import read_download
 from pultino.sync.models import Entity
 from pultino.sync.schemas import Download, UploadRequest, UploadResponse
 from pultino.sync.upload.service import process_upload
@@ -68,10 +67,7 @@ def download_term(
     # A device downloads after its uploads, so this time tells the administrator that none was left unsent.
     record_last_sync(session, caller.device_id)
     session.commit()
-    body = to_json(build_download(session, caller.teacher_id, term_id))
-    opaque_tag = f'"{hashlib.sha256(body).hexdigest()}"'
-    # The ETag is weak because the compressed and the uncompressed body share it.
-    headers = {"ETag": f"W/{opaque_tag}"}
-    if opaque_tag in known_etags:
-        return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
-    return Response(body, media_type="application/json", headers=headers)
+    etag, download = read_download(session, caller.teacher_id, term_id, known_etags)
+    if download is None:
+        return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers={"ETag": etag})
+    return Response(to_json(download), media_type="application/json", headers={"ETag": etag})

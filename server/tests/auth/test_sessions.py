@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import select
 
 from pultino.database import POOL_OVERFLOW
+from pultino.integrations import Integrations
 from pultino.school_system.accounts import save_account_mapping
 from pultino.school_system.errors import SchoolSystemError
 from pultino.sync.models import SyncEvent
@@ -119,3 +120,9 @@ def test_download_succeeds_while_all_sign_ins_wait_for_the_school_system(
         barrier.wait()
 
     assert response.status_code == 200
+
+
+def test_sign_in_without_a_stored_connection_reports_the_school_system(app, job_queue, request_session, device):
+    app.state.integrations = Integrations(job_queue)
+
+    assert get_error(request_session(device)) == (503, "school_system_unavailable")

@@ -1,3 +1,4 @@
+from base64 import urlsafe_b64encode
 from uuid import uuid4
 
 import pytest
@@ -48,3 +49,15 @@ def test_revocation_during_a_sync_is_logged_on_its_event(device_client, session,
     device_client.request_download()
 
     assert session.scalars(select(SyncEvent.error_code)).all() == ["device_revoked"]
+
+
+@pytest.mark.parametrize(
+    "header",
+    [b"", b"\xff", b"[]", b'{"alg": "none"}', b'{"alg": []}', b"[" * 5000],
+    ids=["empty", "binary", "array", "unsigned", "alg is no string", "deeply nested"],
+)
+def test_token_with_a_malformed_header_is_refused(settings, header):
+    _, claims_and_signature = create_token(settings, CALLER).split(".", maxsplit=1)
+
+    with pytest.raises(ApiError, match="invalid or expired"):
+        verify_token(settings, f"{urlsafe_b64encode(header).decode()}.{claims_and_signature}")

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import text
 
 from tests.support import builders
+from tests.support.changes import build_grade_change
 from tests.support.database import listen_to_engine
 from tests.support.device_client import get_error
 
@@ -82,18 +83,28 @@ def test_unchanged_term_is_a_304_without_a_body(device_client, course):
 @pytest.mark.parametrize(
     "statement",
     [
-        "UPDATE partial_grades SET value = '1'",
+        "UPDATE teachers SET display_name = 'Jan Roth' WHERE last_name = 'Vogel'",
+        "UPDATE enrollments SET is_active = false",
         "UPDATE partial_columns SET weight_percent = 10",
         "UPDATE students SET last_name = 'Roth'",
         "UPDATE terms SET grade_entry_open = false",
         "UPDATE school SET exposes_photos = true",
     ],
 )
-def test_etag_changes_with_the_body(device_client, session, column, student, statement):
-    builders.create_partial_grade(session, column, student, "3")
+def test_etag_changes_with_the_body(device_client, session, column, student, colleague, statement):
+    builders.create_partial_grade(session, column, student, "3", colleague)
     etag = device_client.request_download().headers["ETag"]
     session.execute(text(statement))
     session.commit()
+
+    assert device_client.request_download(etag).status_code == 200
+
+
+@pytest.mark.parametrize("value", ["1", None])
+def test_etag_changes_with_a_partial_grade(device_client, session, column, student, value):
+    grade = builders.create_partial_grade(session, column, student, "3")
+    etag = device_client.request_download().headers["ETag"]
+    device_client.upload_change(build_grade_change(column, student, value, grade.version))
 
     assert device_client.request_download(etag).status_code == 200
 

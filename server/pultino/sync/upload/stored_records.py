@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from pultino.bulk import delete_rows, match_any, match_rows
 from pultino.database import JsonObject
+from pultino.queries import fetch_rows
 from pultino.seating.models import PlanShare
 from pultino.seating.shares import answer_shares
 from pultino.sync.models import Entity, LateConflict, Tombstone
@@ -69,7 +70,7 @@ def read_versioned_records(session: Session, entity: Entity, record_ids: list[st
     keys = [record_type.parse_record_id(record_id) for record_id in record_ids]
     column_names = {*record_type.key_columns, *record_type.payload_columns, "course_id", "owner_id"}
     statement = select_versioned_records(record_type.model, column_names).where(match_rows(record_type.model, keys))
-    for row in session.execute(statement).mappings().all():
+    for row in fetch_rows(session, statement):
         payload = record_type.build_payload(row)
         yield (
             record_type.format_record_id(row),

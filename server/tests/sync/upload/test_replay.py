@@ -7,6 +7,7 @@ from pultino.roster.models import Course
 from pultino.sync.models import SyncEvent
 from tests.support.builders import create_column, create_partial_grade, override_access
 from tests.support.changes import build_grade_change
+from tests.support.device_client import DeviceClient, create_session_headers
 
 
 def get_stored_grade(session):
@@ -90,3 +91,15 @@ def test_one_of_two_concurrent_edits_of_a_cell_conflicts(
             second = executor.submit(colleague_client.upload_change, build_grade_change(column, student, "4"))
 
         assert {first.result()["status"], second.result()["status"]} == {"applied", "conflict"}
+
+
+def test_upload_repeated_with_a_new_token_applies_each_change_once(
+    client, device_client, session, settings, device, column, student
+):
+    changes = [build_grade_change(column, student, "2"), build_grade_change(column, student, "1", base_version=1)]
+    device_client.upload_change(changes[0])
+
+    results = DeviceClient(client, create_session_headers(session, settings, device)).upload_changes(*changes)
+
+    assert [result["version"] for result in results] == [1, 2]
+    assert get_stored_grade(session) == ("1", 2)
