@@ -1,3 +1,6 @@
+// A date that is wrongly derived through UTC differs from the local one only outside UTC.
+process.env.TZ = "Europe/Berlin";
+
 const NODE_TEST_DIRECTORIES = "(domain|db|api|services|store|dev)";
 const ES_MODULE_PACKAGE_PREFIXES = [
   "react-native",

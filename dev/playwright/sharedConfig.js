@@ -2,9 +2,12 @@ const fs = require("node:fs");
 const path = require("node:path");
 const { ROOT_DIRECTORY } = require("../scripts/environment");
 
+// The headless shell comes first, because it needs less CPU time.
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
+
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
-    .flatMap((directory) => ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(directory, name)))
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => fs.existsSync(candidatePath));
   if (!executablePath) {
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
