@@ -40,7 +40,8 @@ function FrontBar({ layout, canZoom, toggleFlip, toggleZoom }) {
 export function RoomView({ view, drag, draggedStudent, children }) {
   const styles = useStyles();
   const { layout, isMeasured, onViewportLayout } = view;
-  const { viewportRef, verticalScrollRef, horizontalScrollRef, targetIndex, touch, tileCenter, viewportOrigin } = drag;
+  const { verticalScrollRef, horizontalScrollRef, onVerticalScroll, onHorizontalScroll } = drag;
+  const { viewportRef, targetIndex, touch, tileCenter, viewportOrigin } = drag;
   const scrollProps = { bounces: false, overScrollMode: "never", persistentScrollbar: true };
   return (
     <View style={[styles.room, layout.isFlipped && styles.flipped]}>
@@ -51,8 +52,8 @@ export function RoomView({ view, drag, draggedStudent, children }) {
         onLayout={onViewportLayout}
         style={[styles.viewport, !isMeasured && styles.unmeasured]}
       >
-        <Animated.ScrollView ref={verticalScrollRef} {...scrollProps}>
-          <Animated.ScrollView ref={horizontalScrollRef} horizontal {...scrollProps}>
+        <Animated.ScrollView ref={verticalScrollRef} onScroll={onVerticalScroll} {...scrollProps}>
+          <Animated.ScrollView ref={horizontalScrollRef} onScroll={onHorizontalScroll} horizontal {...scrollProps}>
             <View style={{ width: layout.contentWidth, height: layout.contentHeight }}>
               {children}
               <DropTarget layout={layout} targetIndex={targetIndex} />

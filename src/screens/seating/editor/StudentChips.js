@@ -2,7 +2,7 @@ import { memo } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Avatar, Icon, Text, Touchable } from "../../../components";
-import { formatFullName } from "../../../domain/names";
+import { compareNames, formatFullName } from "../../../domain/names";
 import { useLayout } from "../../../hooks/useLayout";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
@@ -63,7 +63,10 @@ export function StudentChips({ students, markedIds, isRollCall = false, drag, on
   const handlePress = useStableCallback((studentId) => drag.draggedStudentId === null && onPress(studentId));
   const scrollsHorizontally = !isLandscape && !isTablet;
   const hasTwoRows = scrollsHorizontally && height >= MIN_HEIGHT_FOR_TWO_ROWS && students.length > MAX_SINGLE_ROW_COUNT;
-  const rows = hasTwoRows ? [0, 1].map((row) => students.filter((_, index) => index % 2 === row)) : [students];
+  const sortedStudents = [...students].sort((first, second) => compareNames(first.seatName, second.seatName));
+  const rows = hasTwoRows
+    ? [0, 1].map((row) => sortedStudents.filter((_, index) => index % 2 === row))
+    : [sortedStudents];
 
   const renderChip = (student) => (
     <StudentChip

@@ -1,5 +1,12 @@
 import { useEffect } from "react";
-import { clamp, scrollTo, useAnimatedRef, useFrameCallback, useScrollOffset } from "react-native-reanimated";
+import {
+  clamp,
+  scrollTo,
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useFrameCallback,
+  useSharedValue,
+} from "react-native-reanimated";
 
 import { calculateEdgeScrollSpeed, isInViewport } from "../roomCoordinates";
 
@@ -7,8 +14,10 @@ import { calculateEdgeScrollSpeed, isInViewport } from "../roomCoordinates";
 export function useRoomScroll({ layout, pointer, isDragging }) {
   const horizontalScrollRef = useAnimatedRef();
   const verticalScrollRef = useAnimatedRef();
-  const scrollX = useScrollOffset(horizontalScrollRef);
-  const scrollY = useScrollOffset(verticalScrollRef);
+  const scrollX = useSharedValue(0);
+  const scrollY = useSharedValue(0);
+  const onHorizontalScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const onVerticalScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
 
   const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
     const point = pointer.get();
@@ -31,5 +40,5 @@ export function useRoomScroll({ layout, pointer, isDragging }) {
     else verticalScrollRef.current.scrollTo({ y: 0, animated: false });
   }, [horizontalScrollRef, verticalScrollRef, isFlipped, isOverview]);
 
-  return { horizontalScrollRef, verticalScrollRef, scrollX, scrollY };
+  return { horizontalScrollRef, verticalScrollRef, onHorizontalScroll, onVerticalScroll, scrollX, scrollY };
 }

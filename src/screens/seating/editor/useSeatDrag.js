@@ -25,7 +25,11 @@ export function useSeatDrag({ room, mode, layout, onDropOnSeat, onDropOnPanel })
   const touch = useSharedValue(null);
   const tileCenter = useSharedValue({ x: 0, y: 0 });
   const pointer = useDerivedValue(() => touch.get() && subtractPoint(tileCenter.get(), viewportOrigin.get()));
-  const { scrollX, scrollY, ...scrollRefs } = useRoomScroll({ layout, pointer, isDragging: draggedStudentId !== null });
+  const { scrollX, scrollY, ...scrollBindings } = useRoomScroll({
+    layout,
+    pointer,
+    isDragging: draggedStudentId !== null,
+  });
   const activeFlags = room.seats.map((seat) => seat.active);
 
   const findTargetIndex = (point, offsetX, offsetY) => {
@@ -109,7 +113,7 @@ export function useSeatDrag({ room, mode, layout, onDropOnSeat, onDropOnPanel })
   );
 
   return {
-    ...scrollRefs,
+    ...scrollBindings,
     viewportRef,
     viewportOrigin,
     draggedStudentId,
