@@ -15,7 +15,7 @@ export function createSecureItems(secureStore) {
     appLock: createItem("appLock"),
     /** { id, secret, serverUrl, status, pairedAt, teacherName }, with pairingCode until the server has answered */
     device: createItem("device"),
-    /** { language, appearance, autoLockMinutes } */
+    /** See DEFAULT_SETTINGS. */
     settings: createItem("settings"),
     /** { notice, isComplete }, from the start of a wipe until its notice is dismissed */
     wipeMarker: createItem("wipeMarker"),

@@ -18,10 +18,11 @@ export function createSyncStore({ syncService, wipeService, network, dataStore }
 
   function createSummary(photoCounts) {
     const countStatus = (expectedStatus) => statuses.filter((status) => status === expectedStatus).length;
-    const { courses, termsById } = dataStore.getState().view.serverState.roster;
+    const { serverState, lateConflicts } = dataStore.getState().view;
+    const { courses, termsById } = serverState.roster;
     return {
       appliedCount: countStatus("applied"),
-      conflictCount: countStatus("conflict"),
+      conflictCount: countStatus("conflict") + lateConflicts.length,
       rejectedCount: countStatus("rejected"),
       courseCount: courses.filter((course) => !course.isFlagged && termsById[course.termId].isCurrent).length,
       ...photoCounts,

@@ -1,5 +1,0 @@
-import { useView } from "./useView";
-
-export function useAllCourses() {
-  return useView((view) => view.gradebooks.map(({ course }) => course));
-}
