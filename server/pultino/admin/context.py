@@ -36,6 +36,7 @@ class RequestContext:
     background_tasks: BackgroundTasks
     admin_session: AdminSession
     form: FormData
+    next_query: dict[str, str]
     form_errors: dict[str, str] = field(default_factory=dict)
 
     @property
@@ -79,10 +80,10 @@ class RequestContext:
         return flash_message
 
     def complete_action(self, kind: ActionKind, next_path: str, **parameters: str | int) -> Response:
-        """Log the action and redirect to next_path, which keeps the list's filters and confirms the action."""
+        """Log the action and redirect to next_path, which confirms it. next_query keeps the list's filters."""
         action = record_action(self.session, self.administrator, kind, **parameters)
         self.admin_session.flash_message = describe_action(action)
-        return RedirectResponse(build_url(self.request, next_path, self.request.query_params), 303)
+        return RedirectResponse(build_url(self.request, next_path, self.next_query), 303)
 
 
 async def read_form(request: Request) -> FormData:
@@ -109,7 +110,9 @@ def authenticate_request(
         raise RefusalError(_("The form has expired, so nothing was changed. Open the page again."), 403)
     if LIVE_UPDATE_HEADER not in request.headers:
         extend_admin_session(admin_session)
-    return RequestContext(request, session, settings, integrations, background_tasks, admin_session, form)
+    return RequestContext(
+        request, session, settings, integrations, background_tasks, admin_session, form, dict(request.query_params)
+    )
 
 
 AdminContext = Annotated[RequestContext, Depends(authenticate_request)]

@@ -36,7 +36,7 @@ class TermFilters(ListFilters):
 
 @dataclass(frozen=True)
 class Page:
-    rows: Sequence[AnyRow]
+    rows: Sequence[Any]
     number: int
     total_count: int
 
@@ -53,10 +53,20 @@ def count_rows(session: Session, statement: AnySelect) -> int:
     return session.execute(select(func.count()).select_from(statement.order_by(None).subquery())).scalar_one()
 
 
-def fetch_page(session: Session, statement: AnySelect, page_number: int) -> Page:
-    """Return the requested page, or the last one if page_number is past the end."""
-    total_count = count_rows(session, statement)
-    page_number = min(page_number, max(1, math.ceil(total_count / PAGE_SIZE)))
+def clamp_page_number(page_number: int, total_count: int) -> int:
+    return min(page_number, max(1, math.ceil(total_count / PAGE_SIZE)))
+
+
+def slice_page(rows: Sequence[Any], page_number: int) -> Page:
+    page_number = clamp_page_number(page_number, len(rows))
+    return Page(rows[(page_number - 1) * PAGE_SIZE : page_number * PAGE_SIZE], page_number, len(rows))
+
+
+def fetch_page(session: Session, statement: AnySelect, page_number: int, total_count: int | None = None) -> Page:
+    """Pass total_count if it is known and expensive to count."""
+    if total_count is None:
+        total_count = count_rows(session, statement)
+    page_number = clamp_page_number(page_number, total_count)
     rows = session.execute(statement.limit(PAGE_SIZE).offset((page_number - 1) * PAGE_SIZE)).all()
     return Page(rows, page_number, total_count)
 

@@ -13,6 +13,7 @@ from pultino.admin import formatting, labels, options, school_system_labels
 from pultino.admin.accounts import MIN_PASSWORD_LENGTH
 from pultino.admin.action_log import describe_action
 from pultino.admin.i18n import current_language, translate_message, translate_plural
+from pultino.admin.listing import sort_naturally
 
 
 def build_url(request: Request, path: str, query: Mapping[str, object]) -> str:
@@ -64,6 +65,7 @@ environment.filters.update(
     iso_date=formatting.format_iso_date,
     number=formatting.format_number,
     relative_timestamp=formatting.format_relative_timestamp,
+    sort_naturally=sort_naturally,
     student=formatting.format_student,
     term=formatting.format_term,
     timestamp=formatting.format_timestamp,

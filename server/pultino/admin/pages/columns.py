@@ -11,6 +11,7 @@ from pultino.admin.course_columns import check_unique_titles
 from pultino.admin.errors import FormError, RefusalError
 from pultino.admin.i18n import translate_message as _
 from pultino.admin.listing import fetch_page
+from pultino.admin.models import ActionKind
 from pultino.admin.queries.columns import (
     ColumnFilters,
     find_source_courses,
@@ -37,6 +38,12 @@ def require_previous_term(context: RequestContext, filters: ColumnFilters) -> Te
     if previous_term is None:
         raise RefusalError(_("There is no earlier term to copy from."))
     return previous_term
+
+
+def complete_bulk_action(context: RequestContext, kind: ActionKind, course_count: int) -> Response:
+    # The filter for courses without columns would now hide the result.
+    context.next_query.pop("state", None)
+    return context.complete_action(kind, "/columns", count=course_count)
 
 
 def parse_definitions(context: RequestContext) -> list[ColumnDefinition]:
@@ -80,7 +87,7 @@ def submit_column_set(context: AdminContext, filters: Filters) -> Response:
         apply_column_sets(context.session, dict.fromkeys(courses, parse_definitions(context)))
     except FormError as error:
         return show_column_set(context.with_error(error), filters)
-    return context.complete_action("columns_applied", "/columns", count=len(courses))
+    return complete_bulk_action(context, "columns_applied", len(courses))
 
 
 @router.get("/copy")
@@ -105,4 +112,4 @@ def submit_copy(context: AdminContext, filters: Filters) -> Response:
         course_count = copy_previous_columns(context.session, courses, require_previous_term(context, filters))
     except FormError as error:
         return preview_copy(context.with_error(error), filters)
-    return context.complete_action("columns_copied", "/columns", count=course_count)
+    return complete_bulk_action(context, "columns_copied", course_count)

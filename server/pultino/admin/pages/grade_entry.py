@@ -5,9 +5,9 @@ from fastapi import APIRouter, Query, Response
 from pultino.admin.context import AdminContext
 from pultino.admin.forms import SwitchValue
 from pultino.admin.labels import get_half_label
-from pultino.admin.listing import TermFilters, fetch_page
+from pultino.admin.listing import TermFilters, slice_page
 from pultino.admin.mailing import filter_mail_recipients
-from pultino.admin.queries.report_grades import count_missing_grades, get_term_progress, select_teachers_with_gaps
+from pultino.admin.queries.report_grades import list_course_progress, list_teachers_with_gaps
 from pultino.admin.queries.terms import list_terms, resolve_term_id
 from pultino.jobs.mail import queue_reminder_mail
 from pultino.roster.models import Term
@@ -20,11 +20,13 @@ router = APIRouter(prefix="/grade-entry")
 def show_grade_entry(context: AdminContext, filters: Annotated[TermFilters, Query()]) -> Response:
     filters.term = resolve_term_id(context.session, filters.term)
     terms = [term for term in list_terms(context.session) if term.is_offered or term.id == filters.term]
+    courses_by_term_id = {term.id: list_course_progress(context.session, term.id) for term in terms}
+    teachers = list_teachers_with_gaps(context.session, courses_by_term_id.get(filters.term, []), filters.search)
     return context.render_page(
         "grade_entry",
         terms=terms,
-        progress_by_term_id={term.id: get_term_progress(context.session, term.id) for term in terms},
-        page=fetch_page(context.session, select_teachers_with_gaps(filters.term, filters.search), filters.page),
+        courses_by_term_id=courses_by_term_id,
+        page=slice_page(teachers, filters.page),
         filters=filters,
         is_mail_configured=context.settings.is_mail_configured,
     )
@@ -44,11 +46,13 @@ def set_grade_entry(context: AdminContext, term_id: Identifier, is_on: SwitchVal
 
 @router.post("/reminders")
 def send_reminders(context: AdminContext, filters: Annotated[TermFilters, Query()]) -> Response:
-    term_id = resolve_term_id(context.session, filters.term)
-    teachers = context.session.scalars(select_teachers_with_gaps(term_id, filters.search))
-    recipients = filter_mail_recipients(context.settings, teachers)
-    counts_by_teacher_id = count_missing_grades(context.session, term_id)
+    courses = list_course_progress(context.session, resolve_term_id(context.session, filters.term))
+    counts_by_teacher = {
+        progress.teacher: progress.missing_count_by_course_name
+        for progress in list_teachers_with_gaps(context.session, courses, filters.search)
+    }
+    recipients = filter_mail_recipients(context.settings, counts_by_teacher)
     for teacher in recipients:
-        queue_reminder_mail(context.session, context.settings, teacher, counts_by_teacher_id[teacher.id])
+        queue_reminder_mail(context.session, context.settings, teacher, counts_by_teacher[teacher])
     context.enqueue_job("send_queued_mail")
     return context.complete_action("reminders_sent", "/grade-entry", count=len(recipients))

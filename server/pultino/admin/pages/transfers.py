@@ -8,7 +8,7 @@ from fastapi import APIRouter, Form, Query, Response
 from pultino.admin.context import AdminContext
 from pultino.admin.formatting import format_student
 from pultino.admin.listing import ListFilters, fetch_page
-from pultino.admin.queries.school_system import TransferState, select_values
+from pultino.admin.queries.school_system import TransferState, fetch_value_page
 from pultino.roster.models import Student
 from pultino.school_system.models import UnknownOutcome
 from pultino.school_system.unknown_outcomes import resolve_unknown_outcome, select_unknown_outcomes
@@ -18,7 +18,7 @@ router = APIRouter(prefix="/school-system")
 
 @router.get("/values/{state}")
 def show_values(context: AdminContext, state: TransferState, filters: Annotated[ListFilters, Query()]) -> Response:
-    page = fetch_page(context.session, select_values(state, filters.search), filters.page)
+    page = fetch_value_page(context.session, state, filters)
     return context.render_page("transfer_values", state=state, page=page, filters=filters)
 
 

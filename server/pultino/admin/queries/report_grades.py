@@ -1,81 +1,68 @@
-"""How many report grades are expected and how many are entered."""
+"""How many report grades are expected and how many are missing."""
 
-from collections import Counter, defaultdict
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import NamedTuple
 
-from sqlalchemy import CTE, Integer, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from pultino.admin.listing import AnyRow
-from pultino.admin.queries.teachers import TEACHER_ORDER, select_active_teachers
+from pultino.admin.queries.teachers import select_active_teachers
+from pultino.bulk import match_any
 from pultino.devices.models import Device
 from pultino.grades.models import ReportGrade
-from pultino.queries import AnySelect
 from pultino.roster.models import Course, CourseAssignment, Enrollment, Teacher
 from pultino.roster.scope import HAS_ACCESS, IS_CLASS_TEACHER_COURSE
 
 
-def build_course_progress(term_id: str) -> CTE:
-    """One row per subject course with students: id, name, expected_count, missing_count."""
+class CourseProgress(NamedTuple):
+    id: str
+    name: str
+    expected_count: int
+    missing_count: int
+
+
+@dataclass
+class TeacherProgress:
+    teacher: Teacher
+    last_sync_at: datetime | None
+    expected_count: int = 0
+    missing_count_by_course_name: Counter[str] = field(default_factory=Counter)
+
+    @property
+    def missing_count(self) -> int:
+        return self.missing_count_by_course_name.total()
+
+
+def list_course_progress(session: Session, term_id: str) -> list[CourseProgress]:
+    """This reads all of the term's enrollments, so a request calls it once and derives its totals from the result."""
     is_students_grade = (ReportGrade.course_id == Course.id) & (ReportGrade.student_id == Enrollment.student_id)
-    return (
-        select(
-            Course.id,
-            Course.name,
-            func.count().label("expected_count"),
-            (func.count() - func.count(ReportGrade.student_id)).label("missing_count"),
-        )
+    rows = session.execute(
+        select(Course.id, Course.name, func.count(), func.count() - func.count(ReportGrade.student_id))
         .join(Enrollment, Enrollment.course_id == Course.id)
         .outerjoin(ReportGrade, is_students_grade)
         .where(Course.term_id == term_id, Course.is_active, ~IS_CLASS_TEACHER_COURSE, Enrollment.is_active)
         .group_by(Course.id)
-        .cte()
     )
+    return [CourseProgress(*row) for row in rows]
 
 
-def get_term_progress(session: Session, term_id: str) -> AnyRow:
-    courses = build_course_progress(term_id)
-    return session.execute(
-        select(
-            func.coalesce(func.sum(courses.c.expected_count), 0).cast(Integer).label("expected_count"),
-            func.coalesce(func.sum(courses.c.missing_count), 0).cast(Integer).label("missing_count"),
-        )
-    ).one()
-
-
-def select_teachers_with_gaps(term_id: str, search: str) -> AnySelect:
-    """Select the teachers who lack report grades, those with most missing first."""
-    courses = build_course_progress(term_id)
-    missing_count = func.sum(courses.c.missing_count).cast(Integer)
-    course_names = func.array_agg(aggregate_order_by(courses.c.name, courses.c.name))
+def list_teachers_with_gaps(session: Session, courses: Sequence[CourseProgress], search: str) -> list[TeacherProgress]:
+    """Return the teachers who lack report grades in courses, those with most missing first."""
     last_sync_at = select(func.max(Device.last_sync_at)).where(Device.teacher_id == Teacher.id).scalar_subquery()
-    return (
-        select_active_teachers(search)
-        .add_columns(
-            course_names.filter(courses.c.missing_count > 0).label("course_names"),
-            func.sum(courses.c.expected_count).cast(Integer).label("expected_count"),
-            missing_count.label("missing_count"),
-            last_sync_at.label("last_sync_at"),
-        )
-        .join(CourseAssignment, (CourseAssignment.teacher_id == Teacher.id) & HAS_ACCESS)
-        .join(courses, courses.c.id == CourseAssignment.course_id)
-        .group_by(Teacher.id)
-        .having(missing_count > 0)
-        .order_by(None)
-        .order_by(missing_count.desc(), *TEACHER_ORDER)
+    teacher_rows = session.execute(select_active_teachers(search).add_columns(last_sync_at))
+    progress_by_teacher_id = {row.Teacher.id: TeacherProgress(*row) for row in teacher_rows}
+    course_by_id = {course.id: course for course in courses}
+    assignments = select(CourseAssignment.teacher_id, CourseAssignment.course_id).where(
+        HAS_ACCESS, match_any(CourseAssignment.course_id, course_by_id)
     )
-
-
-def count_missing_grades(session: Session, term_id: str) -> dict[str, Counter[str]]:
-    """Return the number of missing report grades by teacher ID and course name."""
-    courses = build_course_progress(term_id)
-    rows = session.execute(
-        select(CourseAssignment.teacher_id, courses.c.name, courses.c.missing_count)
-        .join(courses, courses.c.id == CourseAssignment.course_id)
-        .where(HAS_ACCESS, courses.c.missing_count > 0)
-        .order_by(courses.c.name)
-    )
-    counts_by_teacher_id: dict[str, Counter[str]] = defaultdict(Counter)
-    for teacher_id, course_name, missing_count in rows:
-        counts_by_teacher_id[teacher_id][course_name] += missing_count
-    return counts_by_teacher_id
+    for teacher_id, course_id in session.execute(assignments):
+        if progress := progress_by_teacher_id.get(teacher_id):
+            course = course_by_id[course_id]
+            progress.expected_count += course.expected_count
+            if course.missing_count:
+                progress.missing_count_by_course_name[course.name] += course.missing_count
+    teachers_with_gaps = (progress for progress in progress_by_teacher_id.values() if progress.missing_count)
+    return sorted(teachers_with_gaps, key=lambda progress: progress.missing_count, reverse=True)

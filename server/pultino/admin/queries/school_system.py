@@ -4,11 +4,10 @@ from typing import Literal
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from pultino.admin.listing import AnyRow, match_search
-from pultino.queries import AnySelect
+from pultino.admin.listing import AnyRow, ListFilters, Page, fetch_page, match_search
 from pultino.roster.models import Teacher
 from pultino.school_system.models import AccountMapping
-from pultino.school_system.status import select_untransferable_values, select_waiting_values
+from pultino.school_system.status import get_exchange_status, select_untransferable_values, select_waiting_values
 
 TransferState = Literal["waiting", "untransferable"]
 
@@ -18,9 +17,11 @@ def list_account_mappings(session: Session) -> Sequence[AnyRow]:
     return session.execute(statement.order_by(AccountMapping.username)).all()
 
 
-def select_values(state: TransferState, search: str) -> AnySelect:
+def fetch_value_page(session: Session, state: TransferState, filters: ListFilters) -> Page:
     statement = select_waiting_values() if state == "waiting" else select_untransferable_values()
-    columns = statement.selected_columns
-    return statement.where(
-        match_search(search, columns.first_name, columns.last_name, columns.course_name, columns.author_name)
-    )
+    if not filters.search:
+        status = get_exchange_status(session)
+        total_count = status.waiting_count if state == "waiting" else status.untransferable_count
+        return fetch_page(session, statement, filters.page, total_count)
+    columns = statement.selected_columns["first_name", "last_name", "course_name", "author_name"]
+    return fetch_page(session, statement.where(match_search(filters.search, *columns)), filters.page)

@@ -34,19 +34,22 @@ class ChangeFilters(ListFilters):
 
 
 def select_sync_events() -> Select[SyncEvent, Teacher, Device]:
+    # Every event has both rows. The joins are outer ones because PostgreSQL omits those when it only counts.
     return (
         select(SyncEvent, Teacher, Device)
-        .join_from(SyncEvent, Teacher, Teacher.id == SyncEvent.teacher_id)
-        .join(Device, Device.id == SyncEvent.device_id)
+        .outerjoin_from(SyncEvent, Teacher, Teacher.id == SyncEvent.teacher_id)
+        .outerjoin(Device, Device.id == SyncEvent.device_id)
         .order_by(SyncEvent.at.desc(), SyncEvent.id)
     )
 
 
 def select_filtered_sync_events(filters: SyncLogFilters, time_zone: ZoneInfo) -> Select[SyncEvent, Teacher, Device]:
-    statement = select_sync_events().where(
-        CONDITION_BY_OUTCOME[filters.outcome],
-        match_search(filters.search, Teacher.display_name, Teacher.short_code, Device.name),
-    )
+    statement = select_sync_events().where(CONDITION_BY_OUTCOME[filters.outcome])
+    if filters.search:
+        # The subquery folds the text once per device, not once per event.
+        is_match = match_search(filters.search, Teacher.display_name, Teacher.short_code, Device.name)
+        device_ids = select(Device.id).join_from(Device, Teacher).where(is_match).correlate(None)
+        statement = statement.where(SyncEvent.device_id.in_(device_ids))
     if filters.first_day:
         statement = statement.where(SyncEvent.at >= datetime.combine(filters.first_day, time.min, time_zone))
     if filters.last_day:

@@ -1,64 +1,199 @@
-@font-face { font-family: Inter; src: url("../inter.ttf"); font-weight: 100 900; font-display: swap; }
-
-:root {
-  --primary: #2563eb; --primary-strong: #1d4ed8; --primary-tint: #eff6ff;
-  --page: #f8fafc; --surface: #ffffff; --muted: #f1f5f9; --border: #e2e8f0; --field-border: #cbd5e1; --control-off: #7c8ba1;
-  --text: #0f172a; --text-secondary: #475569; --text-subtle: #64748b;
-  --pending: #92400e; --pending-tint: #fef3c7;
-  --error: #991b1b; --error-solid: #dc2626; --error-tint: #fee2e2;
-  --success: #166534; --success-tint: #dcfce7;
-  --sidebar: #111827; --sidebar-hover: #1f2937; --sidebar-text: #cbd5e1; --sidebar-subtle: #94a3b8;
-  --card-radius: 12px; --control-radius: 8px; --control-height: 38px;
+@font-face {
+  font-family: Inter;
+  src: url("../inter.ttf");
+  font-weight: 100 900;
+  font-display: swap;
 }
 
-@media (pointer: coarse) { :root { --control-height: 44px; } }
+:root {
+  --primary: #2563eb;
+  --primary-strong: #1d4ed8;
+  --primary-tint: #eff6ff;
+  --page: #f8fafc;
+  --surface: #ffffff;
+  --muted: #f1f5f9;
+  --border: #e2e8f0;
+  --field-border: #cbd5e1;
+  --control-off: #7c8ba1;
+  --text: #0f172a;
+  --text-secondary: #475569;
+  --text-subtle: #64748b;
+  --pending: #92400e;
+  --pending-tint: #fef3c7;
+  --error: #991b1b;
+  --error-solid: #dc2626;
+  --error-tint: #fee2e2;
+  --success: #166534;
+  --success-tint: #dcfce7;
+  --sidebar: #111827;
+  --sidebar-hover: #1f2937;
+  --sidebar-text: #cbd5e1;
+  --sidebar-subtle: #94a3b8;
+  --card-radius: 12px;
+  --control-radius: 8px;
+  --control-height: 38px;
+}
 
-*, ::before, ::after { box-sizing: border-box; }
+@media (pointer: coarse) {
+  :root {
+    --control-height: 44px;
+  }
+}
 
-[hidden] { display: none !important; }
+*,
+::before,
+::after {
+  box-sizing: border-box;
+}
 
-body { margin: 0; background: var(--page); color: var(--text); font: 0.875rem/1.45 Inter, system-ui, sans-serif; font-optical-sizing: none; overflow-wrap: break-word; }
+[hidden] {
+  display: none !important;
+}
 
-h1, h2, h3, p, ul, ol, dl, dd, fieldset, legend { margin: 0; padding: 0; }
+body {
+  margin: 0;
+  background: var(--page);
+  color: var(--text);
+  font:
+    0.875rem/1.45 Inter,
+    system-ui,
+    sans-serif;
+  font-optical-sizing: none;
+  overflow-wrap: break-word;
+}
 
-h1 { font-size: 1.5rem; line-height: 1.2; letter-spacing: -0.02em; }
+h1,
+h2,
+h3,
+p,
+ul,
+ol,
+dl,
+dd,
+fieldset,
+legend {
+  margin: 0;
+  padding: 0;
+}
 
-h2 { font-size: 1.0625rem; letter-spacing: -0.01em; }
+h1 {
+  font-size: 1.5rem;
+  line-height: 1.2;
+  letter-spacing: -0.02em;
+}
 
-h3 { font-size: 0.9375rem; font-weight: 600; }
+h2 {
+  font-size: 1.0625rem;
+  letter-spacing: -0.01em;
+}
 
-ul, ol { list-style: none; }
+h3 {
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
 
-strong { color: var(--text); font-weight: 600; }
+ul,
+ol {
+  list-style: none;
+}
 
-svg { flex: none; }
+strong {
+  color: var(--text);
+  font-weight: 600;
+}
 
-code { font: 0.75rem ui-monospace, Menlo, Consolas, monospace; overflow-wrap: anywhere; }
+svg {
+  flex: none;
+}
 
-a { color: var(--primary); font-weight: 600; text-decoration: none; }
+code {
+  font:
+    0.75rem ui-monospace,
+    Menlo,
+    Consolas,
+    monospace;
+  overflow-wrap: anywhere;
+}
 
-a:hover { text-decoration: underline; }
+a {
+  color: var(--primary);
+  font-weight: 600;
+  text-decoration: none;
+}
 
-:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+a:hover {
+  text-decoration: underline;
+}
 
-.secondary { color: var(--text-secondary); }
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
 
-.metadata { color: var(--text-secondary); font-size: 0.8125rem; font-weight: 400; }
+.secondary {
+  color: var(--text-secondary);
+}
 
-.nowrap, time { white-space: nowrap; }
+.metadata {
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
 
-.visually-hidden, .skip-link:not(:focus) { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); white-space: nowrap; }
+.nowrap,
+time {
+  white-space: nowrap;
+}
 
-.stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; align-content: start; }
+.visually-hidden,
+.skip-link:not(:focus) {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
 
-.cluster { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; }
+.stack {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 16px;
+  align-content: start;
+}
 
-.grow { flex: 1; min-width: 0; }
+.cluster {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+}
 
-.narrow { max-width: 760px; }
+.grow {
+  flex: 1;
+  min-width: 0;
+}
 
-.card-grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 360px), 1fr)); gap: 16px; align-items: start; }
+.narrow {
+  max-width: 760px;
+}
 
-.split { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; align-items: start; }
+.card-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 360px), 1fr));
+  gap: 16px;
+  align-items: start;
+}
 
-@media (min-width: 1200px) { .split { grid-template-columns: minmax(0, 1fr) 340px; } }
+.split {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 16px;
+  align-items: start;
+}
+
+@media (min-width: 1200px) {
+  .split {
+    grid-template-columns: minmax(0, 1fr) 340px;
+  }
+}

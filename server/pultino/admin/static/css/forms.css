@@ -1,77 +1,252 @@
-.button { display: inline-flex; align-items: center; justify-content: center; gap: 8px; min-height: var(--control-height); padding: 0 15px; border: 1px solid var(--border); border-radius: var(--control-radius); background: var(--surface); color: var(--text); font: inherit; font-weight: 600; white-space: nowrap; cursor: pointer; }
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  min-height: var(--control-height);
+  padding: 0 15px;
+  border: 1px solid var(--border);
+  border-radius: var(--control-radius);
+  background: var(--surface);
+  color: var(--text);
+  font: inherit;
+  font-weight: 600;
+  white-space: nowrap;
+  cursor: pointer;
+}
 
-.button:hover { background: var(--muted); text-decoration: none; }
+.button:hover {
+  background: var(--muted);
+  text-decoration: none;
+}
 
-.button:active { filter: brightness(0.94); }
+.button:active {
+  filter: brightness(0.94);
+}
 
-.button.primary { border-color: transparent; background: var(--primary); color: var(--surface); }
+.button.primary {
+  border-color: transparent;
+  background: var(--primary);
+  color: var(--surface);
+}
 
-.button.primary:hover { background: var(--primary-strong); }
+.button.primary:hover {
+  background: var(--primary-strong);
+}
 
-.button.danger { border-color: transparent; background: var(--error-solid); color: var(--surface); }
+.button.danger {
+  border-color: transparent;
+  background: var(--error-solid);
+  color: var(--surface);
+}
 
-.button.danger:hover { background: var(--error); }
+.button.danger:hover {
+  background: var(--error);
+}
 
-.button.quiet { padding: 0 10px; border-color: transparent; background: none; color: var(--primary); }
+.button.quiet {
+  padding: 0 10px;
+  border-color: transparent;
+  background: none;
+  color: var(--primary);
+}
 
-.button.quiet:hover { background: var(--primary-tint); }
+.button.quiet:hover {
+  background: var(--primary-tint);
+}
 
-.button.quiet.destructive { color: var(--error); }
+.button.quiet.destructive {
+  color: var(--error);
+}
 
-.button.quiet.destructive:hover { background: var(--error-tint); }
+.button.quiet.destructive:hover {
+  background: var(--error-tint);
+}
 
-.button:disabled { opacity: 0.5; pointer-events: none; }
+.button:disabled {
+  opacity: 0.5;
+  pointer-events: none;
+}
 
-fieldset { min-width: 0; border: 0; }
+fieldset {
+  min-width: 0;
+  border: 0;
+}
 
-.field-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, max(40%, 240px)), 1fr)); gap: 16px; }
+.field-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, max(40%, 240px)), 1fr));
+  gap: 16px;
+}
 
-.field { display: grid; grid-template-columns: minmax(0, 1fr); gap: 5px; align-content: start; }
+.field {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 5px;
+  align-content: start;
+}
 
-.field > label { color: var(--text); font-size: 0.8125rem; font-weight: 600; }
+.field > label {
+  color: var(--text);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
 
-.field-error { color: var(--error); font-size: 0.8125rem; font-weight: 500; }
+.field-error {
+  color: var(--error);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
 
-.input { width: 100%; min-height: var(--control-height); padding: 0 12px; border: 1px solid var(--field-border); border-radius: var(--control-radius); background: var(--surface); color: var(--text); font: inherit; }
+.input {
+  width: 100%;
+  min-height: var(--control-height);
+  padding: 0 12px;
+  border: 1px solid var(--field-border);
+  border-radius: var(--control-radius);
+  background: var(--surface);
+  color: var(--text);
+  font: inherit;
+}
 
-.input::placeholder { color: var(--text-subtle); }
+.input::placeholder {
+  color: var(--text-subtle);
+}
 
-.input:focus-visible { outline-offset: -1px; }
+.input:focus-visible {
+  outline-offset: -1px;
+}
 
-.input[aria-invalid="true"] { border-color: var(--error-solid); outline-color: var(--error-solid); }
+.input[aria-invalid="true"] {
+  border-color: var(--error-solid);
+  outline-color: var(--error-solid);
+}
 
-.input[readonly], .input:disabled { border-color: var(--border); background: var(--page); }
+.input[readonly],
+.input:disabled {
+  border-color: var(--border);
+  background: var(--page);
+}
 
-textarea.input { padding: 10px 12px; font: 0.75rem/1.5 ui-monospace, Menlo, Consolas, monospace; resize: vertical; }
+textarea.input {
+  padding: 10px 12px;
+  font:
+    0.75rem/1.5 ui-monospace,
+    Menlo,
+    Consolas,
+    monospace;
+  resize: vertical;
+}
 
-.input[type="file"] { padding: 0; color: var(--text-secondary); }
+.input[type="file"] {
+  padding: 0;
+  color: var(--text-secondary);
+}
 
-.input::file-selector-button { height: calc(var(--control-height) - 2px); margin-right: 10px; padding: 0 12px; border: 0; border-right: 1px solid var(--field-border); background: var(--page); color: var(--text); font: inherit; font-weight: 600; cursor: pointer; }
+.input::file-selector-button {
+  height: calc(var(--control-height) - 2px);
+  margin-right: 10px;
+  padding: 0 12px;
+  border: 0;
+  border-right: 1px solid var(--field-border);
+  background: var(--page);
+  color: var(--text);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
 
-.select, .search { position: relative; display: flex; align-items: center; color: var(--text-subtle); }
+.select,
+.search {
+  position: relative;
+  display: flex;
+  align-items: center;
+  color: var(--text-subtle);
+}
 
-.select select { padding-right: 32px; appearance: none; text-overflow: ellipsis; cursor: pointer; }
+.select select {
+  padding-right: 32px;
+  appearance: none;
+  text-overflow: ellipsis;
+  cursor: pointer;
+}
 
-.select svg { position: absolute; right: 10px; pointer-events: none; }
+.select svg {
+  position: absolute;
+  right: 10px;
+  pointer-events: none;
+}
 
-.search input { padding-left: 34px; }
+.search input {
+  padding-left: 34px;
+}
 
-.search svg { position: absolute; left: 11px; pointer-events: none; }
+.search svg {
+  position: absolute;
+  left: 11px;
+  pointer-events: none;
+}
 
-.filters { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
 
-.filters .search { width: 260px; }
+.filters .search {
+  width: 260px;
+}
 
-.filters .select { max-width: 240px; }
+.filters .select {
+  max-width: 240px;
+}
 
-.date-filter { display: flex; align-items: center; gap: 8px; margin-left: 4px; color: var(--text-secondary); }
+.date-filter {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin-left: 4px;
+  color: var(--text-secondary);
+}
 
-.switch { display: inline-flex; align-items: center; gap: 10px; min-height: var(--control-height); padding: 0; border: 0; border-radius: var(--control-radius); background: none; color: var(--text-secondary); font: inherit; font-weight: 500; cursor: pointer; }
+.switch {
+  display: inline-flex;
+  align-items: center;
+  gap: 10px;
+  min-height: var(--control-height);
+  padding: 0;
+  border: 0;
+  border-radius: var(--control-radius);
+  background: none;
+  color: var(--text-secondary);
+  font: inherit;
+  font-weight: 500;
+  cursor: pointer;
+}
 
-.switch-track { width: 44px; height: 26px; padding: 3px; border-radius: 13px; background: var(--control-off); }
+.switch-track {
+  width: 44px;
+  height: 26px;
+  padding: 3px;
+  border-radius: 13px;
+  background: var(--control-off);
+}
 
-.switch-track::before { content: ""; display: block; width: 20px; height: 20px; border-radius: 50%; background: var(--surface); }
+.switch-track::before {
+  content: "";
+  display: block;
+  width: 20px;
+  height: 20px;
+  border-radius: 50%;
+  background: var(--surface);
+}
 
-.switch[aria-checked="true"] .switch-track { padding-left: 21px; background: var(--primary); }
+.switch[aria-checked="true"] .switch-track {
+  padding-left: 21px;
+  background: var(--primary);
+}
 
-form:has(option[value="system"]:checked) .certificate-fields { display: none; }
+form:has(option[value="system"]:checked) .certificate-fields {
+  display: none;
+}

@@ -1,77 +1,258 @@
-.sidebar { position: fixed; inset: 0 auto 0 0; width: 240px; height: 100%; padding: 14px 10px 10px; flex-direction: column; overflow-y: auto; border: 0; background: var(--sidebar); color: var(--sidebar-text); }
+.sidebar {
+  position: fixed;
+  inset: 0 auto 0 0;
+  width: 240px;
+  height: 100%;
+  padding: 14px 10px 10px;
+  flex-direction: column;
+  overflow-y: auto;
+  border: 0;
+  background: var(--sidebar);
+  color: var(--sidebar-text);
+}
 
-.sidebar:popover-open { display: flex; }
+.sidebar:popover-open {
+  display: flex;
+}
 
-.sidebar::backdrop { background: rgb(15 23 42 / 50%); }
+.sidebar::backdrop {
+  background: rgb(15 23 42 / 50%);
+}
 
-.sidebar :focus-visible, .top-bar :focus-visible { outline-color: var(--surface); outline-offset: -2px; }
+.sidebar :focus-visible,
+.top-bar :focus-visible {
+  outline-color: var(--surface);
+  outline-offset: -2px;
+}
 
-.brand { display: flex; align-items: center; gap: 10px; padding: 0 8px; color: var(--sidebar-subtle); font-size: 0.75rem; line-height: 1.3; }
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 0 8px;
+  color: var(--sidebar-subtle);
+  font-size: 0.75rem;
+  line-height: 1.3;
+}
 
-.brand strong { display: block; color: var(--surface); font-size: 0.9375rem; font-weight: 700; }
+.brand strong {
+  display: block;
+  color: var(--surface);
+  font-size: 0.9375rem;
+  font-weight: 700;
+}
 
-.mark { border-radius: 26%; }
+.mark {
+  border-radius: 26%;
+}
 
-.sidebar nav { flex: 1; padding-bottom: 16px; }
+.sidebar nav {
+  flex: 1;
+  padding-bottom: 16px;
+}
 
-.navigation-heading { padding: 16px 10px 5px; color: var(--sidebar-subtle); font-size: 0.6875rem; font-weight: 600; letter-spacing: 0.03em; text-transform: uppercase; }
+.navigation-heading {
+  padding: 16px 10px 5px;
+  color: var(--sidebar-subtle);
+  font-size: 0.6875rem;
+  font-weight: 600;
+  letter-spacing: 0.03em;
+  text-transform: uppercase;
+}
 
-.navigation-item { display: flex; align-items: center; gap: 10px; min-height: var(--control-height); padding: 0 10px; border: 0; border-radius: var(--control-radius); background: none; color: var(--sidebar-text); font: inherit; font-weight: 500; cursor: pointer; }
+.navigation-item {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: var(--control-height);
+  padding: 0 10px;
+  border: 0;
+  border-radius: var(--control-radius);
+  background: none;
+  color: var(--sidebar-text);
+  font: inherit;
+  font-weight: 500;
+  cursor: pointer;
+}
 
-.navigation-item:hover { background: var(--sidebar-hover); color: var(--surface); text-decoration: none; }
+.navigation-item:hover {
+  background: var(--sidebar-hover);
+  color: var(--surface);
+  text-decoration: none;
+}
 
-.navigation-item[aria-current] { background: var(--primary); color: var(--surface); }
+.navigation-item[aria-current] {
+  background: var(--primary);
+  color: var(--surface);
+}
 
-button.navigation-item { justify-content: center; min-width: var(--control-height); }
+button.navigation-item {
+  justify-content: center;
+  min-width: var(--control-height);
+}
 
-.sidebar-account { display: flex; align-items: center; }
+.sidebar-account {
+  display: flex;
+  align-items: center;
+}
 
-.top-bar { position: sticky; top: 0; z-index: 5; display: flex; align-items: center; height: 56px; padding: 0 12px; background: var(--sidebar); }
+.top-bar {
+  position: sticky;
+  top: 0;
+  z-index: 5;
+  display: flex;
+  align-items: center;
+  height: 56px;
+  padding: 0 12px;
+  background: var(--sidebar);
+}
 
-.skip-link:focus { position: fixed; top: 8px; left: 8px; z-index: 10; padding: 10px 16px; border-radius: var(--control-radius); background: var(--surface); }
+.skip-link:focus {
+  position: fixed;
+  top: 8px;
+  left: 8px;
+  z-index: 10;
+  padding: 10px 16px;
+  border-radius: var(--control-radius);
+  background: var(--surface);
+}
 
-.content { max-width: 1440px; padding: 24px 20px 72px; outline: 0; }
+.content {
+  max-width: 1440px;
+  padding: 24px 20px 72px;
+  outline: 0;
+}
 
-.page-header { display: flex; flex-wrap: wrap; align-items: center; gap: 12px; }
+.page-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px;
+}
 
-.page-header .grow { flex-basis: 260px; }
+.page-header .grow {
+  flex-basis: 260px;
+}
 
-.back-link { display: inline-flex; align-items: center; gap: 4px; justify-self: start; min-height: var(--control-height); margin: -14px 0 -10px -4px; }
+.back-link {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  justify-self: start;
+  min-height: var(--control-height);
+  margin: -14px 0 -10px -4px;
+}
 
-.live-indicator { display: inline-flex; align-items: center; gap: 6px; visibility: hidden; color: var(--success); font-size: 0.8125rem; font-weight: 600; }
+.live-indicator {
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  visibility: hidden;
+  color: var(--success);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
 
-.is-live .live-indicator { visibility: visible; }
+.is-live .live-indicator {
+  visibility: visible;
+}
 
-.standalone { display: grid; grid-template-columns: minmax(0, 400px); place-content: center; gap: 20px; min-height: 100vh; padding: 24px 16px; }
+.standalone {
+  display: grid;
+  grid-template-columns: minmax(0, 400px);
+  place-content: center;
+  gap: 20px;
+  min-height: 100vh;
+  padding: 24px 16px;
+}
 
-.standalone > header, .standalone > footer { display: grid; justify-items: center; gap: 6px; text-align: center; }
+.standalone > header,
+.standalone > footer {
+  display: grid;
+  justify-items: center;
+  gap: 6px;
+  text-align: center;
+}
 
-.standalone h1 { margin-top: 8px; }
+.standalone h1 {
+  margin-top: 8px;
+}
 
-.standalone .card-body { padding: 24px; }
+.standalone .card-body {
+  padding: 24px;
+}
 
-.snackbar { position: fixed; bottom: 20px; left: 50%; z-index: 6; display: flex; align-items: center; gap: 10px; width: max-content; max-width: min(640px, 100vw - 32px); padding: 12px 16px; translate: -50%; border-radius: var(--card-radius); background: var(--sidebar); box-shadow: 0 8px 24px rgb(15 23 42 / 25%); color: var(--surface); font-weight: 500; pointer-events: none; animation: hide 0s 8s forwards; }
+.snackbar {
+  position: fixed;
+  bottom: 20px;
+  left: 50%;
+  z-index: 6;
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  width: max-content;
+  max-width: min(640px, 100vw - 32px);
+  padding: 12px 16px;
+  translate: -50%;
+  border-radius: var(--card-radius);
+  background: var(--sidebar);
+  box-shadow: 0 8px 24px rgb(15 23 42 / 25%);
+  color: var(--surface);
+  font-weight: 500;
+  pointer-events: none;
+  animation: hide 0s 8s forwards;
+}
 
-.snackbar.refusal { background: var(--error); }
+.snackbar.refusal {
+  background: var(--error);
+}
 
-.connection-error { position: sticky; top: 64px; z-index: 4; }
+.connection-error {
+  position: sticky;
+  top: 64px;
+  z-index: 4;
+}
 
-@keyframes hide { to { visibility: hidden; } }
+@keyframes hide {
+  to {
+    visibility: hidden;
+  }
+}
 
 @media screen and (min-width: 1024px) {
-  .sidebar { display: flex; }
+  .sidebar {
+    display: flex;
+  }
 
-  .top-bar { display: none; }
+  .top-bar {
+    display: none;
+  }
 
-  .content { margin-left: 240px; padding: 28px 32px 72px; }
+  .content {
+    margin-left: 240px;
+    padding: 28px 32px 72px;
+  }
 
-  .snackbar { left: calc(50% + 120px); }
+  .snackbar {
+    left: calc(50% + 120px);
+  }
 }
 
 @media print {
-  body { background: none; }
+  body {
+    background: none;
+  }
 
-  .top-bar, .page-header, .back-link, .banner { display: none !important; }
+  .top-bar,
+  .page-header,
+  .back-link,
+  .skip-link,
+  .banner {
+    display: none !important;
+  }
 
-  .content { display: block; padding: 0; }
+  .content {
+    display: block;
+    padding: 0;
+  }
 }

@@ -1,82 +1,247 @@
-.table-scroller { position: relative; overflow-x: auto; outline-offset: -2px; }
+.table-scroller {
+  position: relative;
+  overflow-x: auto;
+  outline-offset: -2px;
+}
 
 /* Without a scroll container of its own, the header sticks to the top of the page. */
-@media (min-width: 1280px) { .table-scroller { overflow-x: visible; } }
+@media (min-width: 1280px) {
+  .table-scroller {
+    overflow-x: visible;
+  }
+}
 
-table { width: 100%; border-spacing: 0; }
+table {
+  width: 100%;
+  border-spacing: 0;
+}
 
-th, td { height: 48px; padding: 4px 12px; text-align: left; }
+th,
+td {
+  height: 48px;
+  padding: 4px 12px;
+  text-align: left;
+}
 
-tr > :first-child { padding-left: 16px; }
+tr > :first-child {
+  padding-left: 16px;
+}
 
-tr > :last-child { padding-right: 16px; }
+tr > :last-child {
+  padding-right: 16px;
+}
 
-td { color: var(--text-secondary); }
+td {
+  color: var(--text-secondary);
+}
 
-tbody th { font-weight: 600; }
+tbody th {
+  font-weight: 600;
+}
 
-tbody th a { color: var(--text); }
+tbody th a {
+  color: var(--text);
+}
 
-tbody tr + tr > * { border-top: 1px solid var(--border); }
+tbody tr + tr > * {
+  border-top: 1px solid var(--border);
+}
 
-tbody tr:hover > * { background: var(--page); }
+tbody tr:hover > * {
+  background: var(--page);
+}
 
-thead th { position: sticky; top: 0; z-index: 2; height: 38px; border-bottom: 1px solid var(--border); background: var(--page); color: var(--text-subtle); font-size: 0.75rem; font-weight: 600; text-transform: uppercase; }
+thead th {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  height: 38px;
+  border-bottom: 1px solid var(--border);
+  background: var(--page);
+  color: var(--text-subtle);
+  font-size: 0.75rem;
+  font-weight: 600;
+  text-transform: uppercase;
+}
 
-td > .chips, .multiline { padding-block: 8px; }
+td > .chips,
+.multiline {
+  padding-block: 8px;
+}
 
-.free-text { min-width: 160px; max-width: 380px; overflow-wrap: anywhere; }
+.free-text {
+  min-width: 160px;
+  max-width: 380px;
+  overflow-wrap: anywhere;
+}
 
-.numeric { text-align: right; font-variant-numeric: tabular-nums; }
+.numeric {
+  text-align: right;
+  font-variant-numeric: tabular-nums;
+}
 
-.row-actions { display: flex; align-items: center; justify-content: flex-end; gap: 8px; }
+.row-actions {
+  display: flex;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 8px;
+}
 
-.progress-cell { display: flex; align-items: center; gap: 12px; font-size: 0.8125rem; font-variant-numeric: tabular-nums; white-space: nowrap; }
+.progress-cell {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  font-size: 0.8125rem;
+  font-variant-numeric: tabular-nums;
+  white-space: nowrap;
+}
 
-.progress-cell progress { width: clamp(56px, 8.5vw, 120px); }
+.progress-cell progress {
+  width: clamp(56px, 8.5vw, 120px);
+}
 
-.pagination { display: flex; align-items: center; min-height: 42px; padding: 0 6px 0 16px; border-top: 1px solid var(--border); color: var(--text-secondary); font-size: 0.8125rem; }
+.pagination {
+  display: flex;
+  align-items: center;
+  min-height: 42px;
+  padding: 0 6px 0 16px;
+  border-top: 1px solid var(--border);
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+}
 
-.column-editor td { padding: 8px 6px; vertical-align: top; }
+.column-editor td {
+  padding: 8px 6px;
+  vertical-align: top;
+}
 
-.column-editor .number-cell { width: 96px; min-width: 76px; }
+.column-editor .number-cell {
+  width: 96px;
+  min-width: 76px;
+}
 
-.column-editor .title-cell { min-width: 150px; }
+.column-editor .title-cell {
+  min-width: 150px;
+}
 
-.column-editor .state-cell { width: 170px; min-width: 150px; }
+.column-editor .state-cell {
+  width: 170px;
+  min-width: 150px;
+}
 
-.column-editor th { padding-inline: 6px; }
+.column-editor th {
+  padding-inline: 6px;
+}
 
-.column-editor tr > :first-child { padding-left: 16px; }
+.column-editor tr > :first-child {
+  padding-left: 16px;
+}
 
-.column-editor tr > :last-child { padding-right: 16px; }
+.column-editor tr > :last-child {
+  padding-right: 16px;
+}
 
-.matrix .table-scroller { max-height: max(320px, 100vh - 310px); overflow: auto; scroll-padding: 120px 0 0 220px; }
+.matrix .table-scroller {
+  max-height: max(320px, 100vh - 310px);
+  overflow: auto;
+  scroll-padding: 120px 0 0 220px;
+}
 
-.matrix tr > * { min-width: 48px; padding: 0; text-align: center; }
+.matrix tr > * {
+  min-width: 48px;
+  padding: 0;
+  text-align: center;
+}
 
-.matrix tr > :first-child { position: sticky; left: 0; z-index: 1; width: 220px; min-width: 220px; padding: 4px 16px; border-right: 1px solid var(--border); text-align: left; }
+.matrix tr > :first-child {
+  position: sticky;
+  left: 0;
+  z-index: 1;
+  width: 220px;
+  min-width: 220px;
+  padding: 4px 16px;
+  border-right: 1px solid var(--border);
+  text-align: left;
+}
 
-.matrix tbody tr:not(:hover) > th { background: var(--surface); }
+.matrix tbody tr:not(:hover) > th {
+  background: var(--surface);
+}
 
-.matrix thead tr > :first-child { z-index: 3; }
+.matrix thead tr > :first-child {
+  z-index: 3;
+}
 
-.matrix thead tr > th { padding-block: 10px; vertical-align: bottom; }
+.matrix thead tr > th {
+  padding-block: 10px;
+  vertical-align: bottom;
+}
 
-.matrix-teacher { display: inline-block; max-height: 104px; overflow: hidden; rotate: 180deg; color: var(--text-secondary); font-weight: 400; text-overflow: ellipsis; text-transform: none; vertical-align: bottom; white-space: nowrap; writing-mode: vertical-rl; }
+.matrix-teacher {
+  display: inline-block;
+  max-height: 104px;
+  overflow: hidden;
+  rotate: 180deg;
+  color: var(--text-secondary);
+  font-weight: 400;
+  text-overflow: ellipsis;
+  text-transform: none;
+  vertical-align: bottom;
+  white-space: nowrap;
+  writing-mode: vertical-rl;
+}
 
-.matrix-code { display: block; margin-top: 6px; }
+.matrix-code {
+  display: block;
+  margin-top: 6px;
+}
 
-.matrix button { display: inline-grid; place-items: center; width: 44px; height: 44px; padding: 0; border: 0; border-radius: var(--control-radius); outline-offset: -2px; background: none; vertical-align: middle; cursor: pointer; }
+.matrix button {
+  display: inline-grid;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  padding: 0;
+  border: 0;
+  border-radius: var(--control-radius);
+  outline-offset: -2px;
+  background: none;
+  vertical-align: middle;
+  cursor: pointer;
+}
 
-.access-mark { display: inline-grid; place-items: center; width: 24px; height: 24px; border-radius: 7px; background: var(--tone-tint); color: var(--tone); }
+.access-mark {
+  display: inline-grid;
+  place-items: center;
+  width: 24px;
+  height: 24px;
+  border-radius: 7px;
+  background: var(--tone-tint);
+  color: var(--tone);
+}
 
-.access-mark.unassigned { border: 1px solid var(--field-border); }
+.access-mark.unassigned {
+  border: 1px solid var(--field-border);
+}
 
-.matrix button:is(:hover, :focus-visible) .unassigned { border-color: var(--primary); background: var(--primary-tint); }
+.matrix button:is(:hover, :focus-visible) .unassigned {
+  border-color: var(--primary);
+  background: var(--primary-tint);
+}
 
-.legend { gap: 8px 20px; }
+.legend {
+  gap: 8px 20px;
+}
 
-.legend li { display: flex; align-items: center; gap: 8px; }
+.legend li {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+}
 
-.person-link { display: flex; align-items: center; gap: 12px; min-height: var(--control-height); }
+.person-link {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: var(--control-height);
+}
