@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useLayout } from "../hooks/useLayout";
 import { MAX_CONTENT_WIDTH, MAX_FORM_WIDTH, spacing, useTheme } from "../theme";
 
 /** The root of a screen: keeps its children inside the safe area. background is a key of theme.colors. */
@@ -22,15 +23,19 @@ export function ScrollContent({ maxWidth = MAX_CONTENT_WIDTH, contentStyle, ...s
   );
 }
 
-/** A screen whose fields scroll and whose footer stays above the keyboard. */
-export function FormScreen({ header, footer, contentStyle, ...scrollViewProps }) {
+/** A screen whose fields scroll and whose footer stays above the keyboard. On a tablet the footer follows the fields. */
+export function FormScreen({ header, footer, contentStyle, children, ...scrollViewProps }) {
+  const { isTablet } = useLayout();
   return (
     <Screen>
       {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
-        <ScrollContent maxWidth={MAX_FORM_WIDTH} contentStyle={[styles.fields, contentStyle]} {...scrollViewProps} />
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        <ScrollContent maxWidth={MAX_FORM_WIDTH} contentStyle={[styles.fields, contentStyle]} {...scrollViewProps}>
+          {children}
+          {isTablet && footer}
+        </ScrollContent>
+        {!isTablet && footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </Screen>
   );

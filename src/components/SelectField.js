@@ -31,14 +31,19 @@ function Trigger({ label, valueText, isCompact, ...touchableProps }) {
   );
 }
 
-function Option({ label, isSelected }) {
+function Option({ label, isSelected, isCompact }) {
   const styles = useStyles();
   return (
-    <View accessible role="radio" aria-checked={isSelected} style={styles.option}>
-      <Text color={isSelected ? "primary" : "text"} weight={isSelected ? "semibold" : "regular"} style={styles.texts}>
+    <View accessible role="radio" aria-checked={isSelected} style={[styles.option, isCompact && styles.compactOption]}>
+      <Text
+        variant={isCompact ? "metadata" : "body"}
+        color={isSelected ? "primary" : "text"}
+        weight={isSelected ? "semibold" : "regular"}
+        style={styles.texts}
+      >
         {label}
       </Text>
-      {isSelected && <Icon name="checkmark" size={18} color="primary" />}
+      {isSelected && <Icon name="checkmark" size={16} color="primary" />}
     </View>
   );
 }
@@ -103,7 +108,9 @@ export function SelectField({
         )}
         selectedTextStyle={styles.hidden}
         placeholderStyle={styles.hidden}
-        renderItem={(option, isSelected) => <Option label={option.label} isSelected={isSelected} />}
+        renderItem={(option, isSelected) => (
+          <Option label={option.label} isSelected={isSelected} isCompact={isCompact} />
+        )}
         flatListProps={{ role: "radiogroup", accessibilityLabel: label, ListEmptyComponent: noMatches }}
         activeColor={colors.primaryTint}
         containerStyle={styles.list}
@@ -133,6 +140,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     hidden: { display: "none" },
     list: { ...surface, overflow: "hidden", boxShadow: `0 8px 24px ${colors.shadow}` },
     option: row,
+    compactOption: { gap: 0 },
     search: { margin: spacing.sm },
     noMatches: { padding: spacing.md },
   };

@@ -46,6 +46,7 @@ scene("queue", async ({ app, page }) => {
   });
   await app.captureScreen("queue");
   await page.getByRole("button", { name: app.t("sync.refused.keepValue", { value: "3+" }) }).click();
+  await app.captureScreen("undo");
   await app.setOffline(true);
   await page.clock.setFixedTime(Date.now() + 3 * DAY_MS);
   await page.getByText(app.t("sync.reminder", { count: 3 })).waitFor();
@@ -69,5 +70,6 @@ scene("refusals", async ({ app, page }) => {
   await page.getByText(app.t("sync.summary.title")).waitFor();
   await app.captureScreen("summary-rejections");
   await page.getByRole("button", { name: app.t("common.done") }).click();
+  await app.openRoute("/sync");
   await app.captureScreen("rejections");
 });

@@ -129,7 +129,7 @@ export function RefusedChangeCard({ item }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { marginBottom: spacing.sm },
-  header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: spacing.sm },
+  header: { flexDirection: "row", alignItems: "flex-start", justifyContent: "space-between", gap: spacing.sm },
   shrinking: { flexShrink: 1 },
   pair: { gap: spacing.sm },
   sideBySide: { flexDirection: "row" },

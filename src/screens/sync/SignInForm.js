@@ -8,6 +8,8 @@ import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
 import { SyncButton } from "./SyncButton";
 
+const CREDENTIAL_ERROR_CODES = ["invalid_credentials", "session_expired"];
+
 /** The password lives only in this component, which unmounts when the sync starts and when the app locks. */
 export function SignInForm({ username, onChangeUsername }) {
   const { t, formatError } = useTranslation();
@@ -68,6 +70,7 @@ export function SignInForm({ username, onChangeUsername }) {
         error={hasSubmitted && password === "" ? t("sync.signIn.passwordRequired") : null}
         onChangeText={setPassword}
         secureTextEntry={!isPasswordVisible}
+        autoFocus={CREDENTIAL_ERROR_CODES.includes(error?.code)}
         autoCapitalize="none"
         autoComplete="current-password"
         autoCorrect={false}

@@ -7,7 +7,7 @@ import { SyncProgress } from "./SyncProgress";
 import { SyncSummary } from "./SyncSummary";
 
 export function SignInScreen() {
-  const lockStatus = useLockStore((state) => state.status);
+  const isUnlocked = useLockStore((state) => state.status === "unlocked");
   const step = useSyncStore((state) => state.step);
   const summary = useSyncStore((state) => state.summary);
   const resetSync = useSyncStore((state) => state.resetSync);
@@ -22,5 +22,5 @@ export function SignInScreen() {
 
   if (step !== null) return <SyncProgress runningStep={step} />;
   if (summary !== null) return <SyncSummary summary={summary} />;
-  return <SignInForm key={lockStatus} username={username} onChangeUsername={setUsername} />;
+  return isUnlocked && <SignInForm username={username} onChangeUsername={setUsername} />;
 }

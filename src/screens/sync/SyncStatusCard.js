@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { Card, IconSquare, Text } from "../../components";
+import { useClock } from "../../hooks/useClock";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
 import { spacing, useTheme } from "../../theme";
@@ -20,6 +21,7 @@ export function SyncStatusCard({ pendingCount, refusedCount }) {
   const { colors } = useTheme();
   const lastSyncAt = useSyncStore((state) => state.lastSyncAt);
   const isSyncing = useSyncStore((state) => state.step !== null);
+  const time = useClock((now) => lastSyncAt && formatRelativeTime(lastSyncAt, now));
   const { name, icon, color, count } = selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt });
 
   return (
@@ -31,7 +33,7 @@ export function SyncStatusCard({ pendingCount, refusedCount }) {
             {t(`sync.status.${name}`, { count })}
           </Text>
           <Text variant="metadata" color="textSubtle">
-            {lastSyncAt === null ? t("sync.neverSynced") : t("sync.lastSync", { time: formatRelativeTime(lastSyncAt) })}
+            {time ? t("sync.lastSync", { time }) : t("sync.neverSynced")}
           </Text>
         </View>
       </View>

@@ -1,6 +1,16 @@
 import { StyleSheet, View } from "react-native";
 
-import { Banner, Button, IconSquare, Intro, navigateBack, Screen, StatTile, StatTileRow } from "../../components";
+import {
+  Banner,
+  Button,
+  FormScreen,
+  IconSquare,
+  Intro,
+  navigateBack,
+  Screen,
+  StatTile,
+  StatTileRow,
+} from "../../components";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useChangeQueue } from "../../hooks/useChangeQueue";
 import { useSyncStore } from "../../hooks/useSyncStore";
@@ -57,17 +67,19 @@ export function SyncSummary({ summary }) {
     </>
   );
 
+  if (!needsDecision && openChanges.length === 0) {
+    return (
+      <FormScreen contentStyle={styles.centered} footer={<Button label={t("common.done")} onPress={navigateBack} />}>
+        {header}
+      </FormScreen>
+    );
+  }
   return (
     <Screen>
       <View style={styles.column}>
         <ChangeList refusedChanges={refusedChanges} openChanges={openChanges} header={header} />
         <View style={styles.footer}>
-          <Button
-            variant={openChanges.length > 0 || needsDecision ? "secondary" : "primary"}
-            label={t("common.done")}
-            onPress={navigateBack}
-            style={styles.button}
-          />
+          <Button variant="secondary" label={t("common.done")} onPress={navigateBack} style={styles.button} />
           {openChanges.length > 0 && (
             <Button label={t("sync.summary.syncAgain")} onPress={resetSync} style={styles.button} />
           )}
@@ -79,6 +91,7 @@ export function SyncSummary({ summary }) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_FORM_WIDTH, alignSelf: "center" },
+  centered: { justifyContent: "center" },
   intro: { paddingTop: spacing.xl },
   footer: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   button: { flexGrow: 1, flexShrink: 1 },
