@@ -7,7 +7,7 @@ import { MAX_FORM_WIDTH, spacing } from "../theme";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { useSnackbar } from "./SnackbarProvider";
-import { Text } from "./Text";
+import { Subtitle, Text } from "./Text";
 
 /** A sheet at the bottom of a phone, and a centered panel on a tablet. Its children scroll; its footer does not. */
 export function BottomSheet({ visible = true, title, subtitle, onClose, footer, isPadded = true, children }) {
@@ -28,11 +28,7 @@ export function BottomSheet({ visible = true, title, subtitle, onClose, footer, 
           <Text role="heading" aria-level={2} variant="headerTitle">
             {title}
           </Text>
-          {Boolean(subtitle) && (
-            <Text variant="metadata" color="textSubtle">
-              {subtitle}
-            </Text>
-          )}
+          <Subtitle text={subtitle} />
         </View>
         <IconButton icon="close" color="textSecondary" label={t("common.close")} onPress={onClose} />
       </View>

@@ -4,7 +4,7 @@ import { useTranslation } from "../i18n";
 import { spacing } from "../theme";
 import { IconButton } from "./IconButton";
 import { navigateBack } from "./navigation";
-import { Text } from "./Text";
+import { Subtitle, Text } from "./Text";
 
 function Titles({ title, subtitle, variant, style }) {
   return (
@@ -14,11 +14,7 @@ function Titles({ title, subtitle, variant, style }) {
           {title}
         </Text>
       )}
-      {Boolean(subtitle) && (
-        <Text variant="metadata" color="textSubtle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-          {subtitle}
-        </Text>
-      )}
+      <Subtitle text={subtitle} numberOfLines={2} maxFontSizeMultiplier={1.5} />
     </View>
   );
 }

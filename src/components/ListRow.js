@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../theme";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { Subtitle, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /** With onPress the whole row is one button, so trailing must then hold no control. */
@@ -26,11 +26,7 @@ export function ListRow({
         <Text variant="rowTitle" color={titleColor}>
           {title}
         </Text>
-        {Boolean(subtitle) && (
-          <Text variant="metadata" color="textSubtle">
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} />
         {children}
       </View>
       {trailing}

@@ -4,7 +4,7 @@ import { Switch } from "react-native-paper";
 import { MIN_TOUCH_SIZE, spacing } from "../theme";
 import { Text } from "./Text";
 
-export function SwitchRow({ label, description, value, onValueChange, disabled = false, style }) {
+export function SwitchRow({ label, value, onValueChange, disabled = false, style }) {
   return (
     <View style={[styles.row, style]}>
       {/* The label enlarges the touch target. Screen readers and keyboards use the switch itself. */}
@@ -16,11 +16,6 @@ export function SwitchRow({ label, description, value, onValueChange, disabled =
         style={styles.texts}
       >
         <Text variant="rowTitle">{label}</Text>
-        {Boolean(description) && (
-          <Text variant="metadata" color="textSubtle">
-            {description}
-          </Text>
-        )}
       </Pressable>
       <Switch aria-label={label} value={value} onValueChange={onValueChange} disabled={disabled} />
     </View>

@@ -19,6 +19,16 @@ export function Text({ variant = "body", color = "text", weight, align, isTabula
   );
 }
 
+/** The optional line below a title. */
+export function Subtitle({ text, ...textProps }) {
+  if (!text) return null;
+  return (
+    <Text variant="metadata" color="textSubtle" {...textProps}>
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   tabular: { fontVariant: ["tabular-nums"] },
 });

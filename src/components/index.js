@@ -17,7 +17,6 @@ export { IconButton } from "./IconButton";
 export { IconSquare } from "./IconSquare";
 export { Intro } from "./Intro";
 export { ListRow } from "./ListRow";
-export { LoadingState } from "./LoadingState";
 export { MessageScreen } from "./MessageScreen";
 export { navigateBack } from "./navigation";
 export { ProgressBar } from "./ProgressBar";

@@ -36,13 +36,6 @@ export function createTranslator(locale) {
     return t("common.time.earlier", { date: dateFormat.format(date), time });
   }
 
-  function formatNumber(number, fractionDigitCount = 0) {
-    return number.toLocaleString(formatLocale, {
-      minimumFractionDigits: fractionDigitCount,
-      maximumFractionDigits: fractionDigitCount,
-    });
-  }
-
   function formatTerm(term) {
     return t(`common.term.half${term.half}`, { schoolYear: term.schoolYear });
   }
@@ -59,5 +52,5 @@ export function createTranslator(locale) {
     return t(`errors.${code}`, { count: Math.ceil(retryAfterSeconds / 60) });
   }
 
-  return { t, locale, formatDate, formatRelativeTime, formatNumber, formatTerm, formatCourseName, formatError };
+  return { t, locale, formatDate, formatRelativeTime, formatTerm, formatCourseName, formatError };
 }
