@@ -10,7 +10,7 @@ export function DateFieldFrame({ value, children }) {
   return (
     <View style={styles.frame}>
       <Icon name="calendar-outline" size={20} color="primary" />
-      <Text style={styles.date}>{formatDate(value)}</Text>
+      <Text style={styles.dateText}>{formatDate(value)}</Text>
       {children}
     </View>
   );
@@ -28,5 +28,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  date: { flexShrink: 1 },
+  dateText: { flexShrink: 1 },
 }));
