@@ -34,7 +34,10 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
     testMatch: ["<rootDir>/tests/**/*.test.js"],
-    testPathIgnorePatterns: [`<rootDir>/tests/${NODE_TEST_DIRECTORIES}/`, "<rootDir>/tests/(contract|release)/"],
+    testPathIgnorePatterns: [
+      `<rootDir>/tests/${NODE_TEST_DIRECTORIES}/`,
+      "<rootDir>/tests/(contract|simulation|release)/",
+    ],
     setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, "<rootDir>/tests/support/setUpNativeModules.js"],
   };
 }
@@ -46,6 +49,7 @@ module.exports = {
     createNativeProject("ios"),
     createNativeProject("android"),
     createNodeProject("contract", "contract"),
+    createNodeProject("simulation", "simulation"),
     createNodeProject("release", "release"),
   ],
 };

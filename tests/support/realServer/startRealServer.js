@@ -19,12 +19,16 @@ function createTestEnvironment() {
 }
 
 /** Starts the server with the demo school, on its own database and on free ports. stop() removes all of it. */
-export async function startRealServer() {
+export async function startRealServer({ serveArguments = [] } = {}) {
   const pythonPath = findServerPython();
   const dataDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "pultino-server-"));
   const spawnOptions = { env: createTestEnvironment(), stdio: ["ignore", "ignore", "inherit"] };
   const buildArguments = (command) => ["-m", "pultino_dev", command, "--data-directory", dataDirectory];
-  const serverProcess = spawn(pythonPath, [...buildArguments("serve"), ...SERVE_OPTIONS], spawnOptions);
+  const serverProcess = spawn(
+    pythonPath,
+    [...buildArguments("serve"), ...SERVE_OPTIONS, ...serveArguments],
+    spawnOptions,
+  );
   const exitEvent = once(serverProcess, "exit");
 
   async function stopServer() {
