@@ -35,7 +35,7 @@ def create_course_records(
     session: Session, course: Course, random: Random, today: date
 ) -> Iterator[tuple[Entity, JsonObject]]:
     student_ids = sorted(session.scalars(select(Enrollment.student_id).filter_by(course_id=course.id)))
-    for student_id in random.sample(student_ids, ABSENCES_PER_COURSE):
+    for student_id in random.sample(student_ids, min(ABSENCES_PER_COURSE, len(student_ids))):
         yield "absence", create_absence(student_id, random, today)
     if course.subject in (None, "Maths"):
         yield "seatingPlan", create_plan(student_ids, random)
