@@ -1,4 +1,4 @@
-import { scene } from "../scene";
+import { expect, scene } from "../scene";
 
 async function chooseCourse({ page, t }, name) {
   await page.getByRole("button", { name: `${t("statistics.course")}:` }).click();
@@ -23,7 +23,7 @@ scene("charts", async ({ app, page }) => {
   await app.captureScreen("names");
 });
 
-scene("gaps, a single value and a special code", async ({ app }) => {
+scene("gaps, a single value and a special code", async ({ app, page }) => {
   await app.openApp({
     route: "/statistics",
     prepare: ({ server, runSync }) => {
@@ -43,6 +43,7 @@ scene("gaps, a single value and a special code", async ({ app }) => {
       return runSync();
     },
   });
+  await expect(page.getByRole("figure")).toHaveCount(2);
   await app.captureScreen("gaps");
 });
 

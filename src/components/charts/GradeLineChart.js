@@ -5,16 +5,18 @@ import { getAxisPosition, listAxisTicks } from "../../domain/gradeAxis";
 import { formatAverage } from "../../domain/grades";
 import { useViewSize } from "../../hooks/useViewSize";
 import { useTranslation } from "../../i18n";
-import { createThemedStyles, fonts, radii, typography, useTheme } from "../../theme";
+import { createThemedStyles, fonts, radii, spacing, typography, useTheme } from "../../theme";
 import { Text } from "../Text";
 import { ChartNote } from "./ChartNote";
 
 const AXIS_LABEL_WIDTH = 22;
 const MIN_POINT_SPACING = 52;
-const POINT_SIZE = 11;
+const POINT_SIZE = 9;
 const VALUE_LABEL_WIDTH = 44;
-const VALUE_LABEL_HEIGHT = 24;
-const POINT_LABEL_HEIGHT = 32;
+const OVERFLOW_TOP = 30;
+// The library draws a value label OVERFLOW_TOP + 10 above its point. The shift moves it down to the point.
+const VALUE_LABEL_SHIFT = OVERFLOW_TOP - 12;
+const LABELS_HEIGHT = 60;
 
 function Plot({ points, gradeScale, width, height }) {
   const { colors } = useTheme();
@@ -29,9 +31,11 @@ function Plot({ points, gradeScale, width, height }) {
     label,
     value: hundredths === null ? undefined : getAxisPosition(hundredths, ticks),
     dataPointLabelComponent: () => (
-      <Text variant="caption" align="center" allowFontScaling={false} isTabular style={styles.valueLabel}>
-        {valueText}
-      </Text>
+      <View>
+        <Text variant="caption" allowFontScaling={false} isTabular style={styles.valueLabel}>
+          {valueText}
+        </Text>
+      </View>
     ),
   }));
 
@@ -48,13 +52,14 @@ function Plot({ points, gradeScale, width, height }) {
       endSpacing={pointSpacing / 2}
       showScrollIndicator
       color={colors.primary}
-      thickness={2.5}
+      thickness={2}
       customDataPoint={() => <View style={styles.point} />}
       dataPointsWidth={POINT_SIZE}
       dataPointsHeight={POINT_SIZE}
       dataPointLabelWidth={VALUE_LABEL_WIDTH}
-      dataPointLabelShiftY={-12}
-      overflowTop={VALUE_LABEL_HEIGHT}
+      dataPointLabelShiftY={VALUE_LABEL_SHIFT}
+      overflowTop={OVERFLOW_TOP}
+      overflowBottom={POINT_SIZE / 2}
       rulesType="solid"
       rulesColor={colors.border}
       rulesLength={plotWidth}
@@ -77,6 +82,7 @@ function Plot({ points, gradeScale, width, height }) {
  */
 export function GradeLineChart({ title, points, gradeScale, height = 126 }) {
   const { t, locale } = useTranslation();
+  const styles = useStyles();
   const [size, handleLayout] = useViewSize();
   if (points.every((point) => point.hundredths === null)) {
     return <ChartNote icon="analytics-outline" message={t("statistics.trend.noGrades")} />;
@@ -95,7 +101,7 @@ export function GradeLineChart({ title, points, gradeScale, height = 126 }) {
       role="figure"
       aria-label={`${title}. ${descriptions.join("; ")}`}
       onLayout={handleLayout}
-      style={{ minHeight: VALUE_LABEL_HEIGHT + height + POINT_LABEL_HEIGHT }}
+      style={[styles.figure, { minHeight: height + LABELS_HEIGHT }]}
     >
       {size && <Plot points={labelledPoints} gradeScale={gradeScale} width={size.width} height={height} />}
     </View>
@@ -103,12 +109,14 @@ export function GradeLineChart({ title, points, gradeScale, height = 126 }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Unclipped, the top of the plot would take the touches of the controls above the chart.
+  figure: { overflow: "hidden", marginVertical: -spacing.sm, paddingTop: spacing.lg },
   axisLabel: { ...typography.caption, fontFamily: fonts.regular, color: colors.textSubtle },
   pointLabel: { paddingHorizontal: 2, paddingTop: 4 },
   point: {
     width: POINT_SIZE,
     height: POINT_SIZE,
-    borderWidth: 2.5,
+    borderWidth: 2,
     borderColor: colors.primary,
     borderRadius: radii.round,
     backgroundColor: colors.surface,

@@ -13,7 +13,7 @@ export function GradePieChart({ title, bands, radius }) {
   const { colors } = useTheme();
   const filledBands = bands.filter((band) => band.count > 0);
   const gradeCount = filledBands.reduce((sum, band) => sum + band.count, 0);
-  const descriptions = filledBands.map(({ name, count }) => `${name}: ${t("statistics.studentCount", { count })}`);
+  const descriptions = filledBands.map(({ name, count }) => `${name}: ${t("courses.studentCount", { count })}`);
 
   const renderCenterLabel = () => (
     <>

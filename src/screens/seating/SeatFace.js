@@ -7,6 +7,7 @@ import { MAX_SEAT_FONT_SCALE } from "./roomLayout";
 
 const MIN_SIZE_WITH_NAME = { width: 44, height: 54 };
 const MIN_WIDTH_WITH_LAST_NAME = 100;
+const NAME_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_SEAT_FONT_SCALE };
 
 function Occupant({ student, width, height }) {
   const styles = useStyles();
@@ -18,20 +19,30 @@ function Occupant({ student, width, height }) {
     );
   }
   const isLarge = Math.min(width, height) >= MIN_WIDTH_WITH_LAST_NAME;
-  const nameProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_SEAT_FONT_SCALE, style: styles.name };
   return (
     <>
       <Avatar student={student} size={Math.round(Math.min(width * 0.7, height * 0.5))} />
-      <View style={styles.names}>
-        <Text variant={isLarge ? "metadata" : "caption"} weight="semibold" {...nameProps}>
-          {isLarge ? student.firstName : student.seatName}
-        </Text>
-        {isLarge && (
-          <Text variant="caption" weight="regular" color="textSecondary" {...nameProps}>
+      {isLarge ? (
+        <View style={styles.names}>
+          <Text variant="metadata" weight="semibold" {...NAME_PROPS} style={styles.name}>
+            {student.firstName}
+          </Text>
+          <Text variant="caption" weight="regular" color="textSecondary" {...NAME_PROPS} style={styles.name}>
             {student.lastName}
           </Text>
-        )}
-      </View>
+        </View>
+      ) : (
+        <View style={[styles.names, styles.nameRow]}>
+          <Text variant="caption" {...NAME_PROPS} style={styles.name}>
+            {student.givenName}
+          </Text>
+          {student.nameSuffix !== "" && (
+            <Text variant="caption" {...NAME_PROPS} style={styles.nameSuffix}>
+              {student.nameSuffix}
+            </Text>
+          )}
+        </View>
+      )}
     </>
   );
 }
@@ -69,5 +80,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.errorSolid,
   },
   names: { maxWidth: "100%", alignItems: "center", paddingHorizontal: 1 },
-  name: { maxWidth: "100%" },
+  nameRow: { flexDirection: "row", gap: 2 },
+  name: { maxWidth: "100%", flexShrink: 1 },
+  // The suffix tells two students apart, so the given name is truncated first.
+  nameSuffix: { flexShrink: 0 },
 }));

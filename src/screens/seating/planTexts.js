@@ -6,5 +6,5 @@ export function formatSeatedCount(room, students, t) {
 }
 
 export function formatCapacity(seatCount, studentCount, t) {
-  return `${t("seating.seatCount", { count: seatCount })} · ${t("seating.studentCount", { count: studentCount })}`;
+  return `${t("seating.seatCount", { count: seatCount })} · ${t("courses.studentCount", { count: studentCount })}`;
 }

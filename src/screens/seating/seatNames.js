@@ -1,18 +1,25 @@
-import { formatFullName } from "../../domain/names";
+const MAX_SUFFIX_LENGTH = 3;
 
-const NAME_FORMATS = [
-  (student) => student.firstName.split(" ")[0],
-  (student) => `${student.firstName.split(" ")[0]} ${Array.from(student.lastName)[0]}.`,
-];
+const getGivenName = (student) => student.firstName.split(" ")[0];
 
-function getSeatName(student, students) {
-  const isUnique = (formatName) => students.filter((other) => formatName(other) === formatName(student)).length === 1;
-  const formatName = NAME_FORMATS.find(isUnique) ?? formatFullName;
-  return formatName(student);
+/** The shortest start of the last name that tells the student from others with the same given name. */
+function getNameSuffix(student, students) {
+  const namesakes = students.filter((other) => other !== student && getGivenName(other) === getGivenName(student));
+  if (namesakes.length === 0) return "";
+  let prefix = "";
+  for (const letter of Array.from(student.lastName).slice(0, MAX_SUFFIX_LENGTH)) {
+    prefix += letter;
+    if (!namesakes.some((other) => other.lastName.startsWith(prefix))) break;
+  }
+  return `${prefix}.`;
 }
 
-/** The students who can have a seat, each with `seatName`: the shortest name that is unique in the course. */
+/** The students who can have a seat, each with a short `seatName` and its parts `givenName` and `nameSuffix`. */
 export function listSeatableStudents(courseStudents) {
   const students = courseStudents.filter((student) => !student.isFlagged);
-  return students.map((student) => ({ ...student, seatName: getSeatName(student, students) }));
+  return students.map((student) => {
+    const givenName = getGivenName(student);
+    const nameSuffix = getNameSuffix(student, students);
+    return { ...student, givenName, nameSuffix, seatName: `${givenName} ${nameSuffix}`.trim() };
+  });
 }

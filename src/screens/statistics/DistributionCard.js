@@ -30,7 +30,7 @@ function BandRow({ band, gradeCount }) {
     <View
       accessible
       role="listitem"
-      aria-label={`${name}: ${t("statistics.studentCount", { count })}, ${percentage}`}
+      aria-label={`${name}: ${t("courses.studentCount", { count })}, ${percentage}`}
       style={[styles.row, isTablet && styles.tabletRow]}
     >
       <BandSwatch color={color} />

@@ -48,7 +48,7 @@ export function ResultsSheet({ course, sourceName, results, onClose }) {
           <View style={styles.sectionHeader}>
             {section.color && <BandSwatch color={section.color} />}
             <Text role="heading" aria-level={3} variant="label" color="textSecondary">
-              {`${section.name} · ${t("statistics.studentCount", { count: section.results.length })}`}
+              {`${section.name} · ${t("courses.studentCount", { count: section.results.length })}`}
             </Text>
           </View>
           {section.results.map(renderResult)}

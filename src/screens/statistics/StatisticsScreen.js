@@ -18,6 +18,7 @@ import { openSignIn } from "../courses/navigation";
 import { CourseStatistics } from "./CourseStatistics";
 
 const MIN_PICKER_WIDTH = 140;
+const MAX_HALF_WIDTH_NAME_LENGTH = 15;
 
 function listSourceOptions({ columns }, t) {
   return [
@@ -29,7 +30,7 @@ function listSourceOptions({ columns }, t) {
 
 function StatisticsContent({ gradebooks, termGradebooks }) {
   const { t } = useTranslation();
-  const { fontScale } = useLayout();
+  const { fontScale, isTablet } = useLayout();
   const [chosenCourseId, setChosenCourseId] = useState(null);
   const [chosenSource, setChosenSource] = useState(null);
 
@@ -40,7 +41,9 @@ function StatisticsContent({ gradebooks, termGradebooks }) {
   const sourceOptions = listSourceOptions(gradebook, t);
   const findOption = (source) => sourceOptions.find((option) => option.value === source);
   const sourceOption = findOption(chosenSource) ?? findOption(findDefaultSource(gradebook));
-  const pickerStyle = [styles.picker, { minWidth: MIN_PICKER_WIDTH * fontScale }];
+  // Courses of one subject differ only at the end of their names, which half a phone's width would truncate.
+  const isStacked = !isTablet && gradebook.course.name.length > MAX_HALF_WIDTH_NAME_LENGTH;
+  const pickerStyle = [styles.picker, { minWidth: isStacked ? "100%" : MIN_PICKER_WIDTH * fontScale }];
 
   return (
     <>

@@ -11,7 +11,7 @@ test("a seat shows the shortest name that is unique in the course", () => {
   expect(listSeatableStudents(students).map((student) => student.seatName)).toEqual([
     "Ben",
     "Mia Ö.",
-    "Mia Keller",
-    "Mia Koch",
+    "Mia Ke.",
+    "Mia Ko.",
   ]);
 });

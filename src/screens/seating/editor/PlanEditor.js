@@ -20,6 +20,8 @@ import { useRoomLayout } from "./useRoomLayout";
 import { useSeatAssignment } from "./useSeatAssignment";
 import { useSeatDrag } from "./useSeatDrag";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export function PlanEditor({ plan, course, students }) {
   const { t, formatCourseName } = useTranslation();
   const { isLandscape } = useLayout();
@@ -84,7 +86,7 @@ export function PlanEditor({ plan, course, students }) {
     <Screen background="surface">
       <EditorHeader
         plan={plan}
-        subtitle={`${formatCourseName(course)} · ${formatSeatedCount(plan, students, t)}`}
+        subtitle={`${formatCourseName(course)} · ${formatSeatedCount(plan, students, t).replaceAll(" ", NO_BREAK_SPACE)}`}
         mode={mode}
         onChangeMode={handleModeChange}
         canUndo={canUndo}

@@ -40,7 +40,6 @@ function FrontBar({ layout, canZoom, toggleFlip, toggleZoom }) {
 export function RoomView({ view, drag, draggedStudent, children }) {
   const styles = useStyles();
   const { layout, isMeasured, onViewportLayout } = view;
-  const { verticalScrollRef, horizontalScrollRef, onVerticalScroll, onHorizontalScroll } = drag;
   const { viewportRef, targetIndex, touch, tileCenter, viewportOrigin } = drag;
   const scrollProps = { bounces: false, overScrollMode: "never", persistentScrollbar: true };
   return (
@@ -52,8 +51,8 @@ export function RoomView({ view, drag, draggedStudent, children }) {
         onLayout={onViewportLayout}
         style={[styles.viewport, !isMeasured && styles.unmeasured]}
       >
-        <Animated.ScrollView ref={verticalScrollRef} onScroll={onVerticalScroll} {...scrollProps}>
-          <Animated.ScrollView ref={horizontalScrollRef} onScroll={onHorizontalScroll} horizontal {...scrollProps}>
+        <Animated.ScrollView {...drag.verticalScrollProps} {...scrollProps}>
+          <Animated.ScrollView {...drag.horizontalScrollProps} horizontal {...scrollProps}>
             <View style={{ width: layout.contentWidth, height: layout.contentHeight }}>
               {children}
               <DropTarget layout={layout} targetIndex={targetIndex} />

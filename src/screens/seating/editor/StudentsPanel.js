@@ -1,16 +1,19 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 
-import { Button, IconButton } from "../../../components";
+import { Button, IconButton, Text } from "../../../components";
 import { formatFullName } from "../../../domain/names";
 import { countFreeSeats, listUnseatedStudents } from "../../../domain/seating";
+import { useLayout } from "../../../hooks/useLayout";
 import { useTranslation } from "../../../i18n";
+import { createThemedStyles, radii, spacing } from "../../../theme";
 import { FillSheet } from "./FillSheet";
 import { PanelHeader } from "./PanelHeader";
 import { StudentChips } from "./StudentChips";
 
 function SelectionHeader({ student, isSeated, assignment }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <PanelHeader
       title={student ? formatFullName(student) : t("seating.seat.free")}
@@ -37,6 +40,8 @@ function getHintKey(room, unseatedCount) {
 
 export function StudentsPanel({ room, students, assignment, drag, onChangeRoom }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLandscape } = useLayout();
   const [isFillOpen, setIsFillOpen] = useState(false);
   const { studentId, seatIndex } = assignment.selection;
   const selectedStudent = students.find((student) => student.id === studentId);
@@ -66,6 +71,13 @@ export function StudentsPanel({ room, students, assignment, drag, onChangeRoom }
           />
         </PanelHeader>
       )}
+      {isLandscape && unseatedCount === 0 && (
+        <View style={styles.dropZone}>
+          <Text variant="metadata" color="textSubtle" align="center">
+            {t("seating.students.dropHint")}
+          </Text>
+        </View>
+      )}
       <StudentChips
         students={unseatedStudents}
         markedIds={[studentId]}
@@ -79,6 +91,14 @@ export function StudentsPanel({ room, students, assignment, drag, onChangeRoom }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   action: { flexShrink: 1 },
-});
+  dropZone: {
+    marginHorizontal: spacing.lg,
+    padding: spacing.xl,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.borderStrong,
+    borderRadius: radii.card,
+  },
+}));

@@ -40,5 +40,19 @@ export function useRoomScroll({ layout, pointer, isDragging }) {
     else verticalScrollRef.current.scrollTo({ y: 0, animated: false });
   }, [horizontalScrollRef, verticalScrollRef, isFlipped, isOverview]);
 
-  return { horizontalScrollRef, verticalScrollRef, onHorizontalScroll, onVerticalScroll, scrollX, scrollY };
+  // A room that opens flipped has no height yet when the effect runs.
+  function handleContentSizeChange() {
+    if (isFlipped) verticalScrollRef.current.scrollToEnd({ animated: false });
+  }
+
+  return {
+    scrollX,
+    scrollY,
+    horizontalScrollProps: { ref: horizontalScrollRef, onScroll: onHorizontalScroll },
+    verticalScrollProps: {
+      ref: verticalScrollRef,
+      onScroll: onVerticalScroll,
+      onContentSizeChange: handleContentSizeChange,
+    },
+  };
 }
