@@ -18,6 +18,13 @@ def test_flag_of_the_school_system_is_listed_without_details(session, admin_clie
     assert cells[1:] == ["Maths 9b School office", "–", "–", "–", "Issued 20 Nov 2026"]
 
 
+def test_filter_hides_issued_notices(session, admin_client, course, student):
+    create_warning(session, course, student, grade="5", issuedOn="2026-11-20")
+    create_warning(session, course, student, grade="6")
+
+    assert [cells[2] for cells in get_rows(admin_client.open_page("/warnings", state="not_issued"))] == ["6"]
+
+
 def test_withdrawn_notice_leaves_the_download(session, admin_client, device_client, course, student, teacher):
     notice = create_warning(session, course, student, teacher)
 

@@ -2,7 +2,6 @@ from fastapi import APIRouter, Response
 
 from pultino.admin.context import AdminContext
 from pultino.admin.queries.overview import get_set_up_counts
-from pultino.admin.queries.report_grades import list_course_progress
 from pultino.admin.queries.sync_log import select_sync_events
 from pultino.admin.queries.terms import resolve_term_id
 from pultino.jobs.status import get_job_status
@@ -23,7 +22,6 @@ def show_overview(context: AdminContext) -> Response:
         term=session.get(Term, term_id),
         has_valid_licence=context.has_valid_licence,
         counts=get_set_up_counts(session, term_id),
-        missing_grade_count=sum(course.missing_count for course in list_course_progress(session, term_id)),
         exchange=get_exchange_status(session),
         jobs=get_job_status(session),
         recent_syncs=session.execute(select_sync_events().limit(RECENT_SYNC_COUNT)).all(),

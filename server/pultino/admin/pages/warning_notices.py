@@ -7,16 +7,16 @@ from pultino.admin.context import AdminContext
 from pultino.admin.errors import RefusalError
 from pultino.admin.formatting import format_student
 from pultino.admin.i18n import translate_message as _
-from pultino.admin.listing import TermFilters, fetch_page
+from pultino.admin.listing import fetch_page
 from pultino.admin.queries.terms import list_terms, resolve_term_id
-from pultino.admin.queries.warning_notices import get_notice_row, select_filtered_notices
+from pultino.admin.queries.warning_notices import NoticeFilters, get_notice_row, select_filtered_notices
 from pultino.sync.records import RecordWrite, lock_courses, write_records
 
 router = APIRouter(prefix="/warnings")
 
 
 @router.get("")
-def show_warnings(context: AdminContext, filters: Annotated[TermFilters, Query()]) -> Response:
+def show_warnings(context: AdminContext, filters: Annotated[NoticeFilters, Query()]) -> Response:
     filters.term = resolve_term_id(context.session, filters.term)
     page = fetch_page(context.session, select_filtered_notices(filters), filters.page)
     return context.render_page("warnings", page=page, filters=filters, terms=list_terms(context.session))

@@ -1,3 +1,4 @@
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,6 +9,10 @@ from pultino.queries import AnySelect
 from pultino.roster.models import Course, Student, Teacher
 from pultino.school_system.server_values import IS_WITHDRAWN_NOTICE
 from pultino.warning_notices.models import WarningNotice
+
+
+class NoticeFilters(TermFilters):
+    state: Literal["", "not_issued"] = ""
 
 
 def select_notices() -> AnySelect:
@@ -21,9 +26,10 @@ def select_notices() -> AnySelect:
     )
 
 
-def select_filtered_notices(filters: TermFilters) -> AnySelect:
+def select_filtered_notices(filters: NoticeFilters) -> AnySelect:
     searched_columns = (Student.first_name, Student.last_name, Student.class_label, Course.name, Teacher.display_name)
-    return select_notices().where(Course.term_id == filters.term, match_search(filters.search, *searched_columns))
+    statement = select_notices().where(Course.term_id == filters.term, match_search(filters.search, *searched_columns))
+    return statement.where(WarningNotice.issued_on.is_(None), ~IS_WITHDRAWN_NOTICE) if filters.state else statement
 
 
 def get_notice_row(session: Session, notice_id: UUID) -> AnyRow:

@@ -52,6 +52,10 @@
   flex-basis: 220px;
 }
 
+.card-header > [data-region] {
+  display: contents;
+}
+
 .card-body {
   padding: 16px;
 }

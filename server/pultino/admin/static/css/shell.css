@@ -48,7 +48,12 @@
 
 .sidebar nav {
   flex: 1;
-  padding-bottom: 16px;
+  min-height: 160px;
+  margin-bottom: 6px;
+  overflow-y: auto;
+  border-bottom: 1px solid var(--sidebar-hover);
+  scrollbar-color: var(--text-secondary) transparent;
+  scrollbar-width: thin;
 }
 
 .navigation-heading {
@@ -94,6 +99,12 @@ button.navigation-item {
 .sidebar-account {
   display: flex;
   align-items: center;
+}
+
+.sidebar-account span {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .top-bar {

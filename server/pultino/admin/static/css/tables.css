@@ -142,9 +142,9 @@ td > .chips,
 }
 
 .matrix .table-scroller {
-  max-height: max(320px, 100vh - 310px);
+  max-height: max(320px, 100vh - 272px);
   overflow: auto;
-  scroll-padding: 120px 0 0 220px;
+  scroll-padding: 130px 0 0 220px;
 }
 
 .matrix tr > * {
@@ -179,7 +179,7 @@ td > .chips,
 
 .matrix-teacher {
   display: inline-block;
-  max-height: 104px;
+  max-height: 84px;
   overflow: hidden;
   rotate: 180deg;
   color: var(--text-secondary);
