@@ -22,7 +22,7 @@ export function createBrowserAdapters(sendRequest) {
     network,
     httpAdapter,
     deviceInfo: { describeDevice: async () => DEVICE_DESCRIPTION },
-    // A browser has no app switcher.
+    // The browser has no app switcher.
     screenPrivacy: { hideAppSwitcherPreview: async () => {} },
     DatePicker: BrowserDatePicker,
   };
