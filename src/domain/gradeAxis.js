@@ -1,9 +1,19 @@
 const MIN_TICK_COUNT = 4;
+// In tick intervals. The chart clips a point that is closer to its lowest tick.
+const BOTTOM_CLEARANCE = 0.15;
 
-// From worst to best. The tick at 0 gives room to a 1+ (0.67) and is not a grade, so it has no label.
+/** The first and the last step are outside the scale and only give room to its extremes, so they have no label. */
+function createTicks(steps) {
+  return steps.map((step, index) => ({
+    hundredths: step * 100,
+    label: index === 0 || index === steps.length - 1 ? "" : `${step}`,
+  }));
+}
+
+// From worst to best.
 const TICKS_BY_SCALE = {
-  grades1to6: [6, 5, 4, 3, 2, 1, 0].map((step) => ({ hundredths: step * 100, label: step === 0 ? "" : `${step}` })),
-  points0to15: [0, 3, 6, 9, 12, 15].map((step) => ({ hundredths: step * 100, label: `${step}` })),
+  grades1to6: createTicks([7, 6, 5, 4, 3, 2, 1, 0]),
+  points0to15: createTicks([-3, 0, 3, 6, 9, 12, 15, 18]),
 };
 
 /** The distance of `hundredths` from the first of `ticks`, in tick intervals. A better result has a greater position. */
@@ -14,15 +24,15 @@ export function getAxisPosition(hundredths, ticks) {
 /** The ticks { hundredths, label } of a chart's vertical axis that enclose all of `hundredthsValues`, worst first. */
 export function listAxisTicks(hundredthsValues, gradeScale) {
   const ticks = TICKS_BY_SCALE[gradeScale];
-  const lastLabelledIndex = ticks.findLastIndex((tick) => tick.label !== "");
+  const lastLabelledIndex = ticks.length - 2;
   const positions = hundredthsValues.map((hundredths) => getAxisPosition(hundredths, ticks));
-  let firstIndex = Math.floor(Math.min(...positions));
+  let firstIndex = Math.floor(Math.min(...positions) - BOTTOM_CLEARANCE);
   let lastIndex = Math.ceil(Math.max(...positions));
   const isTooShort = () => lastIndex - firstIndex + 1 < MIN_TICK_COUNT;
   // A short axis would exaggerate small differences.
   while (isTooShort()) {
     if (lastIndex < lastLabelledIndex) lastIndex += 1;
-    if (isTooShort() && firstIndex > 0) firstIndex -= 1;
+    if (isTooShort() && firstIndex > 1) firstIndex -= 1;
   }
   return ticks.slice(firstIndex, lastIndex + 1);
 }

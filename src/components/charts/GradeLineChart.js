@@ -11,11 +11,11 @@ import { ChartNote } from "./ChartNote";
 
 const AXIS_LABEL_WIDTH = 22;
 const MIN_POINT_SPACING = 52;
-const POINT_SIZE = 9;
+const POINT_SIZE = 10;
 const VALUE_LABEL_WIDTH = 44;
 const OVERFLOW_TOP = 30;
 // The library draws a value label OVERFLOW_TOP + 10 above its point. The shift moves it down to the point.
-const VALUE_LABEL_SHIFT = OVERFLOW_TOP - 12;
+const VALUE_LABEL_SHIFT = OVERFLOW_TOP - 14;
 const LABELS_HEIGHT = 60;
 
 function Plot({ points, gradeScale, width, height }) {
@@ -59,7 +59,6 @@ function Plot({ points, gradeScale, width, height }) {
       dataPointLabelWidth={VALUE_LABEL_WIDTH}
       dataPointLabelShiftY={VALUE_LABEL_SHIFT}
       overflowTop={OVERFLOW_TOP}
-      overflowBottom={POINT_SIZE / 2}
       rulesType="solid"
       rulesColor={colors.border}
       rulesLength={plotWidth}

@@ -24,7 +24,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: spacing.xs,
     marginRight: -spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },

@@ -14,7 +14,7 @@ import { TrendCard } from "./TrendCard";
 
 export function CourseStatistics({ gradebook, gradebooks, source, sourceName }) {
   const { t, locale } = useTranslation();
-  const { isWide } = useLayout();
+  const { isTablet } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { course } = gradebook;
   const results = listResults(gradebook, source);
@@ -25,23 +25,27 @@ export function CourseStatistics({ gradebook, gradebooks, source, sourceName }) 
     router.navigate({ pathname: "/courses/[courseId]", params: { courseId: course.id, segment } });
   }
 
+  const tiles = (
+    <>
+      <StatTile label={t("statistics.mean")} value={formatAverage(summary.mean, locale) || "–"} />
+      <StatTile label={t("statistics.missing")} value={summary.missingCount} />
+      <StatTile label={t("statistics.failing")} value={summary.failingCount} />
+    </>
+  );
+
   return (
     <>
-      <StatTileRow>
-        <StatTile label={t("statistics.mean")} value={formatAverage(summary.mean, locale) || "–"} />
-        <StatTile label={t("statistics.missing")} value={summary.missingCount} />
-        <StatTile label={t("statistics.failing")} value={summary.failingCount} />
-      </StatTileRow>
-      <View style={[styles.cards, isWide && styles.cardRow]}>
+      <View style={[styles.summary, isTablet && styles.summaryRow]}>
+        {isTablet ? <View style={styles.tileColumn}>{tiles}</View> : <StatTileRow>{tiles}</StatTileRow>}
         <DistributionCard
           summary={summary}
           gradeScale={course.gradeScale}
           onShowStudents={() => setIsSheetOpen(true)}
           onEnterGrades={openGradeEntry}
-          style={isWide && styles.rowCard}
+          style={isTablet && styles.distribution}
         />
-        <TrendCard gradebook={gradebook} gradebooks={gradebooks} style={isWide && styles.rowCard} />
       </View>
+      <TrendCard gradebook={gradebook} gradebooks={gradebooks} />
       {isSheetOpen && (
         <ResultsSheet course={course} sourceName={sourceName} results={results} onClose={() => setIsSheetOpen(false)} />
       )}
@@ -50,7 +54,8 @@ export function CourseStatistics({ gradebook, gradebooks, source, sourceName }) 
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.md },
-  cardRow: { flexDirection: "row", gap: spacing.sm },
-  rowCard: { flex: 1 },
+  summary: { gap: spacing.md },
+  summaryRow: { flexDirection: "row" },
+  tileColumn: { flex: 1, gap: spacing.md },
+  distribution: { flex: 3 },
 });

@@ -13,7 +13,7 @@ import { useBands } from "./useBands";
 
 const MIN_TABLE_WIDTH = 150;
 const MAX_TABLE_WIDTH = 240;
-const PERCENTAGE_WIDTH = 38;
+const PERCENTAGE_WIDTH = 42;
 
 function getPieRadius({ width, isTablet }) {
   if (isTablet) return 100;

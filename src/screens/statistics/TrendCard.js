@@ -10,10 +10,10 @@ import { useTranslation } from "../../i18n";
 import { ChartCard } from "./ChartCard";
 
 const AXES = ["columns", "terms"];
-const AXIS_CONTROL_WIDTH = 176;
+const AXIS_CONTROL_WIDTH = 173;
 const TABLET_CHART_HEIGHT = 210;
 
-export function TrendCard({ gradebook, gradebooks, style }) {
+export function TrendCard({ gradebook, gradebooks }) {
   const { t, formatTerm } = useTranslation();
   const { terms } = useTerms();
   const { fontScale, isTablet } = useLayout();
@@ -37,7 +37,6 @@ export function TrendCard({ gradebook, gradebooks, style }) {
       action={
         <SegmentedControl label={title} options={options} value={axis} onChange={setChosenAxis} style={controlStyle} />
       }
-      style={style}
     >
       {points.length > 0 ? (
         <GradeLineChart
