@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { EmptyState, ScrollContent, SelectField, TabHeader, useSnackbar } from "../../components";
+import { useClock } from "../../hooks/useClock";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTerms } from "../../hooks/useTerms";
 import { useTranslation } from "../../i18n";
@@ -14,7 +15,9 @@ export function CourseList({ courses, selectedCourseId, onOpen }) {
   const { showError } = useSnackbar();
   const { terms, selectedTerm, selectTerm } = useTerms();
   const lastSyncAt = useSyncStore((state) => state.lastSyncAt);
-  const subtitle = lastSyncAt ? t("sync.lastSync", { time: formatRelativeTime(lastSyncAt) }) : t("sync.neverSynced");
+  const subtitle = useClock((now) =>
+    lastSyncAt ? t("sync.lastSync", { time: formatRelativeTime(lastSyncAt, now) }) : t("sync.neverSynced"),
+  );
 
   return (
     <>

@@ -1,6 +1,9 @@
+import { useState } from "react";
+
 import { Screen, ScrollContent, SectionTitle, StackHeader, StatTile, StatTileRow } from "../../components";
 import { formatAverage } from "../../domain/grades";
 import { summarizeStudent } from "../../domain/gradeSummary";
+import { formatFullName } from "../../domain/names";
 import { useAbsenceSummaries } from "../../hooks/useAbsenceSummaries";
 import { useGradebook } from "../../hooks/useGradebook";
 import { useTranslation } from "../../i18n";
@@ -11,10 +14,14 @@ import { StudentContacts } from "./StudentContacts";
 import { StudentGrades } from "./StudentGrades";
 import { StudentProfile } from "./StudentProfile";
 
+// The scroll offset at which the name below the photo has left the screen.
+const NAME_HIDDEN_OFFSET = 120;
+
 export function StudentScreen({ courseId, studentId }) {
   const { t, locale } = useTranslation();
   const gradebook = useGradebook(courseId);
   const absenceSummary = useAbsenceSummaries(courseId)[studentId];
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const student = gradebook?.students.find(({ id }) => id === studentId);
   if (!student) return <MissingRecord />;
 
@@ -24,8 +31,11 @@ export function StudentScreen({ courseId, studentId }) {
 
   return (
     <Screen>
-      <StackHeader />
-      <ScrollContent>
+      <StackHeader title={isNameHidden && formatFullName(student)} />
+      <ScrollContent
+        scrollEventThrottle={16}
+        onScroll={(event) => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)}
+      >
         <StudentProfile student={student} />
         <StatTileRow>
           {hasSubject && (

@@ -7,6 +7,7 @@ import { Keypad } from "./Keypad";
 import { SaveFailureBanner } from "./SaveFailureBanner";
 
 const MIN_WIDTH_FOR_PANEL = 720;
+const MIN_WIDTH_FOR_AVATAR = 375;
 // Each key is at least 44 points wide.
 const KEYPAD_WIDTH_BY_SCALE = { grades1to6: 304, points0to15: 364 };
 const PANEL_PADDING = spacing.md;
@@ -16,7 +17,7 @@ const PANEL_PADDING = spacing.md;
  * landscape, and otherwise below it. renderTable(tableWidth) draws the table.
  */
 export function GradeEntryLayout({ entry, gradebook, width, isReadOnly, renderTable }) {
-  const { isTablet, isLandscape } = useLayout();
+  const { isTablet, isLandscape, fontScale } = useLayout();
   const styles = useStyles();
   const { gradeScale } = gradebook.course;
   const hasPanel = isTablet && width >= MIN_WIDTH_FOR_PANEL;
@@ -34,6 +35,7 @@ export function GradeEntryLayout({ entry, gradebook, width, isReadOnly, renderTa
     <Keypad
       entry={entry}
       gradeScale={gradeScale}
+      hasAvatar={hasPanel || (!isBeside && width >= MIN_WIDTH_FOR_AVATAR * fontScale)}
       hasDoneButton={!hasPanel}
       style={hasPanel ? styles.keypadCard : styles.dockedKeypad}
     />

@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE, spacing } from "../../../theme";
 import { TableText } from "../TableText";
 import { GradeKeys } from "./GradeKeys";
 
-function SelectionHeader({ entry, hasDoneButton }) {
+function SelectionHeader({ entry, hasAvatar, hasDoneButton }) {
   const { t } = useTranslation();
   const { student, column, selection, studentIndex, studentCount } = entry;
   const positionText = selection.isAtEnd
@@ -21,7 +21,7 @@ function SelectionHeader({ entry, hasDoneButton }) {
 
   return (
     <View style={styles.header}>
-      <Avatar student={student} />
+      {hasAvatar && <Avatar student={student} />}
       <View style={styles.titles}>
         <TableText variant="rowTitle">{formatFullName(student)}</TableText>
         <View style={styles.subtitle}>
@@ -76,14 +76,14 @@ function BackButtonHandler({ onPress }) {
   return null;
 }
 
-export function Keypad({ entry, gradeScale, hasDoneButton, style }) {
+export function Keypad({ entry, gradeScale, style, ...headerProps }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const enterValue = useStableCallback(entry.enterValue);
   const undoEntry = useStableCallback(entry.undoEntry);
   return (
     <View role="group" aria-label={t("grades.keypad.title")} style={[styles.keypad, style]}>
-      {entry.selection ? <SelectionHeader entry={entry} hasDoneButton={hasDoneButton} /> : <HintHeader />}
+      {entry.selection ? <SelectionHeader entry={entry} {...headerProps} /> : <HintHeader />}
       {entry.selection && isFocused && <BackButtonHandler onPress={entry.closeKeypad} />}
       <GradeKeys
         gradeScale={gradeScale}

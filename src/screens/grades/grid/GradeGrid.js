@@ -41,19 +41,20 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
   const columnListRef = useRef(null);
   const scrollX = useSharedValue(0);
   const handleColumnScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const scrollColumnsTo = (offset) => columnListRef.current?.scrollToOffset({ offset, animated: false });
   const measureColumnList = useScrollIntoView({
     selection,
     index: columns.findIndex((column) => column.id === selection?.columnId),
     itemSize: metrics.columnWidth,
     dimension: "width",
     getOffset: () => scrollX.get(),
-    scrollToOffset: (offset) => columnListRef.current.scrollToOffset({ offset, animated: false }),
+    scrollToOffset: scrollColumnsTo,
   });
 
   function handleColumnListLayout(event) {
     measureColumnList(event);
     // A list that was hidden can lose its offset without a scroll event, which would put grades under the wrong title.
-    columnListRef.current?.scrollToOffset({ offset: scrollX.get(), animated: false });
+    scrollColumnsTo(Math.round(scrollX.get() / metrics.columnWidth) * metrics.columnWidth);
   }
 
   return (

@@ -1,0 +1,92 @@
+import { screen } from "@testing-library/react-native";
+
+import { getTodayDate } from "../../../src/domain/dates";
+import { pressButton, pressControl } from "../../support/screenActions";
+import { CLASS_COURSE, listServerPayloads, renderSegment } from "../courses/courseSteps";
+import { runSync } from "../courses/runSync";
+
+const ABSENCES = [
+  { studentId: "mia", date: "2027-01-07", hours: 2 },
+  { studentId: "mia", date: "2027-01-08", hours: 4, excused: true },
+];
+
+async function selectLenaAndMia(options) {
+  const app = await renderSegment("absences", options);
+  await pressControl("checkbox", /Lena Albrecht/);
+  await pressControl("checkbox", /Mia Keller/);
+  await pressButton("Record 2 absences");
+  return app;
+}
+
+test("a course without absences says how to record one", async () => {
+  await renderSegment("absences");
+
+  expect(screen.getByText(/^No absences recorded\. Select the students/)).toBeOnTheScreen();
+});
+
+test("a student's totals include the hours entered in the school system", async () => {
+  const externalAbsenceTotals = [{ courseId: "maths-9b", studentId: "mia", hours: 3, unexcusedHours: 1 }];
+  await renderSegment("absences", { course: { absences: ABSENCES }, school: { externalAbsenceTotals } });
+
+  await pressButton("Entries of Mia Keller");
+
+  expect(screen.getByText("9 h absent · 3 h unexcused")).toBeOnTheScreen();
+  expect(screen.getByText("Entered in the school system")).toBeOnTheScreen();
+});
+
+test("several students are recorded in one step, also in a locked term", async () => {
+  const { server } = await selectLenaAndMia({ school: { terms: [{ id: "current-term", gradeEntryOpen: false }] } });
+
+  await pressControl("radio", "2 h");
+  await pressButton("Save");
+  await screen.findByText("2 absences recorded");
+  await runSync(server);
+
+  expect(listServerPayloads(server, "absence")).toMatchObject([
+    { studentId: "lena", date: getTodayDate(), hours: 2, excused: false },
+    { studentId: "mia", date: getTodayDate(), hours: 2, excused: false },
+  ]);
+});
+
+test("after saving, the list shows the new totals and no selection", async () => {
+  await selectLenaAndMia();
+
+  await pressButton("Save");
+
+  expect(await screen.findAllByText("1 h absent · 1 h unexcused")).toHaveLength(2);
+  expect(screen.queryByRole("checkbox", { checked: true })).toBeNull();
+});
+
+test("Undo removes all entries of a roll call", async () => {
+  await selectLenaAndMia();
+  await pressButton("Save");
+
+  await pressButton("Undo");
+
+  expect(screen.getAllByText("0 h absent")).toHaveLength(3);
+});
+
+test("leaving the form without saving keeps the selection", async () => {
+  await selectLenaAndMia();
+
+  await pressButton("Back");
+
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
+});
+
+test("the class teacher edits an entry from a colleague's course", async () => {
+  const { server } = await renderSegment("absences", {
+    course: { teacherIds: ["okafor"], absences: [ABSENCES[0]] },
+    otherCourses: [CLASS_COURSE],
+    route: "/courses/class-9b?segment=absences",
+  });
+
+  await pressControl("radio", "By date");
+  await pressButton(/Unexcused · Maths 9b/);
+  await pressControl("radio", "6 h");
+  await pressButton("Save");
+  await screen.findByText("Absence saved");
+  await runSync(server);
+
+  expect(listServerPayloads(server, "absence")).toMatchObject([{ courseId: "maths-9b", studentId: "mia", hours: 6 }]);
+});

@@ -1,0 +1,72 @@
+import { screen } from "@testing-library/react-native";
+
+import { pressButton, pressControl } from "../../support/screenActions";
+import { buildColumns, enterGrades, getButton, renderSegment } from "../courses/courseSteps";
+import { runSync } from "../courses/runSync";
+
+// Lena's average is 1.00, Emre's a borderline 2.50, and Mia's 3.00.
+const COURSE = {
+  columns: buildColumns({ lena: "1", emre: "2", mia: "3" }, { emre: "3" }),
+  reportGrades: { mia: "3+" },
+  absences: [{ studentId: "mia", date: "2027-01-08", hours: 4 }],
+};
+
+const renderReportGrades = () => renderSegment("reportGrades", { course: COURSE });
+
+test("a row shows the average, the absence hours, the suggestion and the final value", async () => {
+  await renderReportGrades();
+
+  expect(screen.getByText("Avg. 3.00 · 4 h absent")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Mia Keller, Average 3.00, suggestion 3")).toHaveTextContent("3");
+  expect(getButton("Mia Keller, Report grade: 3+")).toBeOnTheScreen();
+});
+
+test("a report grade from the keypad reaches the server", async () => {
+  const { server } = await renderReportGrades();
+
+  await enterGrades("Emre Demir, Report grade", "2−");
+  await runSync(server);
+
+  expect(server.readGrade("reportGrade", "maths-9b:emre").value).toBe("2-");
+});
+
+test("Use suggestions fills the empty cells, except a borderline one", async () => {
+  await renderReportGrades();
+
+  await pressButton("Use suggestions");
+
+  expect(await screen.findByText("1 suggestion used. 1 grade needs your decision.")).toBeOnTheScreen();
+  expect(getButton("Lena Albrecht, Report grade: 1, Not synced yet")).toBeOnTheScreen();
+  expect(getButton("Emre Demir, Report grade: no grade")).toBeOnTheScreen();
+  expect(getButton("Mia Keller, Report grade: 3+")).toBeOnTheScreen();
+});
+
+test("Use suggestions can be undone", async () => {
+  await renderReportGrades();
+  await pressButton("Use suggestions");
+
+  await pressButton("Undo");
+
+  expect(getButton("Lena Albrecht, Report grade: no grade")).toBeOnTheScreen();
+});
+
+test("suggestions that cannot be stored give an error", async () => {
+  const { adapters } = await renderReportGrades();
+  adapters.database.setStorageFull(true);
+
+  await pressButton("Use suggestions");
+
+  expect(await screen.findByText(/full/)).toBeOnTheScreen();
+  expect(getButton("Lena Albrecht, Report grade: no grade")).toBeOnTheScreen();
+});
+
+test("the missing filter hides graded students, and keeps a row that is filled in", async () => {
+  await renderReportGrades();
+
+  await pressControl("checkbox", "Missing · 2");
+  await enterGrades("Lena Albrecht, Report grade", "1+");
+
+  expect(screen.queryByText("Mia Keller")).toBeNull();
+  expect(getButton(/^Lena Albrecht, Report grade: 1\+/)).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: "Missing · 1" })).toBeChecked();
+});

@@ -1,0 +1,43 @@
+import * as fc from "fast-check";
+
+import { calculateGridMetrics } from "../../../src/screens/grades/grid/gridMetrics";
+import { calculateRevealOffset } from "../../../src/screens/grades/useScrollIntoView";
+
+const PROPERTY_OPTIONS = { seed: 1 };
+
+test("a revealed row lies fully inside the viewport", () => {
+  const scrollStates = fc.record({
+    index: fc.nat(40),
+    offset: fc.nat(2000),
+    viewportSize: fc.integer({ min: 48, max: 1200 }),
+  });
+  const property = fc.property(scrollStates, (state) => {
+    const offset = calculateRevealOffset({ ...state, itemSize: 48, lookaheadSize: 48 });
+
+    expect(state.index * 48).toBeGreaterThanOrEqual(offset);
+    expect(state.index * 48 + 48).toBeLessThanOrEqual(offset + state.viewportSize);
+  });
+
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test("selecting a visible row does not scroll", () => {
+  expect(calculateRevealOffset({ index: 3, itemSize: 48, lookaheadSize: 48, offset: 20, viewportSize: 400 })).toBe(20);
+});
+
+test("at every width and text size, whole columns of at least 44 points fill the space between the pinned parts", () => {
+  const grids = fc.record({
+    width: fc.integer({ min: 276, max: 1400 }),
+    columnCount: fc.integer({ min: 1, max: 50 }),
+    scale: fc.constantFrom(1, 1.25, 1.5),
+  });
+  const property = fc.property(grids, (grid) => {
+    const { nameWidth, columnWidth, visibleColumnCount, averageWidth } = calculateGridMetrics(grid);
+
+    expect(columnWidth).toBeGreaterThanOrEqual(44);
+    expect(visibleColumnCount).toBeGreaterThanOrEqual(1);
+    expect(nameWidth + visibleColumnCount * columnWidth + averageWidth).toBe(grid.width);
+  });
+
+  fc.assert(property, PROPERTY_OPTIONS);
+});

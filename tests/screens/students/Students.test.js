@@ -1,0 +1,94 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { pressButton, pressControl } from "../../support/screenActions";
+import { buildColumns, renderSegment } from "../courses/courseSteps";
+
+const MIA = {
+  id: "mia",
+  firstName: "Mia",
+  lastName: "Keller",
+  dateOfBirth: "2012-03-14",
+  contacts: [
+    { kind: "phone", label: "Mother, mobile", value: "030 23125 100" },
+    { kind: "guardian", label: "", value: "Sabine Keller" },
+  ],
+};
+const STUDENTS = [MIA, { id: "zoe", firstName: "Zoë", lastName: "Çelik" }];
+
+async function renderMia({ course, exposure } = {}) {
+  await renderSegment("students", { course, school: { students: STUDENTS, exposure } });
+  await pressButton(/^Mia Keller/);
+}
+
+async function searchStudents(query) {
+  await renderSegment("students", { school: { students: STUDENTS } });
+  fireEvent.changeText(screen.getByLabelText("Search students"), query);
+}
+
+test("the search ignores case and diacritics", async () => {
+  await searchStudents(" CELIK ");
+
+  expect(screen.getByText("Zoë Çelik")).toBeOnTheScreen();
+  expect(screen.queryByText("Mia Keller")).toBeNull();
+});
+
+test("a search without a result says so", async () => {
+  await searchStudents("Nowak");
+
+  expect(screen.getByText("No matches")).toBeOnTheScreen();
+});
+
+test("Student Detail shows master data and contacts", async () => {
+  await renderMia();
+
+  expect(screen.getByText("Class 9b · Born 14 Mar 2012")).toBeOnTheScreen();
+  expect(screen.getByText("Sabine Keller")).toBeOnTheScreen();
+});
+
+test("Student Detail shows the student's grades, absences and warnings", async () => {
+  const course = {
+    columns: buildColumns({ mia: "4" }, { mia: "5-" }),
+    absences: [{ studentId: "mia", date: "2027-01-08", hours: 2, note: "Overslept" }],
+    warnings: [{ studentId: "mia", date: "2027-01-04", reason: "Test 2 failed" }],
+  };
+  await renderMia({ course });
+
+  expect(screen.getByLabelText("Average: 4.67")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Grades over time. Test 1: 4; Test 2: 5−")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Unexcused: 2 h")).toBeOnTheScreen();
+  expect(screen.getByText(/Overslept/)).toBeOnTheScreen();
+  expect(screen.getByText("Test 2 failed")).toBeOnTheScreen();
+});
+
+test("a tap on a phone number hands it to the dialler", async () => {
+  await renderMia();
+
+  await pressControl("link", "Call 030 23125 100, Mother, mobile");
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith("tel:03023125100");
+});
+
+test("a device without a dialler says that no call was started", async () => {
+  await renderMia();
+  Linking.openURL.mockRejectedValueOnce(new Error("Unable to open URL"));
+
+  await pressControl("link", /^Call/);
+
+  expect(await screen.findByText("The call was not started on this device.")).toBeOnTheScreen();
+});
+
+test("a field that the school switched off is named as not shared", async () => {
+  await renderMia({ exposure: { phone: false } });
+
+  expect(screen.getByText("Not shared by school")).toBeOnTheScreen();
+  expect(screen.getByText("Phone")).toBeOnTheScreen();
+  expect(screen.queryByText("030 23125 100")).toBeNull();
+});
+
+test("a student who has no photo is not marked as not shared", async () => {
+  await renderMia();
+
+  expect(screen.getByRole("heading", { name: "Mia Keller" })).toBeOnTheScreen();
+  expect(screen.queryByText(/Not shared by school/)).toBeNull();
+});
