@@ -50,6 +50,7 @@ def upgrade() -> None:
         sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("server_epoch", sa.Uuid(), nullable=True),
         sa.CheckConstraint("id = 1", name=op.f("ck_last_exchange_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_last_exchange")),
     )
@@ -146,6 +147,7 @@ def upgrade() -> None:
         sa.Column("pending_total_hours", sa.Integer(), nullable=True),
         sa.Column("pending_transferred_hours", sa.Integer(), nullable=True),
         sa.Column("pending_revision", sa.BigInteger(), nullable=True),
+        sa.Column("unattributed_hours", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["student_id"], ["students.id"], name=op.f("fk_absence_total_states_student_id"), ondelete="CASCADE"
         ),
@@ -479,6 +481,7 @@ def upgrade() -> None:
         sa.Column("previous_hours", sa.Integer(), nullable=False),
         sa.Column("submitted_hours", sa.Integer(), nullable=False),
         sa.Column("found_hours", sa.Integer(), nullable=False),
+        sa.Column("is_withheld", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("is_resend_requested", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
         sa.ForeignKeyConstraint(
