@@ -20,7 +20,7 @@ export const STATUS_BY_ERROR_CODE = {
   school_system_unavailable: 503,
 };
 
-const RETRY_AFTER_SECONDS = 300;
+export const THROTTLE_SECONDS = 300;
 
 /** Refuses a whole request. */
 export class ApiError extends Error {
@@ -34,6 +34,6 @@ export class ApiError extends Error {
 export class RejectionError extends ApiError {}
 
 export function createErrorResponse({ code, message }) {
-  const headers = code === "too_many_attempts" ? { "retry-after": String(RETRY_AFTER_SECONDS) } : {};
+  const headers = code === "too_many_attempts" ? { "retry-after": String(THROTTLE_SECONDS) } : {};
   return { status: STATUS_BY_ERROR_CODE[code], headers, body: { code, message } };
 }

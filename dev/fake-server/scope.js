@@ -29,3 +29,11 @@ export function canEditAbsence(school, assignedCourses, { courseId, studentId })
       (course.id === courseId || (course.subject === null && course.termId === termId)),
   );
 }
+
+export function unseatOtherStudents(room, courses) {
+  const studentIds = collectStudentIds(courses);
+  return {
+    ...room,
+    seats: room.seats.map((seat) => (studentIds.has(seat.studentId) ? seat : { ...seat, studentId: null })),
+  };
+}

@@ -28,7 +28,13 @@ export function pairDevice(school, { body: { pairingCode, deviceId, deviceSecret
   if (issuedCode.deviceId === null) {
     issuedCode.deviceId = deviceId;
     const status = school.switches.approveAutomatically ? "approved" : "pending";
-    school.devices.push({ id: deviceId, secret: deviceSecret, teacherId: issuedCode.teacherId, status });
+    school.devices.push({
+      id: deviceId,
+      secret: deviceSecret,
+      teacherId: issuedCode.teacherId,
+      status,
+      signInFailureTimes: [],
+    });
   }
   const device = findById(school.devices, issuedCode.deviceId);
   if (device.id !== deviceId || device.secret !== deviceSecret) {

@@ -9,6 +9,7 @@ import {
   findCurrentTerm,
   getTeacherName,
   listAssignedCourses,
+  unseatOtherStudents,
 } from "../scope";
 import { serialiseStudent, serialiseTeacher } from "./roster";
 
@@ -78,20 +79,19 @@ function selectAbsences(school, courses, termId) {
 }
 
 function selectSeating(school, courses, teacher) {
-  const plans = listRecords(school, "seatingPlan").filter(
+  const records = listRecords(school, "seatingPlan").filter(
     (plan) => plan.authorId === teacher.id && findById(courses, plan.courseId),
   );
-  const studentIds = collectStudentIds(listAssignedCourses(school, teacher.id));
-  const restrictSeat = (seat) => (studentIds.has(seat.studentId) ? seat : { ...seat, studentId: null });
+  const plans = serialiseRecords(school, records, ({ recordId, updatedAt }) => ({
+    id: recordId,
+    ownerId: teacher.id,
+    updatedAt,
+  }));
   return {
-    plans: serialiseRecords(school, plans, ({ recordId, authorId, updatedAt }) => ({
-      id: recordId,
-      ownerId: authorId,
-      updatedAt,
-    })),
+    plans: plans.map((plan) => unseatOtherStudents(plan, [findById(courses, plan.courseId)])),
     offeredShares: school.shares
       .filter((share) => share.toTeacherId === teacher.id && share.status === "offered")
-      .map(({ id, snapshot }) => ({ id, ...snapshot, seats: snapshot.seats.map(restrictSeat) })),
+      .map(({ id, snapshot }) => ({ id, ...unseatOtherStudents(snapshot, listAssignedCourses(school, teacher.id)) })),
   };
 }
 

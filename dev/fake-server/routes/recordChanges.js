@@ -1,14 +1,14 @@
 import { RejectionError } from "../apiErrors";
 import { checkGradeScale, parsePayload } from "../payloads";
 import { findRecord, listRecords, locateRecord, writeRecord } from "../records";
-import { canEditAbsence, findById, getTeacherName, listAssignedCourses } from "../scope";
+import { canEditAbsence, findById, getTeacherName, listAssignedCourses, unseatOtherStudents } from "../scope";
 
 const MAX_PLANS_PER_TEACHER = 200;
 const LOCKABLE_ENTITIES = ["reportGrade", "warning"];
 
-function isInScope(school, teacher, { entity, recordId }, location) {
+function isInScope(school, teacher, { entity }, record, location) {
   const assignedCourses = listAssignedCourses(school, teacher.id);
-  if (entity === "absence") {
+  if (entity === "absence" && record) {
     return canEditAbsence(school, assignedCourses, location);
   }
   const course = findById(assignedCourses, location.courseId);
@@ -16,32 +16,29 @@ function isInScope(school, teacher, { entity, recordId }, location) {
     return false;
   }
   if (entity === "seatingPlan") {
-    const plan = findRecord(school, entity, recordId);
-    return !plan || plan.authorId === teacher.id;
+    return !record || record.authorId === teacher.id;
   }
-  return course.studentIds.includes(location.studentId) && !findById(school.columns, location.columnId)?.isHidden;
+  return (
+    (entity === "absence" || course.subject !== null) &&
+    course.studentIds.includes(location.studentId) &&
+    !findById(school.columns, location.columnId)?.isHidden
+  );
 }
 
-function checkEntityRules(school, teacher, { entity, recordId, payload }, course) {
+function checkCourseRules(school, { entity, recordId, payload }, course, studentId) {
+  if (payload?.courseId && (payload.courseId !== course.id || payload.studentId !== studentId)) {
+    throw new RejectionError("invalid_value", `courseId and studentId of record ${recordId} cannot change`);
+  }
   if (LOCKABLE_ENTITIES.includes(entity) && !findById(school.terms, course.termId).gradeEntryOpen) {
     throw new RejectionError("term_locked", `grade entry is locked for term ${course.termId}`);
   }
   checkGradeScale(payload, course.gradeScale);
-  const isStored = Boolean(findRecord(school, entity, recordId)?.payload);
-  if (entity === "warning" && isStored) {
-    throw new RejectionError("warning_read_only", `warning ${recordId} is already on the server`);
-  }
-  if (entity === "seatingPlan" && payload && !isStored) {
-    const planCount = listRecords(school, entity).filter((plan) => plan.authorId === teacher.id).length;
-    if (planCount >= MAX_PLANS_PER_TEACHER) {
-      throw new RejectionError("plan_limit_reached", `a teacher has at most ${MAX_PLANS_PER_TEACHER} plans`);
-    }
-  }
 }
 
-function checkLocationUnchanged({ recordId, payload }, location) {
-  if (payload?.courseId && (payload.courseId !== location.courseId || payload.studentId !== location.studentId)) {
-    throw new RejectionError("invalid_value", `courseId and studentId of record ${recordId} cannot change`);
+function checkPlanLimit(school, teacher) {
+  const plans = listRecords(school, "seatingPlan").filter((plan) => plan.authorId === teacher.id);
+  if (plans.length >= MAX_PLANS_PER_TEACHER) {
+    throw new RejectionError("plan_limit_reached", `a teacher has at most ${MAX_PLANS_PER_TEACHER} plans`);
   }
 }
 
@@ -56,25 +53,43 @@ function writeCompetingGrade(school, teacher, { entity, recordId, payload }) {
   });
 }
 
-export function applyRecordChange(school, teacher, uploadedChange) {
-  const change = { ...uploadedChange, payload: parsePayload(uploadedChange) };
-  const location = locateRecord(school, change);
-  if (!isInScope(school, teacher, change, location)) {
-    throw new RejectionError("out_of_scope", `${change.entity} ${change.recordId} is outside the teacher's scope`);
-  }
-  checkLocationUnchanged(change, location);
-  checkEntityRules(school, teacher, change, findById(school.courses, location.courseId));
-  if (school.switches.forceConflicts && change.entity.endsWith("Grade")) {
-    writeCompetingGrade(school, teacher, change);
-  }
-
-  const record = findRecord(school, change.entity, change.recordId);
-  if (record && JSON.stringify(record.payload) === JSON.stringify(change.payload)) {
+function mergeChange(school, teacher, { entity, recordId, payload, baseVersion }) {
+  const record = findRecord(school, entity, recordId) ?? { payload: null, version: baseVersion };
+  if (JSON.stringify(record.payload) === JSON.stringify(payload)) {
     return { status: "applied", version: record.version };
   }
-  if (record && record.version > change.baseVersion) {
+  if (entity === "warning" && record.payload) {
+    throw new RejectionError("warning_read_only", `warning ${recordId} is already on the server`);
+  }
+  if (record.version > baseVersion) {
     const author = getTeacherName(school, record.authorId);
     return { status: "conflict", version: record.version, serverPayload: record.payload, author };
   }
-  return { status: "applied", version: writeRecord(school, { ...change, authorId: teacher.id }).version };
+  if (entity === "seatingPlan" && !record.payload) {
+    checkPlanLimit(school, teacher);
+  }
+  return {
+    status: "applied",
+    version: writeRecord(school, { entity, recordId, payload, authorId: teacher.id }).version,
+  };
+}
+
+export function applyRecordChange(school, teacher, uploadedChange) {
+  const change = { ...uploadedChange, payload: parsePayload(uploadedChange) };
+  const record = findRecord(school, change.entity, change.recordId);
+  const isGrade = change.entity.endsWith("Grade");
+  if (!isGrade && !change.payload && !record?.payload) {
+    return mergeChange(school, teacher, change);
+  }
+  const location = locateRecord(school, change);
+  if (!isInScope(school, teacher, change, record, location)) {
+    throw new RejectionError("out_of_scope", `${change.entity} ${change.recordId} is outside the teacher's scope`);
+  }
+  const course = findById(school.courses, location.courseId);
+  checkCourseRules(school, change, course, location.studentId);
+  if (isGrade && school.switches.forceConflicts) {
+    writeCompetingGrade(school, teacher, change);
+  }
+  const payload = change.payload?.seats ? unseatOtherStudents(change.payload, [course]) : change.payload;
+  return mergeChange(school, teacher, { ...change, payload });
 }

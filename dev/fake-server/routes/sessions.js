@@ -1,8 +1,9 @@
-import { ApiError } from "../apiErrors";
+import { ApiError, THROTTLE_SECONDS } from "../apiErrors";
 import { findById } from "../scope";
 import { authenticateDevice } from "./devices";
 
 const SESSION_SECONDS = 15 * 60;
+const MAX_FAILED_SIGN_INS = 5;
 
 function authoriseDevice(school, device) {
   if (device.status !== "approved") {
@@ -16,10 +17,17 @@ function authoriseDevice(school, device) {
 }
 
 export function createSession(school, { body: { username, password, deviceId, deviceSecret } }) {
-  const teacher = authoriseDevice(school, authenticateDevice(school, deviceId, deviceSecret));
+  const device = authenticateDevice(school, deviceId, deviceSecret);
+  const teacher = authoriseDevice(school, device);
+  const failureTimes = device.signInFailureTimes.filter((time) => time > Date.now() - THROTTLE_SECONDS * 1000);
+  if (failureTimes.length >= MAX_FAILED_SIGN_INS) {
+    throw new ApiError("too_many_attempts", `device ${deviceId} has ${failureTimes.length} failed sign-ins`);
+  }
   if (username.trim().toLowerCase() !== teacher.username || password !== teacher.password) {
+    device.signInFailureTimes = [...failureTimes, Date.now()];
     throw new ApiError("invalid_credentials", "username or password is not valid for this device");
   }
+  device.signInFailureTimes = [];
   const token = crypto.randomUUID();
   school.sessions[token] = { deviceId, expiresAt: Date.now() + SESSION_SECONDS * 1000 };
   return { body: { token, expiresInSeconds: SESSION_SECONDS } };

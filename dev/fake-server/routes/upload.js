@@ -13,10 +13,7 @@ function answerShare(school, teacher, change) {
   if (share?.toTeacherId !== teacher.id) {
     throw new RejectionError("out_of_scope", `share ${change.recordId} was not offered to this teacher`);
   }
-  const { status } = parsePayload({ ...change, op: "upsert" });
-  if (share.status === "offered") {
-    share.status = status;
-  }
+  share.status = parsePayload({ ...change, op: "upsert" }).status;
   return { status: "applied", version: 0 };
 }
 
