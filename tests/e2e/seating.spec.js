@@ -28,6 +28,8 @@ test("acceptance check 10, seating plan sharing: the colleague edits an independ
   server,
   openDevice,
 }) => {
+  // Two devices sync twice each.
+  test.slow();
   const { students } = await describeCourse(server, "Maths 9b");
   const names = students.slice(0, 3).map(formatFullName);
   const [ownerId, colleagueId] = ["web", "rot"].map(

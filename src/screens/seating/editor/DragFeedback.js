@@ -65,5 +65,5 @@ export function LiftedTile({ student, layout, touch, tileCenter, viewportOrigin 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { position: "absolute", top: 0, left: 0, pointerEvents: "none" },
-  lifted: { boxShadow: `0 10px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}` },
+  lifted: { borderColor: colors.borderStrong, boxShadow: `0 10px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}` },
 }));

@@ -22,6 +22,7 @@ export function RollCallPanel({ room, students, rollCall, drag }) {
       <StudentChips
         students={listUnseatedStudents(room, students)}
         markedIds={absentIds}
+        recordedHoursById={recordedHoursById}
         isRollCall
         drag={drag}
         onPress={toggleStudent}

@@ -1,13 +1,13 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Text, Touchable } from "../../../components";
+import { Touchable } from "../../../components";
 import { useTranslation } from "../../../i18n";
-import { createThemedStyles, radii, spacing } from "../../../theme";
 import { getSeatOrigin } from "../roomCoordinates";
 import { SeatFace } from "../SeatFace";
 import { describeSeat } from "./describeSeat";
 import { DraggableStudent } from "./DraggableStudent";
+import { appendRecordedHours, RecordedHours } from "./RecordedHours";
 
 function getAppearance({ mode, active, student, isMarked, isDragged }) {
   if (!active) return "off";
@@ -19,7 +19,6 @@ function getAppearance({ mode, active, student, isMarked, isDragged }) {
 function Seat(props) {
   const { seatIndex, row, col, active, student, mode, layout, isMarked, isDragged, recordedHours } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
   if (!active && mode !== "seats") return null;
 
   const { x, y } = getSeatOrigin(layout, seatIndex);
@@ -35,18 +34,12 @@ function Seat(props) {
         <Touchable
           role={mode === "seats" ? "switch" : "checkbox"}
           aria-checked={mode === "seats" ? active : isMarked}
-          aria-label={
-            recordedHours ? `${description}, ${t("seating.rollCall.recorded", { count: recordedHours })}` : description
-          }
+          aria-label={appendRecordedHours(description, recordedHours, t)}
           disabled={mode === "rollCall" && !student}
           onPress={() => props.onPress(seatIndex)}
         >
           <SeatFace appearance={getAppearance(props)} student={isDragged ? null : student} layout={layout} />
-          {recordedHours > 0 && (
-            <Text variant="caption" color="error" allowFontScaling={false} style={styles.recordedHours}>
-              {t("seating.rollCall.hours", { count: recordedHours })}
-            </Text>
-          )}
+          <RecordedHours hourCount={recordedHours} style={styles.recordedHours} />
         </Touchable>
       </DraggableStudent>
     </View>
@@ -56,16 +49,7 @@ function Seat(props) {
 /** isMarked means selected for a move, or absent in a roll call. */
 export const SeatButton = memo(Seat);
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   seat: { position: "absolute" },
-  recordedHours: {
-    position: "absolute",
-    top: -3,
-    left: -2,
-    overflow: "hidden",
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 1,
-    borderRadius: radii.badge,
-    backgroundColor: colors.errorTint,
-  },
-}));
+  recordedHours: { position: "absolute", top: -3, left: -2 },
+});

@@ -9,6 +9,7 @@ import { useTranslation } from "../../../i18n";
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from "../../../theme";
 import { MAX_SEAT_FONT_SCALE } from "../roomLayout";
 import { DraggableStudent } from "./DraggableStudent";
+import { appendRecordedHours, RecordedHours } from "./RecordedHours";
 
 const MIN_HEIGHT_FOR_TWO_ROWS = 760;
 const MAX_SINGLE_ROW_COUNT = 3;
@@ -18,12 +19,14 @@ const StudentChip = memo(function StudentChip({
   isRollCall,
   isMarked,
   isDragged,
+  recordedHours,
   scrollsHorizontally,
   createDragCallbacks,
   onPress,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const description = t("seating.seat.unseatedLabel", { name: formatFullName(student) });
   return (
     <DraggableStudent
       studentId={isRollCall ? null : student.id}
@@ -34,7 +37,7 @@ const StudentChip = memo(function StudentChip({
       <Touchable
         role="checkbox"
         aria-checked={isMarked}
-        aria-label={t("seating.seat.unseatedLabel", { name: formatFullName(student) })}
+        aria-label={appendRecordedHours(description, recordedHours, t)}
         onPress={() => onPress(student.id)}
         style={[styles.chip, isMarked && (isRollCall ? styles.absent : styles.selected), isDragged && styles.dragged]}
       >
@@ -49,6 +52,7 @@ const StudentChip = memo(function StudentChip({
           >
             {student.seatName}
           </Text>
+          <RecordedHours hourCount={recordedHours} />
           {isMarked && isRollCall && <Icon name="close-circle" size={18} color="failing" />}
         </View>
       </Touchable>
@@ -57,7 +61,7 @@ const StudentChip = memo(function StudentChip({
 });
 
 /** The unseated students: in rows that scroll sideways on an upright phone, and in wrapping rows elsewhere. */
-export function StudentChips({ students, markedIds, isRollCall = false, drag, onPress }) {
+export function StudentChips({ students, markedIds, isRollCall = false, recordedHoursById, drag, onPress }) {
   const { height, isLandscape, isTablet } = useLayout();
   const styles = useStyles();
   const handlePress = useStableCallback((studentId) => drag.draggedStudentId === null && onPress(studentId));
@@ -75,6 +79,7 @@ export function StudentChips({ students, markedIds, isRollCall = false, drag, on
       isRollCall={isRollCall}
       isMarked={markedIds.includes(student.id)}
       isDragged={student.id === drag.draggedStudentId}
+      recordedHours={recordedHoursById?.get(student.id)}
       scrollsHorizontally={scrollsHorizontally}
       createDragCallbacks={drag.createDragCallbacks}
       onPress={handlePress}
