@@ -62,6 +62,8 @@ def export_student(context: AdminContext, student: RequestedStudent) -> Response
         student=format_student(student),
         student_id=student.id,
     )
+    # The export includes its own log entry.
+    context.session.flush()
     photo = from_thread.run(read_photo, context.settings.photo_directory, student.id)
     return Response(
         to_json(build_student_export(context.session, student.id, photo), indent=2),
