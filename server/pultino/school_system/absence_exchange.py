@@ -11,14 +11,19 @@ from pultino.absences.models import Absence
 from pultino.bulk import get_table, insert_rows, upsert_rows
 from pultino.database import JsonObject
 from pultino.roster.models import Course
+from pultino.school.models import SCHOOL_ID, School
 from pultino.school_system.absence_modes import get_absence_modes
-from pultino.school_system.models import AbsenceTotalState, TransferredAbsence, UnknownOutcome
+from pultino.school_system.models import AbsenceTotalState, LastExchange, TransferredAbsence, UnknownOutcome
 from pultino.school_system.protocol import FieldWrite
 from pultino.school_system.snapshot import AbsenceFields, Snapshot
 from pultino.school_system.student_totals import StudentTotals, TotalKey, TotalStates, merge_student_totals
 from pultino.school_system.total_merge import PendingTotal, TotalState
 from pultino.school_system.undelivered_values import IS_TRANSFERRED_ABSENCE
-from pultino.school_system.unknown_outcomes import build_unknown_outcome_rows, pop_lost_hours
+from pultino.school_system.unknown_outcomes import (
+    build_unknown_outcome_rows,
+    load_unresolved_student_ids,
+    pop_lost_hours,
+)
 
 
 class EnteredAbsence(NamedTuple):
@@ -36,21 +41,39 @@ def merge_absence_totals(session: Session, snapshot: Snapshot) -> list[FieldWrit
     fields = group_fields_by_student_id(snapshot)
     absences = load_absences_by_student_id(session, term_id)
     states = load_states_by_student_id(session, term_id)
-    lost_hours_by_field_id = pop_lost_hours(session, term_id)
+    unresolved_student_ids = load_unresolved_student_ids(session, term_id)
+    lost_hours_by_field_id = pop_lost_hours(session, term_id, unresolved_student_ids)
+    is_restored = update_merged_epoch(session)
     writes, state_rows, outcome_rows, transferred_rows = [], [], [], []
     for student in snapshot.students:
-        entered_hours = sum_hours(absences[student.id])
-        totals = StudentTotals(term_id, modes[student.stage], fields[student.id], entered_hours, states[student.id])
+        totals = StudentTotals(
+            term_id,
+            modes[student.stage],
+            fields[student.id],
+            sum_hours(absences[student.id]),
+            states[student.id],
+            has_unknown_outcome=student.id in unresolved_student_ids,
+            is_restored=is_restored,
+        )
         merged = merge_student_totals(totals, lost_hours_by_field_id)
         writes += merged.writes
         state_rows += build_changed_state_rows(term_id, student.id, totals.states, merged.states)
         outcome_rows += build_unknown_outcome_rows(term_id, student.id, merged.unconfirmed_changes)
-        if not merged.writes:
+        if merged.is_complete:
             transferred_rows += build_transferred_rows(term_id, absences[student.id])
     upsert_rows(session, AbsenceTotalState, state_rows)
     insert_rows(session, UnknownOutcome, outcome_rows)
     upsert_rows(session, TransferredAbsence, transferred_rows)
     return writes
+
+
+def update_merged_epoch(session: Session) -> bool:
+    """Return whether a backup was restored since the last merge."""
+    merged_epoch = session.scalar(select(LastExchange.server_epoch))
+    server_epoch = session.scalar(select(School.server_epoch))
+    if merged_epoch != server_epoch:
+        upsert_rows(session, LastExchange, [{"id": SCHOOL_ID, "server_epoch": server_epoch}])
+    return merged_epoch not in (None, server_epoch)
 
 
 def group_fields_by_student_id(snapshot: Snapshot) -> dict[str, dict[str, AbsenceFields]]:
@@ -88,7 +111,11 @@ def load_states_by_student_id(session: Session, term_id: str) -> dict[str, Total
     for row in session.execute(select(get_table(AbsenceTotalState)).where(AbsenceTotalState.term_id == term_id)):
         pending = PendingTotal(row.pending_total_hours, row.pending_transferred_hours, row.pending_revision)
         states[row.student_id][TotalKey(row.scope_id, row.measure)] = TotalState(
-            row.field_id, row.total_hours, row.transferred_hours, None if row.pending_revision is None else pending
+            row.field_id,
+            row.total_hours,
+            row.transferred_hours,
+            None if row.pending_revision is None else pending,
+            row.unattributed_hours,
         )
     return states
 
@@ -107,6 +134,7 @@ def build_changed_state_rows(
             "pending_total_hours": state.pending and state.pending.total_hours,
             "pending_transferred_hours": state.pending and state.pending.transferred_hours,
             "pending_revision": state.pending and state.pending.expected_revision,
+            "unattributed_hours": state.unattributed_hours,
         }
         for key, state in new_states.items()
         if state != (old_states.get(key) or TotalState(state.field_id))

@@ -54,6 +54,8 @@ class AbsenceModeSetting(Base):
 
 
 class LastExchange(Base):
+    """server_epoch is that of the last merge of the absence totals. It differs from the school's after a restore."""
+
     __tablename__ = "last_exchange"
     __table_args__ = (CheckConstraint(f"id = {SCHOOL_ID}", name="single_row"),)
 
@@ -62,6 +64,7 @@ class LastExchange(Base):
     attempted_at: Mapped[datetime | None]
     succeeded_at: Mapped[datetime | None]
     error_code: Mapped[SchoolSystemErrorCode | None]
+    server_epoch: Mapped[UUID | None]
 
 
 class CourseExchangeState(Base):
@@ -112,6 +115,7 @@ class AbsenceTotalState(Base):
 
     scope_id is a course ID for a subject's total and the term ID for the term's total. transferred_hours is the
     part of total_hours that came from this server. The pending columns hold both as they are after the pending write.
+    unattributed_hours is that of TotalState.
     """
 
     __tablename__ = "absence_total_states"
@@ -126,6 +130,7 @@ class AbsenceTotalState(Base):
     pending_total_hours: Mapped[int | None]
     pending_transferred_hours: Mapped[int | None]
     pending_revision: Mapped[Version | None]
+    unattributed_hours: Mapped[int] = mapped_column(server_default="0")
 
 
 class TransferredAbsence(Base):
@@ -144,6 +149,7 @@ class UnknownOutcome(Base):
     """A change of a total from previous_hours to submitted_hours that found_hours may or may not include.
 
     course_id is null for the term's total. The next exchange repeats the change when is_resend_requested is true.
+    is_withheld marks a change that was not sent, because the total's unattributed hours may already include it.
     """
 
     __tablename__ = "unknown_outcomes"
@@ -157,6 +163,7 @@ class UnknownOutcome(Base):
     previous_hours: Mapped[int]
     submitted_hours: Mapped[int]
     found_hours: Mapped[int]
+    is_withheld: Mapped[bool] = mapped_column(server_default=false())
     is_resend_requested: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[CreationTime]
 

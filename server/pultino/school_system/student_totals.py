@@ -12,9 +12,11 @@ from pultino.school_system.total_merge import (
     MAX_TOTAL_HOURS,
     TotalState,
     UnconfirmedChange,
+    add_unattributed_hours,
     plan_total,
     settle_total,
     subtract_transferred_hours,
+    withhold_repeated_hours,
 )
 
 MEASURES: tuple[AbsenceMeasure, ...] = get_args(AbsenceMeasure)
@@ -32,19 +34,24 @@ TotalStates = dict[TotalKey, TotalState]
 
 @dataclass(frozen=True)
 class StudentTotals:
-    """entered_hours sums the student's absences on this server by course."""
+    """entered_hours sums the student's absences on this server by course. is_restored: states are from a backup."""
 
     term_id: str
     mode: AbsenceMode
     fields_by_scope_id: Mapping[str, AbsenceFields]
     entered_hours: Mapping[TotalKey, int]
     states: TotalStates
+    has_unknown_outcome: bool = False
+    is_restored: bool = False
 
 
 class MergedTotals(NamedTuple):
+    """is_complete means that the totals include all entered hours."""
+
     states: TotalStates
-    unconfirmed_changes: dict[TotalKey, UnconfirmedChange]
+    unconfirmed_changes: list[tuple[TotalKey, UnconfirmedChange]]
     writes: list[FieldWrite]
+    is_complete: bool
 
 
 def merge_student_totals(totals: StudentTotals, lost_hours_by_field_id: Mapping[str, int]) -> MergedTotals:
@@ -56,23 +63,34 @@ def merge_student_totals(totals: StudentTotals, lost_hours_by_field_id: Mapping[
     }
     moved_keys = find_moved_totals(totals.states, fields)
     states = move_states(totals.states, moved_keys)
-    unconfirmed_changes = {}
-    for key, field in fields.items():
-        states[key], unconfirmed_change = settle_total(states.get(key) or TotalState(field.id), field)
-        if unconfirmed_change:
-            unconfirmed_changes[key] = unconfirmed_change
-        if field.id in lost_hours_by_field_id:
-            states[key] = subtract_transferred_hours(states[key], lost_hours_by_field_id[field.id])
-
     server_hours = distribute_hours(totals, moved_keys)
+    unconfirmed_changes = []
+    for key, field in fields.items():
+        stored_state = states.get(key) or TotalState(field.id)
+        state, sent_change = settle_total(stored_state, field)
+        if totals.is_restored:
+            state = add_unattributed_hours(state, stored_state)
+        state, withheld_change = withhold_repeated_hours(state, server_hours[key])
+        # This comes last, so that a change which the administrator sends again is not withheld again.
+        if field.id in lost_hours_by_field_id:
+            state = subtract_transferred_hours(state, lost_hours_by_field_id[field.id])
+        states[key] = state
+        unconfirmed_changes += [(key, change) for change in (sent_change, withheld_change) if change]
+
+    is_uncertain = totals.has_unknown_outcome or bool(unconfirmed_changes)
     for scope_id, scope_fields in totals.fields_by_scope_id.items():
-        states |= plan_scope(scope_id, scope_fields, states, server_hours)
+        planned_states = plan_scope(scope_id, scope_fields, states, server_hours)
+        # A limit may apply only because an unconfirmed change is missing. Sending that again would then miscount.
+        is_clamped = any(state.external_hours != states[key].external_hours for key, state in planned_states.items())
+        if not (is_uncertain and is_clamped):
+            states |= planned_states
     writes = [
         FieldWrite(field.id, pending.total_hours, pending.expected_revision)
         for key, field in fields.items()
         if (pending := states[key].pending)
     ]
-    return MergedTotals(states, unconfirmed_changes, writes)
+    is_complete = not writes and all(states[key].transferred_hours == server_hours[key] for key in fields)
+    return MergedTotals(states, unconfirmed_changes, writes, is_complete)
 
 
 def find_moved_totals(states: TotalStates, fields: Mapping[TotalKey, Field[int]]) -> dict[TotalKey, TotalKey]:

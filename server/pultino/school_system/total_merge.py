@@ -16,12 +16,21 @@ class PendingTotal(NamedTuple):
 
 
 class TotalState(NamedTuple):
-    """transferred_hours is the part of total_hours that came from this server."""
+    """transferred_hours is the part of total_hours that came from this server.
+
+    unattributed_hours is the part that arrived between a backup and its restore, from this server or from the office.
+    """
 
     field_id: str
     total_hours: int = 0
     transferred_hours: int = 0
     pending: PendingTotal | None = None
+    unattributed_hours: int = 0
+
+    @property
+    def external_hours(self) -> int:
+        """The hours that did not come from this server, once the pending write, if any, has arrived."""
+        return (self.pending or self).total_hours - self.sent_hours
 
     @property
     def sent_hours(self) -> int:
@@ -36,11 +45,12 @@ class UnconfirmedChange(NamedTuple):
     previous_hours: int
     submitted_hours: int
     found_hours: int
+    is_withheld: bool = False
 
 
 def settle_total(state: TotalState, field: Field[int]) -> tuple[TotalState, UnconfirmedChange | None]:
     """Update state from the field just read. An unconfirmed change counts as stored, so it is never added twice."""
-    sent_state = TotalState(field.id, field.value, state.sent_hours)
+    sent_state = TotalState(field.id, field.value, state.sent_hours, None, state.unattributed_hours)
     if state.field_id != field.id:
         # The office replaced the record, and may have copied the hours of the old one.
         if field.value == 0 or state.sent_hours <= 0:
@@ -59,7 +69,24 @@ def settle_total(state: TotalState, field: Field[int]) -> tuple[TotalState, Unco
 def subtract_transferred_hours(state: TotalState, hours: int) -> TotalState:
     """Record that a change by hours, which counted as stored, never arrived."""
     pending = state.pending and state.pending._replace(transferred_hours=state.pending.transferred_hours - hours)
-    return TotalState(state.field_id, state.total_hours, state.transferred_hours - hours, pending)
+    return state._replace(transferred_hours=state.transferred_hours - hours, pending=pending)
+
+
+def add_unattributed_hours(state: TotalState, backup_state: TotalState) -> TotalState:
+    """Record how far the total has moved since the backup. The restore lost the writes that could explain it."""
+    moved_hours = state.external_hours - backup_state.external_hours
+    return state._replace(unattributed_hours=state.unattributed_hours + moved_hours)
+
+
+def withhold_repeated_hours(state: TotalState, server_hours: int) -> tuple[TotalState, UnconfirmedChange | None]:
+    """Count a change as stored as far as unattributed_hours covers it, since it may be a reapplied absence."""
+    lower_limit, upper_limit = sorted((0, state.unattributed_hours))
+    hours = min(max(server_hours - state.transferred_hours, lower_limit), upper_limit)
+    if hours == 0 or state.pending:
+        return state, None
+    total_hours = state.total_hours
+    change = UnconfirmedChange(state.field_id, total_hours - hours, total_hours, total_hours, is_withheld=True)
+    return state._replace(transferred_hours=state.transferred_hours + hours), change
 
 
 def plan_total(state: TotalState, revision: int, server_hours: int, max_total_hours: int) -> TotalState:

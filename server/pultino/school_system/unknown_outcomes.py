@@ -1,7 +1,7 @@
-"""Changes of absence totals that only a person can confirm, because the office edited the total at the same time."""
+"""Changes of absence totals that only a person can confirm: after a concurrent edit by the office, or a restore."""
 
 from collections import Counter
-from collections.abc import Mapping
+from collections.abc import Collection, Iterable
 from uuid import UUID, uuid4
 
 from sqlalchemy import Nullable, Select, delete, select, update
@@ -9,9 +9,11 @@ from sqlalchemy.orm import Session
 
 from pultino.database import JsonObject
 from pultino.roster.models import Course, Student
-from pultino.school_system.models import UnknownOutcome
+from pultino.school_system.models import AbsenceTotalState, UnknownOutcome
 from pultino.school_system.student_totals import TotalKey
 from pultino.school_system.total_merge import UnconfirmedChange
+
+CHANGED_HOURS = UnknownOutcome.submitted_hours - UnknownOutcome.previous_hours
 
 
 def select_unknown_outcomes() -> Select[UnknownOutcome, Student, str | None]:
@@ -28,18 +30,34 @@ def select_unknown_outcomes() -> Select[UnknownOutcome, Student, str | None]:
 def resolve_unknown_outcome(session: Session, outcome_id: UUID, is_included: bool) -> None:
     """Record whether the total includes the change. If it does not, the next exchange repeats the change."""
     is_unresolved = (UnknownOutcome.id == outcome_id) & ~UnknownOutcome.is_resend_requested
-    if is_included:
-        session.execute(delete(UnknownOutcome).where(is_unresolved))
-    else:
+    if not is_included:
         session.execute(update(UnknownOutcome).where(is_unresolved).values(is_resend_requested=True))
+        return
+    columns = UnknownOutcome.field_id, UnknownOutcome.is_withheld, CHANGED_HOURS.label("hours")
+    outcome = session.execute(delete(UnknownOutcome).where(is_unresolved).returning(*columns)).one_or_none()
+    if outcome and outcome.is_withheld:
+        session.execute(
+            update(AbsenceTotalState)
+            .where(AbsenceTotalState.field_id == outcome.field_id, AbsenceTotalState.unattributed_hours != 0)
+            .values(unattributed_hours=AbsenceTotalState.unattributed_hours - outcome.hours)
+        )
 
 
-def pop_lost_hours(session: Session, term_id: str) -> Counter[str]:
-    """Delete the outcomes that were resolved as not included, and return their hours by field ID."""
+def load_unresolved_student_ids(session: Session, term_id: str) -> set[str]:
+    is_unresolved = (UnknownOutcome.term_id == term_id) & ~UnknownOutcome.is_resend_requested
+    return set(session.scalars(select(UnknownOutcome.student_id).where(is_unresolved)))
+
+
+def pop_lost_hours(session: Session, term_id: str, unresolved_student_ids: Collection[str]) -> Counter[str]:
+    """Delete the outcomes that were resolved as not included, and return their hours by field ID.
+
+    A student's changes are repeated together, because the total limits the unexcused hours.
+    """
     statement = (
         delete(UnknownOutcome)
         .where(UnknownOutcome.term_id == term_id, UnknownOutcome.is_resend_requested)
-        .returning(UnknownOutcome.field_id, UnknownOutcome.submitted_hours - UnknownOutcome.previous_hours)
+        .where(UnknownOutcome.student_id.not_in(unresolved_student_ids))
+        .returning(UnknownOutcome.field_id, CHANGED_HOURS)
     )
     lost_hours: Counter[str] = Counter()
     for field_id, hours in session.execute(statement):
@@ -48,7 +66,7 @@ def pop_lost_hours(session: Session, term_id: str) -> Counter[str]:
 
 
 def build_unknown_outcome_rows(
-    term_id: str, student_id: str, changes: Mapping[TotalKey, UnconfirmedChange]
+    term_id: str, student_id: str, changes: Iterable[tuple[TotalKey, UnconfirmedChange]]
 ) -> list[JsonObject]:
     return [
         {
@@ -59,5 +77,5 @@ def build_unknown_outcome_rows(
             "measure": key.measure,
             **change._asdict(),
         }
-        for key, change in changes.items()
+        for key, change in changes
     ]

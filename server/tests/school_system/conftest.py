@@ -15,7 +15,7 @@ from pultino_dev.certificates import issue_certificates
 from pultino_dev.server_thread import open_listener, run_server_thread
 from pultino_dev.svws.app import SvwsBackend, create_svws_app
 from pultino_dev.svws.school import SCHEMA_NAME, TECHNICAL_PASSWORD, TECHNICAL_USERNAME, SchoolStore
-from tests.support.builders import save_record
+from tests.support.builders import create_absence, save_record
 from tests.support.svws_school import RequestInterceptor, SchoolOffice
 
 
@@ -106,6 +106,11 @@ def enter_grade(session, column, student, teacher):
         save_record(session, "partialGrade", f"{column.id}:{student.id}", column.course_id, payload, teacher)
 
     return store_value
+
+
+@pytest.fixture
+def enter_absence(session, course, student, teacher):
+    return partial(create_absence, session, course, student, teacher)
 
 
 @pytest.fixture

@@ -1,5 +1,3 @@
-from functools import partial
-
 import pytest
 
 from pultino.school_system.absence_modes import save_absence_mode
@@ -8,11 +6,6 @@ from pultino.school_system.unknown_outcomes import resolve_unknown_outcome, sele
 from pultino_dev.svws.school import set_office_value
 from tests.support.builders import create_absence, save_record
 from tests.support.payloads import build_absence_payload
-
-
-@pytest.fixture
-def enter_absence(session, course, student, teacher):
-    return partial(create_absence, session, course, student, teacher)
 
 
 @pytest.fixture
@@ -122,6 +115,22 @@ def test_unknown_outcome_is_repeated_only_when_resolved_as_missing(
 
     assert office.get_term_totals() == (expected_hours, 0)
     assert session.scalars(select_unknown_outcomes()).all() == []
+
+
+def test_absence_deleted_during_an_unknown_outcome_leaves_only_the_hours_of_the_office(
+    session, enter_absence, teacher, office, interceptor, run_exchange
+):
+    absence = enter_absence(hours=4, excused=True)
+    interceptor.callbacks["enm/v2/import"] = lambda: set_office_value(office.term_record, "fehlstundenGesamt", 1)
+    run_exchange()
+    save_record(session, "absence", absence.id, absence.course_id, None, teacher)
+    run_exchange()
+    resolve_unknown_outcome(session, session.scalars(select_unknown_outcomes()).one().id, is_included=False)
+    session.commit()
+
+    run_exchange()
+
+    assert office.get_term_totals() == (1, 0)
 
 
 def test_hours_that_moved_with_the_student_are_not_added_again(subject_absence, office, run_exchange):
