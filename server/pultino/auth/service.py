@@ -30,8 +30,10 @@ def authenticate_teacher(
     device = authenticate_device(session, request.device_id, request.device_secret)
     caller = Caller(device.teacher_id, device.id, sync_event_id=uuid4())
     check_access(session, caller)
-    # The account is the device's teacher. Counting the typed username would let a teacher lock out a colleague.
-    limit_by_key = {f"teacher:{device.teacher_id}": MAX_ACCOUNT_ATTEMPT_COUNT, f"device:{device.id}": MAX_ATTEMPT_COUNT}
+    # Without teacher_id, a teacher could lock out a colleague. Without the username, a teacher's own sign-in would
+    # reset the count of their failures under another username.
+    account_key = f"account:{device.teacher_id}:{request.username.strip().casefold()}"
+    limit_by_key = {account_key: MAX_ACCOUNT_ATTEMPT_COUNT, f"device:{device.id}": MAX_ATTEMPT_COUNT}
     with log_refusal(session, caller):
         for key, max_attempt_count in limit_by_key.items():
             count_attempt(session, key, max_attempt_count)

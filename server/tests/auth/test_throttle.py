@@ -9,7 +9,7 @@ from pultino.school_system.errors import SchoolSystemError
 from pultino.sync.models import SyncEvent
 from tests.support.builders import create_device, create_teacher
 from tests.support.device_client import get_error
-from tests.support.school_system import FakeSchoolSystem
+from tests.support.school_system import GENERAL_USERNAME, FakeSchoolSystem
 
 
 def send_wrong_passwords(request_session, device, attempt_count, **fields):
@@ -55,6 +55,14 @@ def test_successful_sign_in_resets_the_counter(request_session, device):
     request_session(device)
 
     assert send_wrong_passwords(request_session, device, 5) == [401] * 5
+
+
+def test_own_sign_in_does_not_reset_the_failures_under_another_username(request_session, device):
+    for _ in range(2):
+        send_wrong_passwords(request_session, device, 4, username=GENERAL_USERNAME)
+        request_session(device).raise_for_status()
+
+    assert send_wrong_passwords(request_session, device, 3, username=GENERAL_USERNAME.upper()) == [401, 401, 429]
 
 
 def test_throttled_device_does_not_block_the_teachers_other_device(request_session, session, teacher, device):
