@@ -4,6 +4,7 @@ import socket
 import ssl
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
+from io import BytesIO
 from typing import TypeVar
 from urllib.parse import quote
 
@@ -51,7 +52,7 @@ class SvwsClient:
 
     def send_request(
         self, path: str, body: object = None, error_codes: ErrorCodes | None = None, expected_status: int = 200
-    ) -> bytearray:
+    ) -> bytes:
         """Send a POST when there is a body, and a GET otherwise. error_codes overrides ERROR_CODE_BY_STATUS."""
         method = "GET" if body is None else "POST"
         url = path if path.startswith("/") else self.schema_path + path
@@ -80,13 +81,14 @@ def open_client(
         yield SvwsClient(http_client, connection_settings.schema_name)
 
 
-def read_limited_content(response: httpx2.Response) -> bytearray:
-    content = bytearray()
+def read_limited_content(response: httpx2.Response) -> bytes:
+    # Pydantic would copy a bytearray, which doubles the peak memory. getvalue makes no copy.
+    content = BytesIO()
     for chunk in response.iter_bytes():
-        content += chunk
-        if len(content) > MAX_RESPONSE_BYTES:
+        content.write(chunk)
+        if content.tell() > MAX_RESPONSE_BYTES:
             raise SchoolSystemError("response_too_large", f"the decoded response exceeds {MAX_RESPONSE_BYTES} bytes")
-    return content
+    return content.getvalue()
 
 
 def classify_status(response: httpx2.Response, error_codes: ErrorCodes) -> SchoolSystemErrorCode:
