@@ -3,9 +3,9 @@ from fastapi.testclient import TestClient
 
 from pultino.app import create_app
 from pultino.integrations import Integrations
-from pultino.settings import Settings
 from tests.support.database import create_temporary_database, open_session_factory, reset_database
 from tests.support.job_queue import RecordingJobQueue
+from tests.support.settings import create_settings
 
 pytest_plugins = ["tests.support.classroom"]
 
@@ -44,12 +44,7 @@ def session(session_factory):
 
 @pytest.fixture
 def settings(database_url, session_factory, tmp_path):
-    return Settings(
-        database_url=database_url,
-        secret_key="5f1c9a7e3b8d40261f7a9c3e5b0d8246a1c7e9f3",
-        public_url="https://testserver",
-        photo_directory=tmp_path / "photos",
-    )
+    return create_settings(database_url, tmp_path / "photos")
 
 
 @pytest.fixture
