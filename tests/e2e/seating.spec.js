@@ -51,6 +51,7 @@ test("acceptance check 10, seating plan sharing: the colleague edits an independ
   await owner.pressButton(/^Colleague:/);
   await owner.page.getByRole("radio", { name: "Stefan Roth" }).click();
   await owner.pressButton("Share plan");
+  await expect(owner.page.getByText("Stefan Roth gets the plan with your next sync.")).toBeVisible();
   await owner.runSync();
   await colleague.runSync();
   await openPlan(colleague, "Accept");

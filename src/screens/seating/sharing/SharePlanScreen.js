@@ -39,36 +39,26 @@ function OfferBanner({ offer }) {
 }
 
 function ShareForm({ plan }) {
-  const { t, formatError } = useTranslation();
+  const { t } = useTranslation();
   const { sharePlan } = useEditActions();
-  const { showSnackbar } = useSnackbar();
+  const { showSnackbar, showError } = useSnackbar();
   const students = listSeatableStudents(useCourseStudents(plan.courseId));
   const offers = usePlanOffers(plan.id);
   const colleagues = useColleagues().filter(({ id }) => !offers.some((offer) => offer.payload.toTeacherId === id));
   const [colleagueId, setColleagueId] = useState(null);
   const colleague = colleagues.find(({ id }) => id === colleagueId);
 
-  const {
-    runAction: offerPlan,
-    isRunning,
-    error,
-  } = useAsyncAction(async () => {
-    await sharePlan({ planId: plan.id, toTeacherId: colleague.id });
+  function offerPlan() {
+    const message = t("seating.share.queued", { name: colleague.displayName });
     navigateBack();
-    showSnackbar({ message: t("seating.share.queued", { name: colleague.displayName }) });
-  });
+    sharePlan({ planId: plan.id, toTeacherId: colleague.id }).then(() => showSnackbar({ message }), showError);
+  }
 
   return (
     <FormScreen
       header={<StackHeader title={t("seating.share.title")} subtitle={plan.name} />}
       footer={
-        <Button
-          icon="share-outline"
-          label={t("seating.share.submit")}
-          disabled={!colleague}
-          isLoading={isRunning}
-          onPress={offerPlan}
-        />
+        <Button icon="share-outline" label={t("seating.share.submit")} disabled={!colleague} onPress={offerPlan} />
       }
     >
       <SelectField
@@ -81,7 +71,6 @@ function ShareForm({ plan }) {
         onChange={setColleagueId}
         placeholder={colleagues.length === 0 ? t("seating.share.noColleagues") : undefined}
         disabled={colleagues.length === 0}
-        error={error ? formatError(error) : undefined}
         isSearchable
       />
       <Text variant="metadata" color="textSecondary">
