@@ -28,7 +28,7 @@ export function useAbsenceForm({ course, students, absence }) {
   }
 
   async function updateAbsence(fields) {
-    await saveAbsences([{ ...absence, ...fields, baseVersion: absence.version }]);
+    await saveAbsences([{ ...absence, ...fields, original: absence }]);
     showSnackbar({ message: t("absences.updated"), onUndo: restoreAbsence });
   }
 

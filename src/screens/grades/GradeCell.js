@@ -1,17 +1,17 @@
 import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, Text, View } from "react-native";
 
 import { Icon } from "../../components";
 import { formatGrade, isFailingGrade, isSpecialCode } from "../../domain/grades";
 import { useTranslation } from "../../i18n";
-import { createThemedStyles, radii } from "../../theme";
+import { createThemedStyles, radii, typography } from "../../theme";
 import { STATUS_ICONS } from "../courses/StatusBadge";
 import { describeCell } from "./describeCell";
-import { TableText } from "./TableText";
+import { MAX_TABLE_FONT_SCALE } from "./TableText";
 
 /**
  * A grade with its status marks. `cell` is undefined for an untouched blank, and isBoxed draws it as a field. It is not
- * a Touchable, which would dim a read-only grade.
+ * a Touchable, which would dim a read-only grade. A grid has hundreds of cells, so all of its styles are static.
  */
 export const GradeCell = memo(function GradeCell({
   student,
@@ -47,9 +47,9 @@ export const GradeCell = memo(function GradeCell({
       {isSelected && <View style={[styles.box, styles.selectedBox]} />}
       {value === null && !isField && !isSelected && <View style={styles.blank} />}
       {value !== null && (
-        <TableText variant="rowTitle" style={valueStyle}>
+        <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} style={valueStyle}>
           {formatGrade(value)}
-        </TableText>
+        </Text>
       )}
       {cell?.dirty && <View style={styles.pendingDot} />}
       {cell?.hasConflict && <Icon name={STATUS_ICONS.conflict} size={12} color="failing" style={styles.conflict} />}
@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   filledBox: { backgroundColor: colors.primaryTint },
   selectedBox: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.surface },
   blank: { width: 8, height: 1, backgroundColor: colors.borderStrong },
-  value: { fontSize: 16, fontVariant: ["tabular-nums"] },
+  value: { ...typography.rowTitle, color: colors.text, fontSize: 16, fontVariant: ["tabular-nums"] },
   fieldValue: { color: colors.primaryStrong, fontSize: 17 },
   failingValue: { color: colors.failing },
   specialCode: { color: colors.textSecondary, fontSize: 13 },

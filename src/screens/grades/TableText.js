@@ -1,6 +1,6 @@
 import { Text } from "../../components";
 
-const MAX_TABLE_FONT_SCALE = 1.5;
+export const MAX_TABLE_FONT_SCALE = 1.5;
 
 /** The factor by which a table's rows and columns grow with the system's text size. */
 export function getTableScale(fontScale) {

@@ -53,7 +53,7 @@ test("a failed save stops the entry, names the student and leaves the cell uncha
 
   await enterGrades("Lena Albrecht, Test 1", "2");
 
-  expect(await screen.findByRole("alert")).toHaveTextContent(/^Not saved: Lena Albrecht\..*full/);
+  expect(await screen.findByRole("alert")).toHaveTextContent(/^Lena Albrecht: grade unchanged\..*full/);
   expect(getButton("Lena Albrecht, Test 1: no grade")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Keypad")).toBeNull();
 });

@@ -10,6 +10,9 @@ import { GridHeader } from "./GridHeader";
 import { calculateGridMetrics } from "./gridMetrics";
 import { GridRow } from "./GridRow";
 
+// The course title, the tabs and the column titles above the first row.
+const HEADERS_HEIGHT = 148;
+
 /**
  * Names and averages are outside the horizontal list, and the header is outside the vertical one, so the pinned parts
  * never move. The columns are a FlatList, whose getItemLayout gives the exact offsets that the header relies on;
@@ -24,8 +27,8 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
   );
 
   // The first frame has only the rows that can be on screen. The others follow in a background render.
-  const rowLimit = useDeferredValue(Infinity, Math.floor(height / metrics.rowHeight));
-  const renderedStudents = students.slice(0, rowLimit);
+  const rowLimit = useDeferredValue(Infinity, Math.ceil((height - HEADERS_HEIGHT) / metrics.rowHeight));
+  const renderedStudents = useMemo(() => students.slice(0, rowLimit), [students, rowLimit]);
 
   const rowListRef = useRef(null);
   const scrollY = useRef(0);
@@ -86,10 +89,11 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
             data={columns}
             renderItem={({ item }) => (
               <GridColumn
-                gradebook={gradebook}
                 students={renderedStudents}
                 column={item}
-                selection={selection}
+                gradeScale={course.gradeScale}
+                selectedStudentId={item.id === selection?.columnId ? selection.studentId : null}
+                isReadOnly={course.isFlagged || item.isFlagged}
                 metrics={metrics}
                 onSelect={onSelect}
               />

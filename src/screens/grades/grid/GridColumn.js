@@ -1,23 +1,33 @@
+import { memo } from "react";
 import { View } from "react-native";
 
+import { useColumnCells } from "../../../hooks/useColumnCells";
 import { GradeCell } from "../GradeCell";
 
-export function GridColumn({ gradebook, students, column, selection, metrics, onSelect }) {
-  const { course, partialGrades } = gradebook;
+export const GridColumn = memo(function GridColumn({
+  students,
+  column,
+  gradeScale,
+  selectedStudentId,
+  isReadOnly,
+  metrics,
+  onSelect,
+}) {
+  const cells = useColumnCells(column, students);
   return (
     <View style={{ width: metrics.columnWidth, height: students.length * metrics.rowHeight }}>
-      {students.map((student) => (
+      {students.map((student, index) => (
         <GradeCell
           key={student.id}
           student={student}
           column={column}
-          cell={partialGrades[student.id]?.[column.id]}
-          gradeScale={course.gradeScale}
-          isSelected={column.id === selection?.columnId && student.id === selection.studentId}
-          isReadOnly={course.isFlagged || column.isFlagged || student.isFlagged}
+          cell={cells[index]}
+          gradeScale={gradeScale}
+          isSelected={student.id === selectedStudentId}
+          isReadOnly={isReadOnly || student.isFlagged}
           onSelect={onSelect}
         />
       ))}
     </View>
   );
-}
+});
