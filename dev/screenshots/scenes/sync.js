@@ -46,6 +46,7 @@ scene("queue", async ({ app, page }) => {
   });
   await app.captureScreen("queue");
   await page.getByRole("button", { name: app.t("sync.refused.keepValue", { value: "3+" }) }).click();
+  await page.getByText(app.t("sync.discard.done")).waitFor();
   await app.captureScreen("undo");
   await app.setOffline(true);
   await page.clock.setFixedTime(Date.now() + 3 * DAY_MS);
