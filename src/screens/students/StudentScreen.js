@@ -47,7 +47,7 @@ export function StudentScreen({ courseId, studentId }) {
           )}
           <StatTile label={t("absences.absent")} value={t("absences.hours", { hours: absenceSummary.hours })} />
           <StatTile
-            label={t("absences.unexcused")}
+            label={t("absences.unexcusedShort")}
             value={t("absences.hours", { hours: absenceSummary.unexcusedHours })}
           />
         </StatTileRow>

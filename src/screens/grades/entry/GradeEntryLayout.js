@@ -8,8 +8,8 @@ import { SaveFailureBanner } from "./SaveFailureBanner";
 
 const MIN_WIDTH_FOR_PANEL = 720;
 const MIN_WIDTH_FOR_AVATAR = 375;
-// Each key is at least 44 points wide.
-const KEYPAD_WIDTH_BY_SCALE = { grades1to6: 304, points0to15: 364 };
+// With its hit slop, each key is at least 44 points wide.
+const KEYPAD_WIDTH_BY_SCALE = { grades1to6: 316, points0to15: 364 };
 const PANEL_PADDING = spacing.md;
 
 /**

@@ -53,7 +53,12 @@ export const GradeKeys = memo(function GradeKeys({ gradeScale, canEnter, canUndo
       <Key key={key} aria-label={label} faceStyle={styles.actionFace} {...touchableProps}>
         {(hasWideActions || !hasLabel) && <Icon name={icon} color="textSecondary" />}
         {hasLabel && (
-          <TableText variant="metadata" weight="semibold" color="textSecondary" adjustsFontSizeToFit>
+          <TableText
+            variant={hasWideActions ? "metadata" : "label"}
+            weight="semibold"
+            color="textSecondary"
+            adjustsFontSizeToFit
+          >
             {label}
           </TableText>
         )}
