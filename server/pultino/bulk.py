@@ -1,16 +1,20 @@
 """Set-based SQL: one statement for any number of rows, which travel in one parameter."""
 
 from collections.abc import Collection, Iterable, Sequence
+from functools import cache
 from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
+    Delete,
     Select,
     SQLColumnExpression,
     Table,
+    Text,
     any_,
+    bindparam,
     cast,
     column,
     delete,
@@ -27,6 +31,8 @@ from pultino.database import Base
 # Every row of one call has the same column names.
 Rows = Sequence[dict[str, Any]]
 
+GIVEN_ROWS = bindparam("given_rows", type_=Text)
+
 
 def get_table(model: type[Base]) -> Table:
     return Base.metadata.tables[model.__tablename__]
@@ -37,15 +43,15 @@ def match_any(expression: SQLColumnExpression[Any], values: Iterable[object]) ->
     return expression == any_(literal(list(values), ARRAY(expression.label(None).type, dimensions=1)))
 
 
-def match_rows(model: type[Base], rows: Rows) -> ColumnElement[bool]:
-    """Match the table's rows that equal one of rows in all of its columns. rows must not be empty."""
-    table = get_table(model)
-    return tuple_(*(table.c[name] for name in rows[0])).in_(select_given_rows(table, rows))
+def bind_rows(rows: Rows) -> dict[str, str]:
+    """Return the parameters for a statement that contains match_given_rows or select_given_rows."""
+    # One JSON text costs a fraction of the CPU time of one array per column, whose items psycopg encodes in Python.
+    return {GIVEN_ROWS.key: to_json(rows).decode()}
 
 
 def insert_rows(session: Session, model: type[Base], rows: Rows) -> None:
     if rows:
-        session.execute(build_insert(get_table(model), rows))
+        session.execute(build_insert(get_table(model), tuple(rows[0])), bind_rows(rows))
 
 
 def upsert_rows(session: Session, model: type[Base], rows: Rows, update_columns: Collection[str] | None = None) -> None:
@@ -58,26 +64,40 @@ def upsert_rows(session: Session, model: type[Base], rows: Rows, update_columns:
     table = get_table(model)
     if update_columns is None:
         update_columns = [name for name in rows[0] if not table.c[name].primary_key]
-    statement = build_insert(table, rows)
-    if not update_columns:
-        session.execute(statement.on_conflict_do_nothing(constraint=table.primary_key))
-        return
-    new_values = {name: statement.excluded[name] for name in update_columns}
-    is_changed = tuple_(*(table.c[name] for name in new_values)).is_distinct_from(tuple_(*new_values.values()))
-    session.execute(statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values, where=is_changed))
+    session.execute(build_upsert(table, tuple(rows[0]), tuple(update_columns)), bind_rows(rows))
 
 
 def delete_rows(session: Session, model: type[Base], keys: Rows) -> None:
     if keys:
-        session.execute(delete(get_table(model)).where(match_rows(model, keys)))
+        session.execute(build_delete(get_table(model), tuple(keys[0])), bind_rows(keys))
 
 
-def build_insert(table: Table, rows: Rows) -> Insert:
-    return insert(table).from_select(list(rows[0]), select_given_rows(table, rows))
+@cache
+def build_insert(table: Table, column_names: tuple[str, ...]) -> Insert:
+    return insert(table).from_select(column_names, select_given_rows(table, column_names))
 
 
-def select_given_rows(table: Table, rows: Rows) -> Select[Any]:
-    # One JSON text costs a fraction of the CPU time of one array per column, whose items psycopg encodes in Python.
-    records = func.json_to_recordset(cast(literal(to_json(rows).decode()), JSON))
-    columns = [column(name, table.c[name].type) for name in rows[0]]
-    return select(records.table_valued(*columns).render_derived(with_types=True))
+@cache
+def build_upsert(table: Table, column_names: tuple[str, ...], update_columns: tuple[str, ...]) -> Insert:
+    statement = build_insert(table, column_names)
+    if not update_columns:
+        return statement.on_conflict_do_nothing(constraint=table.primary_key)
+    new_values = {name: statement.excluded[name] for name in update_columns}
+    is_changed = tuple_(*(table.c[name] for name in new_values)).is_distinct_from(tuple_(*new_values.values()))
+    return statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values, where=is_changed)
+
+
+@cache
+def build_delete(table: Table, column_names: tuple[str, ...]) -> Delete:
+    return delete(table).where(match_given_rows(table, column_names))
+
+
+def match_given_rows(table: Table, column_names: Collection[str]) -> ColumnElement[bool]:
+    """Match the table's rows that equal one of the bound rows in all of column_names."""
+    return tuple_(*(table.c[name] for name in column_names)).in_(select_given_rows(table, column_names))
+
+
+def select_given_rows(table: Table, column_names: Collection[str]) -> Select[Any]:
+    columns = [column(name, table.c[name].type) for name in column_names]
+    records = func.json_to_recordset(cast(GIVEN_ROWS, JSON)).table_valued(*columns)
+    return select(records.render_derived(with_types=True))

@@ -7,6 +7,7 @@ import uvicorn
 
 from pultino.admin.accounts import AccountError, create_administrator, reset_password
 from pultino.database import create_session_factory
+from pultino.garbage_collection import tune_garbage_collector
 from pultino.jobs.celery_app import create_celery_app
 from pultino.logs import LOG_CONFIG
 from pultino.migrations import migrate_database
@@ -65,6 +66,7 @@ def run_web_server(
 def run_worker() -> None:
     """Run the background jobs: exchange with the school system, mail and log retention."""
     celery_app = create_celery_app(load_settings_of_migrated_database())
+    tune_garbage_collector()
     celery_app.start(["--quiet", "worker", f"--concurrency={WORKER_PROCESS_COUNT}", "--without-mingle"])
 
 

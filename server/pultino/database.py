@@ -3,6 +3,7 @@
 from datetime import datetime
 from typing import Annotated, Any, Literal
 
+from pydantic_core import from_json
 from sqlalchemy import BigInteger, DateTime, MetaData, Text, create_engine, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
@@ -40,6 +41,13 @@ class Base(DeclarativeBase):
 
 def create_session_factory(database_url: str) -> sessionmaker[Session]:
     engine = create_engine(
-        database_url, pool_size=POOL_SIZE, max_overflow=POOL_OVERFLOW, pool_pre_ping=True, hide_parameters=True
+        database_url,
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_OVERFLOW,
+        pool_pre_ping=True,
+        # The most recently used connection has the prepared statements.
+        pool_use_lifo=True,
+        hide_parameters=True,
+        json_deserializer=from_json,
     )
     return sessionmaker(engine, expire_on_commit=False)

@@ -1,48 +1,47 @@
 """Absences as devices receive them: complete inside the teacher's scope, and as date and hours outside it."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection
 
-from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 
 from pultino.absences.models import Absence
 from pultino.absences.schemas import AbsenceSchema, ColleagueAbsenceSchema
-from pultino.bulk import match_any
-from pultino.queries import AnySelect, fetch_schemas, select_columns
+from pultino.queries import TERM_ID, AnySelect, fetch_schemas, select_columns
 from pultino.roster.models import Course, Enrollment
-from pultino.roster.schemas import CourseSchema
-from pultino.roster.scope import match_enrollments, select_enrollments
+from pultino.roster.scope import IS_CLASS_TEACHER_COURSE, SELECT_ENROLLED_STUDENT_IDS, match_enrollments
 from pultino.sync.queries import select_versioned_records
 
 
-def list_absences(session: Session, courses: Sequence[CourseSchema], student_ids: Iterable[str]) -> list[AbsenceSchema]:
-    statement = (
-        select_versioned_records(Absence, AbsenceSchema.model_fields)
-        .add_columns(Course.name.label("course_name"))
-        .where(match_own_absences(courses))
+def limit_to_term(statement: AnySelect) -> AnySelect:
+    """Keep the absences that the students of COURSE_IDS have in TERM_ID, ordered by date."""
+    return (
+        statement.join(Course, Course.id == Absence.course_id)
+        .where(Absence.student_id.in_(SELECT_ENROLLED_STUDENT_IDS), Course.term_id == TERM_ID)
+        .order_by(Absence.date, Absence.id)
     )
-    return fetch_schemas(session, AbsenceSchema, limit_to_term(statement, courses, student_ids))
+
+
+SELECT_CLASS_STUDENT_IDS = SELECT_ENROLLED_STUDENT_IDS.join(Course, Course.id == Enrollment.course_id).where(
+    IS_CLASS_TEACHER_COURSE
+)
+IS_OWN_ABSENCE = Absence.student_id.in_(SELECT_CLASS_STUDENT_IDS) | match_enrollments(Absence)
+SELECT_ABSENCES = limit_to_term(
+    select_versioned_records(Absence, AbsenceSchema.model_fields)
+    .add_columns(Course.name.label("course_name"))
+    .where(IS_OWN_ABSENCE)
+)
+SELECT_COLLEAGUE_ABSENCES = limit_to_term(
+    select_columns(Absence, ColleagueAbsenceSchema.model_fields).where(~IS_OWN_ABSENCE)
+)
+
+
+def list_absences(session: Session, term_id: str | None, course_ids: Collection[str]) -> list[AbsenceSchema]:
+    return fetch_schemas(session, AbsenceSchema, SELECT_ABSENCES, term_id=term_id, course_ids=course_ids)
 
 
 def list_colleague_absences(
-    session: Session, courses: Sequence[CourseSchema], student_ids: Iterable[str]
+    session: Session, term_id: str | None, course_ids: Collection[str]
 ) -> list[ColleagueAbsenceSchema]:
-    statement = select_columns(Absence, ColleagueAbsenceSchema.model_fields).where(~match_own_absences(courses))
-    return fetch_schemas(session, ColleagueAbsenceSchema, limit_to_term(statement, courses, student_ids))
-
-
-def match_own_absences(courses: Sequence[CourseSchema]) -> ColumnElement[bool]:
-    """Match the absences in courses, and every absence of a student in a class teacher's course among them."""
-    class_course_ids = [course.id for course in courses if course.subject is None]
-    class_student_ids = select_enrollments(class_course_ids).with_only_columns(Enrollment.student_id)
-    return Absence.student_id.in_(class_student_ids) | match_enrollments(Absence, [course.id for course in courses])
-
-
-def limit_to_term(statement: AnySelect, courses: Sequence[CourseSchema], student_ids: Iterable[str]) -> AnySelect:
-    """Keep the absences of student_ids in the term of courses, ordered by date."""
-    term_ids = {course.term_id for course in courses}
-    return (
-        statement.join(Course, Course.id == Absence.course_id)
-        .where(match_any(Absence.student_id, student_ids), match_any(Course.term_id, term_ids))
-        .order_by(Absence.date, Absence.id)
+    return fetch_schemas(
+        session, ColleagueAbsenceSchema, SELECT_COLLEAGUE_ABSENCES, term_id=term_id, course_ids=course_ids
     )

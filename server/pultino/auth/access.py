@@ -3,16 +3,23 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from pultino.auth.tokens import Caller
 from pultino.devices.models import Device
 from pultino.errors import ApiError, ErrorCode
+from pultino.queries import TEACHER_ID
 from pultino.roster.models import Teacher
 from pultino.sync.events import record_sync_event
 
 ACCESS_ERROR_CODES: tuple[ErrorCode, ...] = ("device_pending", "device_revoked", "teacher_inactive")
+
+SELECT_DEVICE_ACCESS = (
+    select(Device.status, Teacher.is_active.label("is_teacher_active"))
+    .join_from(Device, Teacher)
+    .where(Device.id == bindparam("device_id"), Device.teacher_id == TEACHER_ID)
+)
 
 
 @contextmanager
@@ -28,11 +35,7 @@ def log_refusal(session: Session, caller: Caller) -> Iterator[None]:
 
 
 def check_access(session: Session, caller: Caller) -> None:
-    device = session.execute(
-        select(Device.status, Teacher.is_active.label("is_teacher_active"))
-        .join_from(Device, Teacher)
-        .where(Device.id == caller.device_id, Device.teacher_id == caller.teacher_id)
-    ).one_or_none()
+    device = session.execute(SELECT_DEVICE_ACCESS, caller._asdict()).one_or_none()
     if device is None:
         raise ApiError("session_expired", f"device {caller.device_id} of the bearer token does not exist")
     with log_refusal(session, caller):

@@ -6,11 +6,12 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, update
+from sqlalchemy import bindparam, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from pultino.auth.hashing import hash_text
+from pultino.bulk import get_table
 from pultino.devices.models import Device, DeviceStatus, PairingCode
 from pultino.devices.pairing_codes import generate_pairing_code, hash_pairing_code
 from pultino.devices.schemas import PairRequest
@@ -32,6 +33,9 @@ class Pairing(NamedTuple):
     is_new: bool
 
 
+UPDATE_LAST_SYNC = update(get_table(Device)).where(Device.id == bindparam("device_id")).values(last_sync_at=func.now())
+
+
 def issue_pairing_code(session: Session, teacher_id: str) -> IssuedPairingCode:
     """Create a single-use code. Only its hash is stored, so it cannot be shown again."""
     code = generate_pairing_code()
@@ -45,6 +49,8 @@ def pair_device(session: Session, request: PairRequest, time_zone: ZoneInfo) -> 
     pairing_code = session.get(PairingCode, hash_pairing_code(request.pairing_code), with_for_update=True)
     if pairing_code is None:
         raise ApiError("pairing_code_invalid", "pairingCode was not issued by this server")
+    if request.teacher_id not in (None, pairing_code.teacher_id):
+        raise ApiError("pairing_code_other_teacher", f"pairingCode was not issued to teacherId {request.teacher_id}")
     if pairing_code.used_by_device_id is not None:
         device = find_device(session, request.device_id, request.device_secret)
         if device is None or device.id != pairing_code.used_by_device_id:
@@ -116,5 +122,5 @@ def change_device_status(
 
 
 def record_last_sync(session: Session, device_id: UUID) -> None:
-    session.execute(update(Device).where(Device.id == device_id).values(last_sync_at=func.now()))
+    session.execute(UPDATE_LAST_SYNC, {"device_id": device_id})
     notify_admin_pages(session, "devices")

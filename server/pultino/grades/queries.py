@@ -1,52 +1,45 @@
 """Columns and grades as devices receive them."""
 
 from collections.abc import Collection
-from dataclasses import fields
 
-from sqlalchemy import Select, select
+from sqlalchemy import any_, select
 from sqlalchemy.orm import Session
 
-from pultino.bulk import match_any
 from pultino.grades.models import PartialColumn, PartialGrade, ReportGrade
 from pultino.grades.schemas import ColumnSchema, PartialGradeSchema, ReportGradeSchema
-from pultino.queries import fetch_schemas
+from pultino.queries import COURSE_IDS, fetch_schemas, match_subquery, select_json_array
 from pultino.roster.scope import match_enrollments
 from pultino.sync.queries import select_versioned_records
 
-
-def select_visible_columns(course_ids: Collection[str]) -> Select[str]:
-    """Select the IDs of the columns that devices may read and write."""
-    return select(PartialColumn.id).where(
-        match_any(PartialColumn.course_id, course_ids), ~PartialColumn.is_hidden, ~PartialColumn.is_archived
+# Devices may read and write only these columns.
+SELECT_VISIBLE_COLUMN_IDS = select(PartialColumn.id).where(
+    PartialColumn.course_id == any_(COURSE_IDS), ~PartialColumn.is_hidden, ~PartialColumn.is_archived
+)
+SELECT_COLUMNS = (
+    SELECT_VISIBLE_COLUMN_IDS.add_columns(PartialColumn.course_id, PartialColumn.title, PartialColumn.weight_percent)
+    .add_columns(PartialColumn.order, (PartialColumn.source == "school_system").label("is_transferable"))
+    .order_by(PartialColumn.course_id, PartialColumn.order, PartialColumn.id)
+)
+SELECT_PARTIAL_GRADES_JSON = select_json_array(
+    select_versioned_records(PartialGrade, PartialGradeSchema.model_fields).where(
+        match_enrollments(PartialGrade), match_subquery(PartialGrade.column_id, SELECT_VISIBLE_COLUMN_IDS)
     )
+)
+SELECT_REPORT_GRADES = (
+    select_versioned_records(ReportGrade, ReportGradeSchema.model_fields)
+    .where(match_enrollments(ReportGrade))
+    .order_by(ReportGrade.course_id, ReportGrade.student_id)
+)
 
 
 def list_columns(session: Session, course_ids: Collection[str]) -> list[ColumnSchema]:
-    statement = (
-        select_visible_columns(course_ids)
-        .add_columns(PartialColumn.course_id, PartialColumn.title, PartialColumn.weight_percent, PartialColumn.order)
-        .add_columns((PartialColumn.source == "school_system").label("is_transferable"))
-        .order_by(PartialColumn.course_id, PartialColumn.order, PartialColumn.id)
-    )
-    return fetch_schemas(session, ColumnSchema, statement)
+    return fetch_schemas(session, ColumnSchema, SELECT_COLUMNS, course_ids=course_ids)
 
 
-def list_partial_grades(session: Session, course_ids: Collection[str]) -> list[PartialGradeSchema]:
-    field_names = [field.name for field in fields(PartialGradeSchema)]
-    statement = (
-        select_versioned_records(PartialGrade, field_names)
-        .where(match_enrollments(PartialGrade, course_ids))
-        .where(PartialGrade.column_id.in_(select_visible_columns(course_ids)))
-        .order_by(PartialGrade.column_id, PartialGrade.student_id)
-    )
-    rows = session.connection().execute(statement).columns(*field_names).all()
-    return [PartialGradeSchema(*row) for row in rows]
+def fetch_partial_grades_json(session: Session, course_ids: Collection[str]) -> str:
+    """Return a JSON array of PartialGradeSchema. PostgreSQL encodes thousands of rows much faster than Python."""
+    return session.execute(SELECT_PARTIAL_GRADES_JSON, {"course_ids": course_ids}).scalar_one()
 
 
 def list_report_grades(session: Session, course_ids: Collection[str]) -> list[ReportGradeSchema]:
-    statement = (
-        select_versioned_records(ReportGrade, ReportGradeSchema.model_fields)
-        .where(match_enrollments(ReportGrade, course_ids))
-        .order_by(ReportGrade.course_id, ReportGrade.student_id)
-    )
-    return fetch_schemas(session, ReportGradeSchema, statement)
+    return fetch_schemas(session, ReportGradeSchema, SELECT_REPORT_GRADES, course_ids=course_ids)

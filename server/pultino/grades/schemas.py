@@ -1,9 +1,8 @@
-from dataclasses import dataclass
 from datetime import datetime
 
 from pydantic import Field
 
-from pultino.schemas import ApiModel, Author, StorableText, VersionedRecord
+from pultino.schemas import ApiModel, StorableText, VersionedRecord
 
 
 class GradePayload(ApiModel):
@@ -19,11 +18,7 @@ class ColumnSchema(ApiModel):
     is_transferable: bool = Field(description="False for a column that exists only on this server.")
 
 
-# A download has thousands of these, and a dataclass is much cheaper to create than a model.
-@dataclass(slots=True)
-class PartialGradeSchema:
-    version: int
-    author: Author
+class PartialGradeSchema(VersionedRecord):
     column_id: str
     student_id: str
     value: str

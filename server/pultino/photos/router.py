@@ -8,7 +8,7 @@ from pultino.dependencies import AppSettings, DatabaseSession
 from pultino.errors import ApiError, declare_errors
 from pultino.photos.storage import read_photo
 from pultino.roster.models import Student
-from pultino.roster.scope import select_visible_student_ids
+from pultino.roster.scope import SELECT_VISIBLE_STUDENT_IDS
 from pultino.schemas import Identifier
 from pultino.school.models import School
 
@@ -22,12 +22,12 @@ router = APIRouter(tags=["roster"])
 def is_photo_visible(student_id: StudentIdParameter, caller: AuthorisedCaller, session: DatabaseSession) -> bool:
     statement = select(Student.id).where(
         Student.id == student_id,
-        Student.id.in_(select_visible_student_ids(caller.teacher_id)),
+        Student.id.in_(SELECT_VISIBLE_STUDENT_IDS),
         Student.photo_version.is_not(None),
         ~Student.is_photo_withheld,
         select(School.exposes_photos).scalar_subquery(),
     )
-    return session.scalar(statement) is not None
+    return session.scalar(statement, {"teacher_id": caller.teacher_id}) is not None
 
 
 @router.get(

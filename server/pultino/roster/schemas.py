@@ -1,14 +1,11 @@
 from datetime import date
-from typing import Literal
+from typing import Literal, NotRequired
 
 from pydantic import Field
+from typing_extensions import TypedDict
 
 from pultino.roster.models import CourseKind, GradeScale
 from pultino.schemas import ApiModel
-
-
-def is_absent(value: object) -> bool:
-    return value is None
 
 
 class TeacherSchema(ApiModel):
@@ -41,18 +38,19 @@ class ContactSchema(ApiModel):
     value: str
 
 
-class StudentSchema(ApiModel):
+# A download has hundreds of students and enrollments, and a dictionary is much cheaper to create than a model.
+class StudentSchema(TypedDict):
     """A field that the school does not expose, or that has no value, is absent."""
 
     id: str
     first_name: str
     last_name: str
     class_label: str
-    date_of_birth: date | None = Field(default=None, exclude_if=is_absent)
-    photo_version: str | None = Field(default=None, exclude_if=is_absent)
-    contacts: list[ContactSchema] | None = Field(default=None, exclude_if=is_absent)
+    date_of_birth: NotRequired[date]
+    photo_version: NotRequired[str]
+    contacts: NotRequired[list[ContactSchema]]
 
 
-class EnrollmentSchema(ApiModel):
+class EnrollmentSchema(TypedDict):
     course_id: str
     student_id: str

@@ -4,11 +4,12 @@ from collections.abc import Collection
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ARRAY, CompoundSelect, Select, Subquery, Text, any_, bindparam, case, func, select, union
+from sqlalchemy import CompoundSelect, Select, Subquery, any_, case, func, select, union
 from sqlalchemy.orm import Session
 
 from pultino.absences.schemas import ExternalAbsenceTotalSchema
 from pultino.grades.models import PartialColumn
+from pultino.queries import COURSE_IDS
 from pultino.roster.models import Course, Enrollment, Term
 from pultino.roster.scope import IS_CLASS_TEACHER_COURSE
 from pultino.school_system.course_states import (
@@ -20,21 +21,18 @@ from pultino.school_system.course_states import (
 from pultino.school_system.models import AbsenceTotalState
 from pultino.school_system.undelivered_values import select_undelivered_values, select_withdrawn_notices
 
-COURSE_IDS = bindparam("course_ids", type_=ARRAY(Text))
-
 
 def list_untransferable_record_ids(session: Session, course_ids: Collection[str]) -> list[str]:
     """List the records and empty cells that cannot reach the school system, except those of local columns."""
-    return sorted(session.scalars(select_untransferable_record_ids(), {COURSE_IDS.key: list(course_ids)}))
+    return sorted(session.scalars(select_untransferable_record_ids(), {"course_ids": course_ids}))
 
 
 def list_external_absence_totals(session: Session, course_ids: Collection[str]) -> list[ExternalAbsenceTotalSchema]:
     """List the hours entered in the school system. A class teacher's course has those of the term's total."""
-    rows = session.execute(select_external_absence_totals(), {COURSE_IDS.key: list(course_ids)})
+    rows = session.execute(select_external_absence_totals(), {"course_ids": course_ids})
     return [ExternalAbsenceTotalSchema.model_validate(row) for row in rows.mappings()]
 
 
-# The statements are cached because building one takes longer than executing it.
 @cache
 def select_untransferable_record_ids() -> CompoundSelect[str]:
     is_requested = Course.id == any_(COURSE_IDS)

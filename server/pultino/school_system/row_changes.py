@@ -7,7 +7,7 @@ from operator import itemgetter
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
-from pultino.bulk import Rows, get_table, match_rows, upsert_rows
+from pultino.bulk import Rows, bind_rows, get_table, match_given_rows, upsert_rows
 from pultino.database import Base
 
 
@@ -62,5 +62,6 @@ def store_row_changes(session: Session, imported_table: ImportedTable, changes: 
     model = imported_table.model
     upsert_rows(session, model, changes.changed_rows, imported_table.updated_columns)
     if changes.missing_keys:
-        is_missing = match_rows(model, changes.missing_keys)
-        session.execute(update(get_table(model)).where(is_missing).values({imported_table.presence_column: False}))
+        table = get_table(model)
+        statement = update(table).where(match_given_rows(table, table.primary_key.columns.keys()))
+        session.execute(statement.values({imported_table.presence_column: False}), bind_rows(changes.missing_keys))

@@ -1,54 +1,50 @@
 """Plans and offered shares as devices receive them."""
 
-from collections.abc import Container, Iterable, Mapping
+from collections.abc import Collection, Container, Mapping
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import any_, func, select
 from sqlalchemy.orm import Session
 
-from pultino.bulk import match_any
-from pultino.queries import fetch_rows, select_columns
+from pultino.queries import COURSE_IDS, TEACHER_ID, fetch_rows, select_columns
 from pultino.roster.models import Course, Teacher
-from pultino.roster.scope import select_visible_student_ids
+from pultino.roster.scope import SELECT_VISIBLE_STUDENT_IDS
 from pultino.seating.models import PlanShare, SeatingPlan
 from pultino.seating.rooms import unseat_other_students
 from pultino.seating.schemas import OfferedShareSchema, PlanSchema
 from pultino.sync.queries import select_versioned_records
 
+IS_OWN_PLAN = (SeatingPlan.owner_id == TEACHER_ID) & (SeatingPlan.course_id == any_(COURSE_IDS))
+COUNT_PLANS = select(func.count()).where(IS_OWN_PLAN)
+SELECT_PLANS = (
+    select_versioned_records(SeatingPlan, PlanSchema.model_fields).where(IS_OWN_PLAN).order_by(SeatingPlan.id)
+)
+SELECT_OFFERED_SHARES = (
+    select_columns(PlanShare, OfferedShareSchema.model_fields)
+    .add_columns(Teacher.display_name.label("from_teacher_name"), Course.name.label("course_name"))
+    .join(Teacher, Teacher.id == PlanShare.from_teacher_id)
+    .join(Course, Course.id == PlanShare.course_id)
+    .where(PlanShare.to_teacher_id == TEACHER_ID, PlanShare.status == "offered")
+    .order_by(PlanShare.offered_at, PlanShare.id)
+)
 
-def match_own_plans(teacher_id: str, course_ids: Iterable[str]) -> ColumnElement[bool]:
-    return (SeatingPlan.owner_id == teacher_id) & match_any(SeatingPlan.course_id, course_ids)
 
-
-def count_plans(session: Session, teacher_id: str, course_ids: Iterable[str]) -> int:
-    return session.execute(select(func.count()).where(match_own_plans(teacher_id, course_ids))).scalar_one()
+def count_plans(session: Session, teacher_id: str, course_ids: Collection[str]) -> int:
+    return session.execute(COUNT_PLANS, {"teacher_id": teacher_id, "course_ids": course_ids}).scalar_one()
 
 
 def list_plans(
     session: Session, teacher_id: str, student_ids_by_course: Mapping[str, Container[str]]
 ) -> list[PlanSchema]:
-    statement = (
-        select_versioned_records(SeatingPlan, PlanSchema.model_fields)
-        .where(match_own_plans(teacher_id, student_ids_by_course))
-        .order_by(SeatingPlan.id)
-    )
     return [
         PlanSchema.model_validate(unseat_other_students(plan, student_ids_by_course[plan["course_id"]]))
-        for plan in fetch_rows(session, statement)
+        for plan in fetch_rows(session, SELECT_PLANS, teacher_id=teacher_id, course_ids=list(student_ids_by_course))
     ]
 
 
 def list_offered_shares(session: Session, teacher_id: str) -> list[OfferedShareSchema]:
     """List the teacher's unanswered shares of all terms, since the receiver chooses the target course."""
-    statement = (
-        select_columns(PlanShare, OfferedShareSchema.model_fields)
-        .add_columns(Teacher.display_name.label("from_teacher_name"), Course.name.label("course_name"))
-        .join(Teacher, Teacher.id == PlanShare.from_teacher_id)
-        .join(Course, Course.id == PlanShare.course_id)
-        .where(PlanShare.to_teacher_id == teacher_id, PlanShare.status == "offered")
-        .order_by(PlanShare.offered_at, PlanShare.id)
-    )
-    shares = fetch_rows(session, statement)
+    shares = fetch_rows(session, SELECT_OFFERED_SHARES, teacher_id=teacher_id)
     if not shares:
         return []
-    student_ids = set(session.scalars(select_visible_student_ids(teacher_id)))
+    student_ids = set(session.scalars(SELECT_VISIBLE_STUDENT_IDS, {"teacher_id": teacher_id}))
     return [OfferedShareSchema.model_validate(unseat_other_students(share, student_ids)) for share in shares]

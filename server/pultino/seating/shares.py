@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 
 from pultino.bulk import match_any
 from pultino.errors import ApiError
-from pultino.roster.models import Course, Teacher
-from pultino.roster.scope import select_assigned_courses
+from pultino.roster.models import Teacher
+from pultino.roster.scope import SELECT_ASSIGNED_COURSE_IDS
 from pultino.seating.models import PlanShare, SeatingPlan, ShareStatus
 from pultino.seating.schemas import ShareRequest
 
@@ -39,12 +39,12 @@ def insert_share(session: Session, teacher_id: str, plan_id: UUID, request: Shar
 
 
 def get_own_plan(session: Session, teacher_id: str, plan_id: UUID) -> SeatingPlan:
-    course_ids = select_assigned_courses(teacher_id).with_only_columns(Course.id)
-    plan = session.scalar(
-        select(SeatingPlan).where(
-            SeatingPlan.id == plan_id, SeatingPlan.owner_id == teacher_id, SeatingPlan.course_id.in_(course_ids)
-        )
+    statement = select(SeatingPlan).where(
+        SeatingPlan.id == plan_id,
+        SeatingPlan.owner_id == teacher_id,
+        SeatingPlan.course_id.in_(SELECT_ASSIGNED_COURSE_IDS),
     )
+    plan = session.scalar(statement, {"teacher_id": teacher_id})
     if plan is None:
         raise ApiError("not_found", f"the teacher has no plan {plan_id}")
     return plan

@@ -1,15 +1,26 @@
 """Writes the sync log."""
 
 from collections.abc import Sequence
+from typing import get_args
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.orm import Session
 
 from pultino.auth.tokens import Caller
-from pultino.bulk import upsert_rows
+from pultino.bulk import get_table, upsert_rows
 from pultino.errors import ErrorCode
 from pultino.live_updates import notify_admin_pages
 from pultino.sync.models import ChangeStatus, SyncEvent
+
+ADD_CHANGE_COUNTS = (
+    update(get_table(SyncEvent))
+    .where(SyncEvent.id == bindparam("sync_event_id"))
+    .values(
+        applied_count=SyncEvent.applied_count + bindparam("applied"),
+        conflict_count=SyncEvent.conflict_count + bindparam("conflict"),
+        rejected_count=SyncEvent.rejected_count + bindparam("rejected"),
+    )
+)
 
 
 def record_sync_event(session: Session, caller: Caller, error_code: ErrorCode | None = None) -> None:
@@ -20,13 +31,6 @@ def record_sync_event(session: Session, caller: Caller, error_code: ErrorCode | 
 
 
 def add_change_counts(session: Session, caller: Caller, statuses: Sequence[ChangeStatus]) -> None:
-    session.execute(
-        update(SyncEvent)
-        .where(SyncEvent.id == caller.sync_event_id)
-        .values(
-            applied_count=SyncEvent.applied_count + statuses.count("applied"),
-            conflict_count=SyncEvent.conflict_count + statuses.count("conflict"),
-            rejected_count=SyncEvent.rejected_count + statuses.count("rejected"),
-        )
-    )
+    counts = {status: statuses.count(status) for status in get_args(ChangeStatus)}
+    session.execute(ADD_CHANGE_COUNTS, {"sync_event_id": caller.sync_event_id, **counts})
     notify_admin_pages(session, "sync-log")

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from pultino.bulk import get_table
 from pultino.database import Base
-from pultino.queries import AnySelect, fetch_schemas, select_columns
+from pultino.queries import TEACHER_ID, AnySelect, fetch_schemas, select_columns
 from pultino.roster.models import Teacher
 from pultino.roster.scope import match_enrollments
 from pultino.sync.models import LateConflict
@@ -23,10 +23,14 @@ def select_versioned_records(model: type[Base], column_names: Iterable[str]) -> 
     )
 
 
+SELECT_LATE_CONFLICTS = (
+    select_columns(LateConflict, LateConflictSchema.model_fields)
+    .where(LateConflict.teacher_id == TEACHER_ID, match_enrollments(LateConflict))
+    .order_by(LateConflict.created_at, LateConflict.id)
+)
+
+
 def list_late_conflicts(session: Session, teacher_id: str, course_ids: Collection[str]) -> list[LateConflictSchema]:
-    statement = (
-        select_columns(LateConflict, LateConflictSchema.model_fields)
-        .where(LateConflict.teacher_id == teacher_id, match_enrollments(LateConflict, course_ids))
-        .order_by(LateConflict.created_at, LateConflict.id)
+    return fetch_schemas(
+        session, LateConflictSchema, SELECT_LATE_CONFLICTS, teacher_id=teacher_id, course_ids=course_ids
     )
-    return fetch_schemas(session, LateConflictSchema, statement)

@@ -1,7 +1,6 @@
 from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Header, Query, Response, status
-from pydantic_core import to_json
 
 from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorisedCaller
 from pultino.dependencies import AppIntegrations, DatabaseSession
@@ -38,10 +37,10 @@ def upload_changes(
 ) -> UploadResponse:
     """Returns one result per change, in order. A replayed change gets its first result."""
     results = process_upload(session, caller, request.changes)
-    if any(result.code == "term_locked" for result in results):
+    if any(result["code"] == "term_locked" for result in results):
         response.status_code = status.HTTP_423_LOCKED
     if any(
-        result.status == "applied" and change.entity in EXCHANGED_ENTITIES
+        result["status"] == "applied" and change.entity in EXCHANGED_ENTITIES
         for change, result in zip(request.changes, results, strict=True)
     ):
         background_tasks.add_task(integrations.job_queue.request_reconciliation)
@@ -67,7 +66,7 @@ def download_term(
     # A device downloads after its uploads, so this time tells the administrator that none was left unsent.
     record_last_sync(session, caller.device_id)
     session.commit()
-    etag, download = read_download(session, caller.teacher_id, term_id, known_etags)
-    if download is None:
+    etag, body = read_download(session, caller.teacher_id, term_id, known_etags)
+    if body is None:
         return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers={"ETag": etag})
-    return Response(to_json(download), media_type="application/json", headers={"ETag": etag})
+    return Response(body, media_type="application/json", headers={"ETag": etag})

@@ -1,11 +1,13 @@
 from datetime import datetime
-from typing import Any, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field
+from typing_extensions import TypedDict
 
 from pultino.absences.schemas import AbsenceSchema, ColleagueAbsenceSchema, ExternalAbsenceTotalSchema
 from pultino.grades.schemas import ColumnSchema, PartialGradeSchema, ReportGradeSchema
+from pultino.roster.models import GradeScale
 from pultino.roster.schemas import CourseSchema, EnrollmentSchema, StudentSchema, TeacherSchema, TermSchema
 from pultino.schemas import ApiModel, StorableText, VersionNumber
 from pultino.school.schemas import ExposureSchema
@@ -23,18 +25,24 @@ class ChangeSchema(ApiModel):
     op: Literal["upsert", "delete"]
     payload: dict[str, Any] | None = Field(description="Validated per change, so that an invalid one blocks no other.")
     base_version: VersionNumber
+    grade_scale: GradeScale | None = Field(default=None, description="The scale on which a grade was entered.")
 
 
 class UploadRequest(ApiModel):
     changes: list[ChangeSchema] = Field(max_length=MAX_CHANGES_PER_UPLOAD)
 
 
-class ChangeResultSchema(ApiModel):
+# A dictionary is much cheaper to create than a model.
+class ChangeResultSchema(TypedDict):
     change_id: UUID
     status: ChangeStatus
-    version: int | None = Field(description="The record's version on the server; null when rejected.")
-    server_payload: dict[str, Any] | None = Field(description="For a conflict, the server's value; null if deleted.")
-    author: str | None = Field(description="For a conflict, who wrote the server's value; null for the school.")
+    version: Annotated[int | None, Field(description="The record's version on the server; null when rejected.")]
+    server_payload: Annotated[
+        dict[str, Any] | None, Field(description="For a conflict, the server's value; null if deleted.")
+    ]
+    author: Annotated[
+        str | None, Field(description="For a conflict, who wrote the server's value; null for the school.")
+    ]
     code: RejectionCode | None
     message: str | None
 
@@ -65,7 +73,7 @@ class Download(ApiModel):
     students: list[StudentSchema]
     enrollments: list[EnrollmentSchema]
     columns: list[ColumnSchema]
-    partial_grades: list[PartialGradeSchema]
+    partial_grades: list[PartialGradeSchema] = Field(description="In no particular order.")
     report_grades: list[ReportGradeSchema]
     absences: list[AbsenceSchema]
     colleague_absences: list[ColleagueAbsenceSchema]

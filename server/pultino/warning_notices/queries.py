@@ -10,11 +10,12 @@ from pultino.sync.queries import select_versioned_records
 from pultino.warning_notices.models import WarningNotice
 from pultino.warning_notices.schemas import WarningSchema
 
+SELECT_WARNINGS = (
+    select_versioned_records(WarningNotice, WarningSchema.model_fields)
+    .where(match_enrollments(WarningNotice))
+    .order_by(WarningNotice.date, WarningNotice.id)
+)
+
 
 def list_warnings(session: Session, course_ids: Collection[str]) -> list[WarningSchema]:
-    statement = (
-        select_versioned_records(WarningNotice, WarningSchema.model_fields)
-        .where(match_enrollments(WarningNotice, course_ids))
-        .order_by(WarningNotice.date, WarningNotice.id)
-    )
-    return fetch_schemas(session, WarningSchema, statement)
+    return fetch_schemas(session, WarningSchema, SELECT_WARNINGS, course_ids=course_ids)

@@ -4,12 +4,13 @@ from collections.abc import Iterable
 from dataclasses import dataclass, fields
 from uuid import UUID
 
-from sqlalchemy import select
+from pydantic_core import to_jsonable_python
 from sqlalchemy.orm import Session
 
 from pultino.auth.tokens import Caller
-from pultino.bulk import get_table, insert_rows, match_any
+from pultino.bulk import bind_rows, get_table, insert_rows, match_given_rows
 from pultino.database import JsonObject
+from pultino.queries import fetch_rows, select_columns
 from pultino.sync.models import ChangeResult, ChangeStatus, Entity, RejectionCode
 from pultino.sync.schemas import ChangeResultSchema
 from pultino.sync.upload.changes import ChangeRejectedError
@@ -48,13 +49,16 @@ class Outcome:
         )
 
 
+SELECT_OUTCOMES = select_columns(ChangeResult, [field.name for field in fields(Outcome)]).where(
+    match_given_rows(get_table(ChangeResult), ("device_id", "change_id"))
+)
+
+
 def load_outcomes(session: Session, device_id: UUID, change_ids: Iterable[UUID]) -> dict[UUID, Outcome]:
-    statement = select(*(get_table(ChangeResult).c[field.name] for field in fields(Outcome))).where(
-        ChangeResult.device_id == device_id, match_any(ChangeResult.change_id, change_ids)
-    )
-    return {row.change_id: Outcome(*row) for row in session.execute(statement)}
+    keys = [{"device_id": device_id, "change_id": change_id} for change_id in change_ids]
+    return {row["change_id"]: Outcome(**row) for row in fetch_rows(session, SELECT_OUTCOMES, **bind_rows(keys))}
 
 
 def save_outcomes(session: Session, caller: Caller, outcomes: Iterable[Outcome]) -> None:
-    caller_columns = caller._asdict()
-    insert_rows(session, ChangeResult, [caller_columns | vars(outcome) for outcome in outcomes])
+    caller_columns = to_jsonable_python(caller._asdict())
+    insert_rows(session, ChangeResult, [vars(outcome) | caller_columns for outcome in outcomes])

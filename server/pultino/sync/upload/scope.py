@@ -8,14 +8,17 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from pultino.grades.models import PartialColumn
-from pultino.grades.queries import select_visible_columns
-from pultino.roster.models import Course, Term
+from pultino.grades.queries import SELECT_VISIBLE_COLUMN_IDS
+from pultino.roster.models import Term
 from pultino.roster.queries import get_student_ids_by_course
-from pultino.roster.scope import select_assigned_courses
+from pultino.roster.scope import SELECT_ASSIGNED_COURSE_IDS
 from pultino.sync.record_types import GRADE_ENTITIES, KEY_SEPARATOR, RECORD_TYPES
 from pultino.sync.records import LockedCourse, lock_courses
 from pultino.sync.upload.changes import Change
 from pultino.sync.upload.stored_records import StoredRecord, load_stored_records
+
+SELECT_COLUMN_COURSES = SELECT_VISIBLE_COLUMN_IDS.add_columns(PartialColumn.course_id)
+SELECT_OPEN_TERM_IDS = select(Term.id).where(Term.grade_entry_open)
 
 
 @dataclass(frozen=True)
@@ -38,17 +41,16 @@ class Target(NamedTuple):
 
 def lock_upload_scope(session: Session, teacher_id: str, changes: Sequence[Change]) -> UploadScope:
     """Lock every course that the changes can write, and then read what the teacher may change in them."""
-    course_ids = session.scalars(select_assigned_courses(teacher_id).with_only_columns(Course.id)).all()
+    course_ids = session.scalars(SELECT_ASSIGNED_COURSE_IDS, {"teacher_id": teacher_id}).all()
     # A record's course never changes, so it can be read before the lock.
     absences = load_stored_records(session, [change for change in changes if change.entity == "absence"])
     locked_courses = lock_courses(session, {*course_ids, *(absence.course_id for absence in absences.values())})
-    columns = select_visible_columns(course_ids).add_columns(PartialColumn.course_id)
     return UploadScope(
         teacher_id=teacher_id,
         locked_courses=locked_courses,
         student_ids_by_course=get_student_ids_by_course(session, course_ids),
-        course_id_by_column={column.id: column.course_id for column in session.execute(columns)},
-        open_term_ids=set(session.scalars(select(Term.id).where(Term.grade_entry_open))),
+        course_id_by_column=dict(session.execute(SELECT_COLUMN_COURSES, {"course_ids": course_ids}).all()),
+        open_term_ids=set(session.scalars(SELECT_OPEN_TERM_IDS)),
     )
 
 

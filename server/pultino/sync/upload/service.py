@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from pultino.auth.tokens import Caller
@@ -17,11 +17,13 @@ from pultino.sync.upload.results import Outcome, load_outcomes, save_outcomes
 from pultino.sync.upload.scope import lock_upload_scope
 from pultino.sync.upload.stored_records import load_stored_records, save_writes
 
+ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_name"), 0)))
+
 
 def process_upload(session: Session, caller: Caller, changes: Sequence[ChangeSchema]) -> list[ChangeResultSchema]:
     """Return one result per change, in order. A change ID that the device sent before gets its first result."""
     # A concurrent replay waits here, and then finds the results of the first request.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"upload:{caller.teacher_id}", 0))))
+    session.execute(ACQUIRE_LOCK, {"lock_name": f"upload:{caller.teacher_id}"})
     outcomes = load_outcomes(session, caller.device_id, [change.id for change in changes])
     new_changes: dict[UUID, ChangeSchema] = {}
     for change in changes:

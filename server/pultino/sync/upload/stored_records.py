@@ -2,14 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
+from functools import cache
 from typing import NamedTuple
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from pultino.bulk import delete_rows, match_any, match_rows
+from pultino.bulk import bind_rows, delete_rows, get_table, match_any, match_given_rows
 from pultino.database import JsonObject
-from pultino.queries import fetch_rows
+from pultino.queries import AnySelect, fetch_rows
 from pultino.seating.models import PlanShare
 from pultino.seating.shares import answer_shares
 from pultino.sync.models import Entity, LateConflict, Tombstone
@@ -20,6 +21,10 @@ from pultino.sync.upload.changes import Change
 
 # Shares and late conflicts have no version, so their changes never conflict.
 NO_VERSION = 0
+
+SELECT_TOMBSTONES = select_versioned_records(Tombstone, {"record_id", "course_id"}).where(
+    match_given_rows(get_table(Tombstone), ("entity", "record_id"))
+)
 
 
 class StoredRecord(NamedTuple):
@@ -65,12 +70,18 @@ def read_records(session: Session, entity: Entity, record_ids: list[str]) -> Rec
         yield from read_versioned_records(session, entity, record_ids)
 
 
+@cache
+def select_records_by_key(entity: Entity) -> AnySelect:
+    record_type = RECORD_TYPES[entity]
+    column_names = {*record_type.key_columns, *record_type.payload_columns, "course_id", "owner_id"}
+    has_given_key = match_given_rows(get_table(record_type.model), record_type.key_columns)
+    return select_versioned_records(record_type.model, column_names).where(has_given_key)
+
+
 def read_versioned_records(session: Session, entity: Entity, record_ids: list[str]) -> RecordsWithIds:
     record_type = RECORD_TYPES[entity]
     keys = [record_type.parse_record_id(record_id) for record_id in record_ids]
-    column_names = {*record_type.key_columns, *record_type.payload_columns, "course_id", "owner_id"}
-    statement = select_versioned_records(record_type.model, column_names).where(match_rows(record_type.model, keys))
-    for row in fetch_rows(session, statement):
+    for row in fetch_rows(session, select_records_by_key(entity), **bind_rows(keys)):
         payload = record_type.build_payload(row)
         yield (
             record_type.format_record_id(row),
@@ -81,8 +92,8 @@ def read_versioned_records(session: Session, entity: Entity, record_ids: list[st
 
 
 def read_tombstones(session: Session, entity: Entity, record_ids: list[str]) -> RecordsWithIds:
-    statement = select_versioned_records(Tombstone, {"record_id", "course_id"})
-    for row in session.execute(statement.where(Tombstone.entity == entity, match_any(Tombstone.record_id, record_ids))):
+    keys = [{"entity": entity, "record_id": record_id} for record_id in record_ids]
+    for row in session.execute(SELECT_TOMBSTONES, bind_rows(keys)):
         yield row.record_id, StoredRecord(row.course_id, None, None, None, row.version, row.author)
 
 
