@@ -6,6 +6,7 @@ import { deviceAdapters } from "../../src/adapters/deviceAdapters";
 import { createTestAdapters } from "../support/createTestAdapters";
 
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-sqlite", () => ({}));
 jest.mock("expo-screen-capture");
 jest.mock("expo-secure-store", () => ({ WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6, setItemAsync: jest.fn() }));
