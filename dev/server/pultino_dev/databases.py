@@ -2,11 +2,12 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import cache
 from uuid import uuid4
 
 import psycopg
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import MetaData, delete, make_url, select, text, tuple_
+from sqlalchemy import ClauseElement, MetaData, delete, make_url, select, text, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -65,12 +66,20 @@ def save_database_snapshot(session: Session) -> None:
 
 
 def restore_database_snapshot(session: Session) -> None:
+    session.connection().exec_driver_sql(build_restore_script())
+
+
+@cache
+def build_restore_script() -> str:
     """Write only the rows that differ, which is several times faster than reloading every table."""
     tables = load_metadata().sorted_tables
     snapshots = {table: table.to_metadata(MetaData(), schema="snapshot") for table in tables}
+    statements: list[ClauseElement] = []
     for table in reversed(tables):
         added_keys = select(*table.primary_key).except_(select(*snapshots[table].primary_key))
-        session.execute(delete(table).where(tuple_(*table.primary_key).in_(added_keys)))
+        statements.append(delete(table).where(tuple_(*table.primary_key).in_(added_keys)))
     for table in tables:
         upsert = insert(table).from_select(table.columns.keys(), select(snapshots[table]).except_(select(table)))
-        session.execute(upsert.on_conflict_do_update(constraint=table.primary_key, set_=upsert.excluded))
+        statements.append(upsert.on_conflict_do_update(constraint=table.primary_key, set_=upsert.excluded))
+    dialect = make_url("postgresql://").get_dialect()()
+    return ";".join(str(statement.compile(dialect=dialect)) for statement in statements)

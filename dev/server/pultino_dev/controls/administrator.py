@@ -10,6 +10,7 @@ from pultino.devices.service import approve_device, issue_pairing_code, revoke_d
 from pultino.roster.models import CourseAssignment, Term
 from pultino.schemas import ApiModel
 from pultino.school.models import School
+from pultino.school_system.unknown_outcomes import resolve_unknown_outcome
 from pultino.sync.restore import finish_restore
 from pultino_dev.controls.dependencies import ControlSession
 
@@ -32,6 +33,10 @@ class AccessChange(ApiModel):
     course_id: str
     teacher_id: str
     has_access: bool
+
+
+class OutcomeResolution(ApiModel):
+    is_included: bool
 
 
 @router.post("/teachers/{teacher_id}/pairing-code")
@@ -66,6 +71,11 @@ def set_access(change: AccessChange, session: ControlSession) -> None:
     session.merge(
         CourseAssignment(course_id=change.course_id, teacher_id=change.teacher_id, access_override=change.has_access)
     )
+
+
+@router.post("/unknown-outcomes/{outcome_id}")
+def resolve_outcome(outcome_id: UUID, resolution: OutcomeResolution, session: ControlSession) -> None:
+    resolve_unknown_outcome(session, outcome_id, resolution.is_included)
 
 
 @router.post("/finish-restore")

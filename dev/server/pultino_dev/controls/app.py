@@ -7,7 +7,7 @@ from fastapi import FastAPI
 from pultino.database import JsonObject
 from pultino.school_system.errors import SchoolSystemError
 from pultino.school_system.reconciliation import reconcile_school_system
-from pultino_dev.controls import administrator, office
+from pultino_dev.controls import administrator, office, simulation
 from pultino_dev.databases import restore_database_snapshot, save_database_snapshot
 from pultino_dev.environment import DevEnvironment
 from pultino_dev.svws.app import SvwsFaults
@@ -19,6 +19,7 @@ def create_controls_app(environment: DevEnvironment) -> FastAPI:
     app.state.environment = environment
     app.include_router(administrator.router)
     app.include_router(office.router)
+    app.include_router(simulation.router)
 
     backend = environment.stand_in.backend
     initial_school_json = json.dumps(vars(backend.store.school))

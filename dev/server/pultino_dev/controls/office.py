@@ -20,6 +20,11 @@ class OfficeGradeChange(ApiModel):
     value: str | None
 
 
+class OfficeAbsence(ApiModel):
+    hours: int
+    unexcused_hours: int
+
+
 class FaultChange(ApiModel):
     error_status: int | None = None
     lost_response_count: int = 0
@@ -72,6 +77,16 @@ def change_grade(course_id: str, student_id: int, change: OfficeGradeChange, env
         _, enrollment = find_enrollment(school, course_id, student_id)
         record = get_cells_by_column_id(enrollment, course_id)[change.column_id] if change.column_id else enrollment
         set_office_value(record, "note", change.value)
+
+
+@router.post("/courses/{course_id}/students/{student_id}/term-hours")
+def add_term_hours(course_id: str, student_id: int, absence: OfficeAbsence, environment: Environment) -> None:
+    added_hours = {"fehlstundenGesamt": absence.hours, "fehlstundenGesamtUnentschuldigt": absence.unexcused_hours}
+    with environment.stand_in.backend.store.edit_school() as school:
+        student, _ = find_enrollment(school, course_id, student_id)
+        term_record = student["lernabschnitt"]
+        for field_name, hours in added_hours.items():
+            set_office_value(term_record, field_name, (term_record[field_name] or 0) + hours)
 
 
 @router.post("/faults")
