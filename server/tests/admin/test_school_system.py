@@ -79,6 +79,14 @@ def test_unknown_outcome_is_listed_with_its_totals(admin_client):
     assert cells[:5] == ["Keller, Mia", "Whole term All hours", "2", "3", "4"]
 
 
+def test_change_withheld_after_a_restore_is_explained(session, admin_client, unknown_outcome):
+    builders.update_row(session, unknown_outcome, is_withheld=True)
+
+    (cells,) = get_rows(admin_client.open_page("/school-system/outcomes"))
+
+    assert "Held back after a restore." in cells[1]
+
+
 @pytest.mark.parametrize(("is_included", "expected_resend_flags"), [(True, []), (False, [True])])
 def test_only_hours_that_are_not_included_are_resent(
     session, admin_client, unknown_outcome, is_included, expected_resend_flags

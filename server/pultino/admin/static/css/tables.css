@@ -70,7 +70,7 @@ td > .chips,
 }
 
 .free-text {
-  min-width: 160px;
+  min-width: 120px;
   max-width: 380px;
   overflow-wrap: anywhere;
 }
