@@ -3,6 +3,7 @@ export const STATUS_BY_ERROR_CODE = {
   pairing_code_invalid: 400,
   pairing_code_used: 400,
   pairing_code_expired: 400,
+  pairing_code_other_teacher: 400,
   invalid_credentials: 401,
   session_expired: 401,
   device_pending: 403,

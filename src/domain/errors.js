@@ -4,6 +4,7 @@ export const SERVER_ERROR_CODES = [
   "pairing_code_invalid",
   "pairing_code_used",
   "pairing_code_expired",
+  "pairing_code_other_teacher",
   "invalid_credentials",
   "session_expired",
   "device_pending",

@@ -19,8 +19,8 @@ export function createServices(adapters) {
   const wipeService = createWipeService({ database, secureItems, photoFiles });
   const api = createServerApi({ httpAdapter, network, getAbortSignal: wipeService.getAbortSignal });
 
-  const deviceService = createDeviceService({ api, secureItems, random, deviceInfo, wipeService });
   const snapshotService = createSnapshotService({ database });
+  const deviceService = createDeviceService({ api, secureItems, random, deviceInfo, snapshotService, wipeService });
   const photoService = createPhotoService({ api, database, secureItems, photoFiles });
   const uploadService = createUploadService({ api, database });
   const downloadService = createDownloadService({ api, database, random, photoService });

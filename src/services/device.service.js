@@ -2,7 +2,7 @@ import { AppError } from "../domain/errors";
 import { normalizePairingCode, normalizeServerAddress } from "../domain/pairing";
 import { generateRandomHex } from "./randomHex";
 
-export function createDeviceService({ api, secureItems, random, deviceInfo, wipeService }) {
+export function createDeviceService({ api, secureItems, random, deviceInfo, snapshotService, wipeService }) {
   const readDevice = () => secureItems.device.readValue();
 
   // The identity is stored before the request and reused for the same input, so that a repetition after a lost
@@ -17,17 +17,38 @@ export function createDeviceService({ api, secureItems, random, deviceInfo, wipe
   }
 
   async function applyDeviceState(device, { status, teacherName }) {
+    // A restored server can report an approved device as pending. Storing that would hide the teacher's data, and offer
+    // cancelPairing, after which another teacher or server could be paired with it.
+    const storedStatus = device.status === "approved" ? "approved" : status;
     if (status === "revoked") await wipeService.wipeDevice("revoked");
-    else await secureItems.device.writeValue({ ...device, status, teacherName });
+    else await secureItems.device.writeValue({ ...device, status: storedStatus, teacherName });
+  }
+
+  /** Resolves to the device's status on the server. */
+  async function applyIfStillPaired(device, deviceState) {
+    if ((await readDevice())?.id === device.id) await applyDeviceState(device, deviceState);
+    return deviceState.status;
+  }
+
+  async function requestPairing({ id, secret, serverUrl }, fields) {
+    const description = await deviceInfo.describeDevice();
+    return api.pairDevice(serverUrl, { ...fields, deviceId: id, deviceSecret: secret, ...description });
   }
 
   async function pairDevice(input) {
     const serverUrl = normalizeServerAddress(input.serverAddress);
     const pairingCode = normalizePairingCode(input.pairingCode);
     const { id, secret } = await prepareIdentity(serverUrl, pairingCode);
-    const request = { pairingCode, deviceId: id, deviceSecret: secret, ...(await deviceInfo.describeDevice()) };
-    const deviceState = await api.pairDevice(serverUrl, request);
-    await applyDeviceState({ id, secret, serverUrl, pairedAt: new Date().toISOString() }, deviceState);
+    const device = { id, secret, serverUrl, pairedAt: new Date().toISOString() };
+    await applyDeviceState(device, await requestPairing(device, { pairingCode }));
+  }
+
+  /** Registers the stored identity with a restored server that lacks it. The device keeps its data. */
+  async function pairAgain(typedCode) {
+    const pairingCode = normalizePairingCode(typedCode);
+    const { teacher } = await snapshotService.loadMetadata();
+    const device = await readDevice();
+    return applyIfStillPaired(device, await requestPairing(device, { pairingCode, teacherId: teacher?.id }));
   }
 
   async function readPairedDevice() {
@@ -37,10 +58,7 @@ export function createDeviceService({ api, secureItems, random, deviceInfo, wipe
 
   async function refreshDeviceStatus() {
     const device = await readPairedDevice();
-    if (!device) return;
-    const deviceState = await api.fetchDeviceState(device);
-    const isStillPaired = (await readDevice())?.id === device.id;
-    if (isStillPaired) await applyDeviceState(device, deviceState);
+    return device ? applyIfStillPaired(device, await api.fetchDeviceState(device)) : "unpaired";
   }
 
   /** Resolves to whether the server was told. Unpairing also works offline; the administrator can revoke later. */
@@ -68,5 +86,5 @@ export function createDeviceService({ api, secureItems, random, deviceInfo, wipe
     return revokeOnServer(device);
   }
 
-  return { readPairedDevice, pairDevice, refreshDeviceStatus, cancelPairing, unpairAndWipe };
+  return { readPairedDevice, pairDevice, pairAgain, refreshDeviceStatus, cancelPairing, unpairAndWipe };
 }

@@ -17,6 +17,7 @@ export function createSnapshotService({ database }) {
   return {
     loadSnapshot,
     loadChanges: () => database.runTransaction(listChanges),
+    loadMetadata: () => database.runTransaction(readMetadata),
     saveMetadata: (values) => database.runTransaction((transaction) => writeMetadata(transaction, values)),
   };
 }

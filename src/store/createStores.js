@@ -25,6 +25,10 @@ export function createStores(adapters) {
     photoStore.getState().retainPhotos(Object.values(serverState.roster.studentsById));
   });
 
+  syncStore.subscribe(({ step, error }, previousState) => {
+    if (previousState.step && !step) deviceStore.getState().handleSyncEnd(error);
+  });
+
   services.wipeService.addWipeListener((wipeNotice) => {
     deviceStore.getState().handleWipe(wipeNotice);
     lockStore.getState().handleWipe();

@@ -22,9 +22,10 @@ export function createApiDevice(server) {
   return {
     api,
     identity,
-    pairDevice: (pairingCode) =>
+    pairDevice: (pairingCode, teacherId) =>
       api.pairDevice(identity.serverUrl, {
         pairingCode,
+        teacherId,
         deviceId: identity.id,
         deviceSecret: identity.secret,
         ...description,

@@ -17,13 +17,16 @@ function createStateResponse(school, device) {
   return { body: { status: device.status, teacherName: getTeacherName(school, device.teacherId) } };
 }
 
-export function pairDevice(school, { body: { pairingCode, deviceId, deviceSecret } }) {
+export function pairDevice(school, { body: { pairingCode, deviceId, deviceSecret, teacherId } }) {
   if (!/^[0-9a-f]{64}$/.test(deviceSecret)) {
     throw new ApiError("invalid_request", "deviceSecret must be 64 hexadecimal digits");
   }
   const issuedCode = school.pairingCodes[normalisePairingCode(pairingCode)];
   if (!issuedCode) {
     throw new ApiError("pairing_code_invalid", "pairingCode is unknown");
+  }
+  if (teacherId && teacherId !== issuedCode.teacherId) {
+    throw new ApiError("pairing_code_other_teacher", `pairingCode was not issued to teacherId ${teacherId}`);
   }
   if (issuedCode.deviceId === null) {
     issuedCode.deviceId = deviceId;

@@ -26,3 +26,27 @@ scene("revocation", async ({ app, page }) => {
   await page.getByText(app.t("pairing.wipe.revoked.title")).waitFor();
   await app.captureScreen("revoked");
 });
+
+scene("pairing again after a server restore", async ({ app, page }) => {
+  async function submitCode(teacherId) {
+    const pairingCode = await app.evaluateInPreview(({ server }, id) => server.issuePairingCode(id), teacherId);
+    await page.getByLabel(app.t("pairing.code")).fill(pairingCode);
+    await page.getByRole("button", { name: app.t("pairing.submit") }).click();
+  }
+
+  await app.openApp({
+    route: "/sync",
+    prepare: async ({ actions, server }) => {
+      await actions.setPartialGrade({ columnId: "maths-9b-5", studentId: "mia", value: "2-" });
+      server.school.devices = [];
+    },
+  });
+  const pairAgainButton = page.getByRole("button", { name: app.t("pairing.again.title") });
+  await pairAgainButton.waitFor();
+  await app.captureScreen("unknown-device");
+  await pairAgainButton.click();
+  await submitCode("okafor");
+  await app.captureScreen("again-refused");
+  await submitCode("weber");
+  await app.captureScreen("again-waiting");
+});

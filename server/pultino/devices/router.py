@@ -32,7 +32,12 @@ OwnDevice = Annotated[Device, Depends(get_own_device)]
 @router.post(
     "/pair",
     responses=declare_errors(
-        "pairing_code_invalid", "pairing_code_used", "pairing_code_expired", "licence_invalid", "teacher_inactive"
+        "pairing_code_invalid",
+        "pairing_code_used",
+        "pairing_code_expired",
+        "pairing_code_other_teacher",
+        "licence_invalid",
+        "teacher_inactive",
     ),
 )
 def pair_device(

@@ -113,6 +113,17 @@ def test_code_of_an_inactive_teacher_is_refused(client, session, teacher, pairin
     assert get_error(pair_device(client, pairing_code)) == (403, "teacher_inactive")
 
 
+def test_device_with_the_teachers_data_is_paired(client, teacher, pairing_code):
+    assert pair_device(client, pairing_code, teacherId=teacher.id).status_code == 200
+
+
+def test_device_with_a_colleagues_data_is_refused_and_the_code_stays_usable(client, colleague, pairing_code):
+    response = pair_device(client, pairing_code, teacherId=colleague.id)
+
+    assert get_error(response) == (400, "pairing_code_other_teacher")
+    assert pair_device(client, pairing_code).status_code == 200
+
+
 def test_pairing_queues_a_mail_to_the_administrator(client, session, settings, pairing_code):
     settings.smtp_host, settings.mail_sender = "localhost", "pultino@school.example"
     create_administrator(session, "admin", "a long test password", "Admin", "admin@school.example")

@@ -1,33 +1,20 @@
 import { useState } from "react";
 import { RefreshControl, StyleSheet } from "react-native";
 
-import {
-  Badge,
-  Banner,
-  Button,
-  ConfirmDialog,
-  DetailRow,
-  FormScreen,
-  IconSquare,
-  Intro,
-  RowGroup,
-  Text,
-} from "../../components";
+import { Badge, Banner, Button, DetailRow, FormScreen, IconSquare, Intro, RowGroup, Text } from "../../components";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { useTranslation } from "../../i18n";
 import { useTheme } from "../../theme";
 
-export function ApprovalScreen({ device }) {
+export function ApprovalScreen({ device, secondaryAction, onApproved }) {
   const { t, formatError, formatRelativeTime } = useTranslation();
   const { colors } = useTheme();
   const refreshDeviceStatus = useDeviceStore((state) => state.refreshDeviceStatus);
-  const cancellation = useAsyncAction(useDeviceStore((state) => state.cancelPairing));
-  const [isCancelDialogVisible, setIsCancelDialogVisible] = useState(false);
   const [checkedAt, setCheckedAt] = useState(null);
   const refresh = useAsyncAction(async () => {
-    await refreshDeviceStatus();
-    setCheckedAt(Date.now());
+    if ((await refreshDeviceStatus()) === "approved") onApproved?.();
+    else setCheckedAt(Date.now());
   });
 
   const refreshControl = (
@@ -52,12 +39,7 @@ export function ApprovalScreen({ device }) {
         isLoading={refresh.isRunning}
         onPress={refresh.runAction}
       />
-      <Button
-        variant="text"
-        isCompact
-        label={t("pairing.cancel.action")}
-        onPress={() => setIsCancelDialogVisible(true)}
-      />
+      {secondaryAction}
     </>
   );
 
@@ -77,19 +59,6 @@ export function ApprovalScreen({ device }) {
         <DetailRow label={t("pairing.teacher")} value={device.teacherName} />
         <DetailRow label={t("pairing.serverAddress")} value={device.serverUrl} />
       </RowGroup>
-      <ConfirmDialog
-        visible={isCancelDialogVisible}
-        title={t("pairing.cancel.title")}
-        message={t("pairing.cancel.message")}
-        confirmLabel={t("pairing.cancel.confirm")}
-        cancelLabel={t("pairing.cancel.keepWaiting")}
-        isDestructive
-        isLoading={cancellation.isRunning}
-        onConfirm={() => cancellation.runAction()}
-        onCancel={() => setIsCancelDialogVisible(false)}
-      >
-        {cancellation.error && <Banner tone="error" message={formatError(cancellation.error)} />}
-      </ConfirmDialog>
     </FormScreen>
   );
 }

@@ -7,16 +7,8 @@ import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { useLockStore } from "../../hooks/useLockStore";
 import { useTranslation } from "../../i18n";
 import { SetPinScreen } from "../lock/SetPinScreen";
-
-const FIELD_BY_ERROR_CODE = {
-  address_required: "serverAddress",
-  address_invalid: "serverAddress",
-  address_not_https: "serverAddress",
-  pairing_code_required: "pairingCode",
-  pairing_code_invalid: "pairingCode",
-  pairing_code_used: "pairingCode",
-  pairing_code_expired: "pairingCode",
-};
+import { formatPairingErrors } from "./formatPairingErrors";
+import { PairingCodeField } from "./PairingCodeField";
 
 export function PairingForm({ linkedAddress, linkedCode }) {
   const { t, formatError } = useTranslation();
@@ -25,9 +17,7 @@ export function PairingForm({ linkedAddress, linkedCode }) {
   const [input, setInput] = useState({ serverAddress: linkedAddress, pairingCode: linkedCode });
   const [isSettingPin, setIsSettingPin] = useState(false);
   const codeFieldRef = useRef(null);
-  const errors = pairing.error
-    ? { [FIELD_BY_ERROR_CODE[pairing.error.code] ?? "form"]: formatError(pairing.error) }
-    : {};
+  const errors = formatPairingErrors(pairing.error, formatError);
 
   function updateInput(patch) {
     setInput({ ...input, ...patch });
@@ -69,17 +59,11 @@ export function PairingForm({ linkedAddress, linkedCode }) {
         submitBehavior="submit"
         onSubmitEditing={() => codeFieldRef.current.focus()}
       />
-      <TextField
+      <PairingCodeField
         ref={codeFieldRef}
-        label={t("pairing.code")}
-        hint={t("pairing.codeHint")}
         value={input.pairingCode}
         error={errors.pairingCode}
         onChangeText={(pairingCode) => updateInput({ pairingCode })}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
     </FormScreen>

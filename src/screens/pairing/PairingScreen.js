@@ -2,18 +2,22 @@ import { Redirect } from "expo-router";
 
 import { MessageScreen, navigateBack } from "../../components";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
+import { useIsDeviceUnknown } from "../../hooks/useIsDeviceUnknown";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
 import { ApprovalScreen } from "./ApprovalScreen";
+import { CancelPairingButton } from "./CancelPairingButton";
 import { PairingForm } from "./PairingForm";
 
 export function PairingScreen({ linkedAddress, linkedCode }) {
   const { t } = useTranslation();
   const device = useDeviceStore((state) => state.device);
+  const isDeviceUnknown = useIsDeviceUnknown();
   const hasSynced = useSyncStore((state) => state.lastSyncAt !== null);
 
-  if (device.status === "pending") return <ApprovalScreen device={device} />;
+  if (device.status === "pending") return <ApprovalScreen device={device} secondaryAction={<CancelPairingButton />} />;
   if (device.status !== "approved") return <PairingForm linkedAddress={linkedAddress} linkedCode={linkedCode} />;
+  if (isDeviceUnknown) return <Redirect href={{ pathname: "/pair-again", params: { code: linkedCode } }} withAnchor />;
   if (!hasSynced) return <Redirect href="/sign-in" withAnchor />;
   return (
     <MessageScreen

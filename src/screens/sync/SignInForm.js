@@ -6,6 +6,7 @@ import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { usePendingCount } from "../../hooks/usePendingCount";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
+import { PairAgainButton } from "../pairing/PairAgainButton";
 import { SyncButton } from "./SyncButton";
 
 const CREDENTIAL_ERROR_CODES = ["invalid_credentials", "session_expired"];
@@ -49,6 +50,7 @@ export function SignInForm({ username, onChangeUsername }) {
       ) : (
         <Text color="textSecondary">{t("sync.signIn.intro")}</Text>
       )}
+      <PairAgainButton />
       <TextField
         label={t("sync.signIn.username")}
         value={username}

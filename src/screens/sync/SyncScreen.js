@@ -9,6 +9,7 @@ import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
 import { MAX_CONTENT_WIDTH } from "../../theme";
+import { PairAgainButton } from "../pairing/PairAgainButton";
 import { ChangeList } from "./ChangeList";
 import { SyncStatusCard } from "./SyncStatusCard";
 
@@ -23,10 +24,9 @@ function ReminderBanner({ oldestOpenAt }) {
 function ErrorBanner() {
   const { t, formatError } = useTranslation();
   const syncError = useSyncStore((state) => state.error);
-  const hasSyncSucceeded = useSyncStore((state) => state.summary !== null);
   const statusCheckError = useDeviceStore((state) => state.statusCheckError);
   if (syncError) return <Banner tone="error" message={t("sync.stopped", { reason: formatError(syncError) })} />;
-  if (!statusCheckError || isConnectionError(statusCheckError) || hasSyncSucceeded) return null;
+  if (!statusCheckError || isConnectionError(statusCheckError)) return null;
   return <Banner tone="error" message={formatError(statusCheckError)} />;
 }
 
@@ -39,6 +39,7 @@ export function SyncScreen() {
     <>
       <SyncStatusCard pendingCount={openChanges.length} refusedCount={refusedChanges.length} />
       <ErrorBanner />
+      <PairAgainButton />
       {oldestOpenAt !== null && <ReminderBanner oldestOpenAt={oldestOpenAt} />}
       {flaggedCount > 0 && (
         <Banner tone="neutral" icon="flag-outline" message={t("sync.flaggedNotice", { count: flaggedCount })} />

@@ -40,6 +40,13 @@ export function definePairingTests(context) {
     });
   });
 
+  test("a device that holds a teacher's data pairs only with that teacher's code", async () => {
+    const ownCode = await context.server.issuePairingCode(context.colleagueId);
+
+    await expect(device.pairDevice(pairingCode, context.colleagueId)).rejects.toThrow("pairing_code_other_teacher");
+    expect(await device.pairDevice(ownCode, context.colleagueId)).toMatchObject({ status: "pending" });
+  });
+
   test.each([
     ["approved", "approveDevice"],
     ["revoked", "revokeDevice"],
