@@ -3,6 +3,7 @@ import { readMetadata, writeMetadata } from "../db/metadata.repository";
 import { listRecords, replaceRecords } from "../db/record.repository";
 import { pruneFlaggedRows, readRosterRows, replaceRoster } from "../db/roster.repository";
 import { clearEtags, listTerms, replaceTerms } from "../db/term.repository";
+import { listTombstones, updateTombstones } from "../db/tombstone.repository";
 import { isDeepEqual } from "../domain/collections";
 import { extractRecords } from "../domain/sync/records";
 import { selectLostRecords, selectRestoredTerms } from "../domain/sync/restore";
@@ -15,8 +16,9 @@ export function createDownloadService({ api, database, random, photoService }) {
     const termIds = selectRestoredTerms(await listTerms(transaction), download).map((term) => term.id);
     if (termIds.length === 0) return [];
     const roster = buildRoster(await readRosterRows(transaction));
-    const storedRecords = (await listRecords(transaction)).filter((record) => termIds.includes(record.termId));
-    const conflicts = selectLostRecords(storedRecords, downloadedRecords).map((record) => ({
+    const storedRecords = [...(await listTombstones(transaction)), ...(await listRecords(transaction))];
+    const termRecords = storedRecords.filter((record) => termIds.includes(record.termId));
+    const conflicts = selectLostRecords(termRecords, downloadedRecords).map((record) => ({
       ...locateRecord(roster, { ...record, payload: record.payload ?? record.serverPayload }),
       id: random.createUuid(),
       payload: record.payload,
@@ -38,6 +40,7 @@ export function createDownloadService({ api, database, random, photoService }) {
       await writeMetadata(transaction, { teacher, exposure });
       await replaceTerms(transaction, download, etag);
       await replaceRoster(transaction, download);
+      await updateTombstones(transaction);
       await replaceRecords(transaction, download.termId, records);
       await pruneFlaggedRows(transaction);
       return conflicts;

@@ -7,6 +7,7 @@ import {
   syncWithFailingSecondTerm,
   TWO_TERMS,
   WARNING,
+  writeColleagueGrade,
 } from "../support/syncScenarios";
 
 const PREVIOUS_TERM_SCHOOL = { terms: TWO_TERMS, courses: [{ ...DEFAULT_COURSE, termId: "previous-term" }] };
@@ -74,4 +75,54 @@ test("the grades of a term that the restored server lacks are kept", async () =>
   await device.runSync();
 
   expect(device.getQueue().refusedChanges).toMatchObject([{ payload: { value: "2" }, course: { isFlagged: true } }]);
+});
+
+test("a clear that the backup missed is offered as a conflict, also after later downloads", async () => {
+  const device = await createDeviceWithGrade("3");
+  await loseEditsInRestore(device, async () => {
+    await device.setPartialGrade(null);
+    await device.runSync();
+    device.server.setTermLocked(true);
+  });
+
+  await device.runSync();
+
+  expect(device.getQueue().refusedChanges).toMatchObject([{ payload: null, serverPayload: { value: "3" } }]);
+});
+
+test("a delete that the backup missed can be reapplied", async () => {
+  const device = await createSyncedDevice({ school: { courses: [{ ...DEFAULT_COURSE, absences: [ABSENCE] }] } });
+  await loseEditsInRestore(device, () => device.actions.deleteAbsences([device.getView().absences[0].id]));
+  await device.runSync();
+
+  await device.actions.reapplyChange(device.getQueue().refusedChanges[0].id);
+  await device.runSync();
+
+  expect(device.server.listRecords("absence")).toEqual([]);
+});
+
+test("a clear that a downloaded grade has superseded is not offered", async () => {
+  const device = await createDeviceWithGrade("3");
+  await device.setPartialGrade(null);
+  await device.runSync();
+  writeColleagueGrade(device, "4");
+  await device.runSync();
+  device.server.restoreBackup(device.server.createBackup());
+
+  await device.runSync();
+
+  expect(device.getQueue().refusedChanges).toEqual([]);
+});
+
+test("an unresolved late conflict that the backup missed stays a conflict", async () => {
+  const device = await createDeviceWithGrade("3");
+  await loseEditsInRestore(device, async () => {
+    await device.setPartialGrade("2");
+    await device.runSync();
+    device.server.createLateConflict({ entity: "partialGrade", recordId: "test-1:mia", value: "4" });
+  });
+
+  await device.runSync();
+
+  expect(device.getQueue().refusedChanges).toMatchObject([{ payload: { value: "2" }, canReapply: true }]);
 });

@@ -68,6 +68,14 @@ export const initialSchema = `
     PRIMARY KEY (record_id, entity)
   ) STRICT;
 
+  -- The keys of the teacher's applied deletes, which a restored server could have lost.
+  CREATE TABLE tombstones (
+    entity TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    term_id TEXT NOT NULL REFERENCES terms ON DELETE CASCADE,
+    PRIMARY KEY (record_id, entity)
+  ) STRICT;
+
   CREATE TABLE changes (
     sequence_number INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -77,6 +85,7 @@ export const initialSchema = `
     course_id TEXT REFERENCES courses,
     student_id TEXT REFERENCES students,
     column_id TEXT REFERENCES partial_columns,
+    grade_scale TEXT,
     payload TEXT NOT NULL,
     base_version INTEGER NOT NULL,
     created_at TEXT NOT NULL,

@@ -1,5 +1,5 @@
 import { isDeepEqual } from "../collections";
-import { getRecordKey, indexRecords } from "./records";
+import { createGradePayload, getRecordKey, indexRecords } from "./records";
 
 const RECOVERABLE_ENTITIES = ["partialGrade", "reportGrade", "absence", "warning", "seatingPlan"];
 
@@ -11,10 +11,29 @@ export function selectRestoredTerms(storedTerms, download) {
     .filter((term) => term.id === download.termId || !isOffered(term));
 }
 
-/** The stored records whose value the restored server lacks, each with the serverPayload that it has instead. */
+/** The teacher's grade of each unresolved late conflict that the restored server lacks. */
+function listLostLateConflicts(storedRecords, downloadedByKey) {
+  return storedRecords
+    .filter(
+      (record) => record.entity === "lateConflict" && record.payload && !downloadedByKey.has(getRecordKey(record)),
+    )
+    .map(({ payload: { entity, recordId, value }, ...record }) => ({
+      ...record,
+      entity,
+      recordId,
+      payload: createGradePayload(value),
+    }));
+}
+
+/**
+ * The stored records whose value the restored server lacks, each with the serverPayload that it has instead. Of several
+ * storedRecords with one key, the last counts.
+ */
 export function selectLostRecords(storedRecords, downloadedRecords) {
   const downloadedByKey = indexRecords(downloadedRecords);
-  return storedRecords
+  // A late conflict replaces the school system's value, which the next exchange imports again.
+  const storedByKey = indexRecords([...storedRecords, ...listLostLateConflicts(storedRecords, downloadedByKey)]);
+  return [...storedByKey.values()]
     .filter((record) => RECOVERABLE_ENTITIES.includes(record.entity))
     .map((record) => ({ ...record, serverPayload: downloadedByKey.get(getRecordKey(record))?.payload ?? null }))
     .filter((record) => !isDeepEqual(record.payload, record.serverPayload));
