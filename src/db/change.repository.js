@@ -1,6 +1,7 @@
 const SELECT_CHANGES = `
   SELECT id, entity, record_id AS recordId, term_id AS termId, course_id AS courseId, student_id AS studentId,
-    column_id AS columnId, payload, base_version AS baseVersion, created_at AS createdAt, state, code
+    column_id AS columnId, grade_scale AS gradeScale, payload, base_version AS baseVersion, created_at AS createdAt,
+    state, code
   FROM changes`;
 
 function parseChange(row) {
@@ -33,11 +34,11 @@ export async function updateChanges(transaction, previousChanges, nextChanges) {
 export async function writeChanges(transaction, changes) {
   // SQLite needs a WHERE clause to parse ON CONFLICT after a SELECT.
   await transaction.runStatement(
-    `INSERT INTO changes
-       (id, entity, record_id, term_id, course_id, student_id, column_id, payload, base_version, created_at, state, code)
+    `INSERT INTO changes (id, entity, record_id, term_id, course_id, student_id, column_id, grade_scale, payload,
+       base_version, created_at, state, code)
      SELECT value ->> 'id', value ->> 'entity', value ->> 'recordId', value ->> 'termId', value ->> 'courseId',
-       value ->> 'studentId', value ->> 'columnId', value -> 'payload', value ->> 'baseVersion',
-       value ->> 'createdAt', value ->> 'state', value ->> 'code'
+       value ->> 'studentId', value ->> 'columnId', value ->> 'gradeScale', value -> 'payload',
+       value ->> 'baseVersion', value ->> 'createdAt', value ->> 'state', value ->> 'code'
      FROM json_each(?) WHERE true ORDER BY key
      ON CONFLICT (id) DO UPDATE SET base_version = excluded.base_version, state = excluded.state, code = excluded.code`,
     [JSON.stringify(changes)],

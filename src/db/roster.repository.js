@@ -61,6 +61,23 @@ export async function replaceRoster(transaction, download) {
   );
 }
 
+/** The recordId of a target whose course, column or enrollment is flagged or not stored, or undefined. */
+export async function findRemovedRecordId(transaction, targets) {
+  const [row] = await transaction.selectRows(
+    `SELECT value ->> 'recordId' AS recordId FROM json_each(?)
+     WHERE value ->> 'courseId' IS NOT (SELECT id FROM courses WHERE id = value ->> 'courseId' AND NOT is_flagged)
+       OR value ->> 'columnId' IS NOT (
+         SELECT id FROM partial_columns WHERE id = value ->> 'columnId' AND NOT is_flagged
+       )
+       OR value ->> 'courseId' IS NOT NULL AND value ->> 'studentId' IS NOT (
+         SELECT student_id FROM enrollments
+         WHERE student_id = value ->> 'studentId' AND course_id = value ->> 'courseId' AND NOT is_flagged
+       )`,
+    [JSON.stringify(targets, ["recordId", "courseId", "studentId", "columnId"])],
+  );
+  return row?.recordId;
+}
+
 /** Deletes the flagged rows that no change refers to. A student who is kept only for a change keeps only the name. */
 export async function pruneFlaggedRows(transaction) {
   await transaction.runScript(`

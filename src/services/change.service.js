@@ -1,6 +1,6 @@
 import { deleteChanges, listChanges, listChangesOfRecords, updateChanges, writeChanges } from "../db/change.repository";
 import { listRecordsByIds } from "../db/record.repository";
-import { pruneFlaggedRows } from "../db/roster.repository";
+import { findRemovedRecordId, pruneFlaggedRows } from "../db/roster.repository";
 import { AppError } from "../domain/errors";
 import { queueEdits } from "../domain/sync/changeQueue";
 import { indexRecords } from "../domain/sync/records";
@@ -8,6 +8,9 @@ import { indexRecords } from "../domain/sync/records";
 export function createChangeService({ database }) {
   function saveEdits(edits) {
     return database.runTransaction(async (transaction) => {
+      // A download can remove a course, student or column between the tap and this transaction.
+      const removedRecordId = await findRemovedRecordId(transaction, edits);
+      if (removedRecordId) throw new AppError("out_of_scope", { recordId: removedRecordId });
       const recordIds = edits.map((edit) => edit.recordId);
       const changes = await listChangesOfRecords(transaction, recordIds);
       const recordsByKey = indexRecords(await listRecordsByIds(transaction, recordIds));

@@ -96,12 +96,35 @@ test("a conflict with a colleague's delete can be reapplied", async () => {
 
 test("a form that opened before a colleague's edit was downloaded conflicts with it", async () => {
   const device = await createSyncedDevice({ school: { courses: [{ ...DEFAULT_COURSE, absences: [ABSENCE] }] } });
-  const { id, version } = device.getView().absences[0];
-  device.server.writeRecord({ entity: "absence", recordId: id, payload: { ...ABSENCE, excused: true } });
+  const [original] = device.getView().absences;
+  device.server.writeRecord({ entity: "absence", recordId: original.id, payload: { ...ABSENCE, excused: true } });
   await device.runSync();
 
-  await device.actions.saveAbsences([{ ...ABSENCE, id, baseVersion: version, hours: 5 }]);
+  await device.actions.saveAbsences([{ ...original, hours: 5, original }]);
   await device.runSync();
 
   expect(device.getQueue().refusedChanges).toMatchObject([{ payload: { hours: 5 }, serverPayload: { excused: true } }]);
+});
+
+test("a form that opened before its absence was uploaded does not conflict with that upload", async () => {
+  const device = await createSyncedDevice();
+  await device.actions.saveAbsences([ABSENCE]);
+  const [original] = device.getView().absences;
+  await device.runSync();
+
+  await device.actions.saveAbsences([{ ...original, hours: 5, original }]);
+  await device.runSync();
+
+  expect(device.server.readPayload("absence", original.id)).toMatchObject({ hours: 5 });
+});
+
+test("a grade entered before the course's scale changed is rejected and cannot be reapplied", async () => {
+  const device = await createSyncedDevice();
+  await device.setPartialGrade("2");
+  device.server.school.courses[0].gradeScale = "points0to15";
+
+  await device.runSync();
+
+  expect(readServerGrade(device)).toBeNull();
+  expect(device.getQueue().refusedChanges).toMatchObject([{ code: "invalid_grade", canReapply: false }]);
 });

@@ -131,13 +131,13 @@ test("an absence that is created, edited and deleted offline causes no request",
 test("one invalid change is rejected with a reason while the others are applied", async () => {
   const device = await createSyncedDevice();
   await device.setPartialGrade("2-");
-  await device.setPartialGrade("3", { studentId: "lena" });
-  device.server.school.courses[0].gradeScale = "points0to15";
+  await device.setPartialGrade("3", { columnId: "test-2" });
+  device.server.setColumnHidden("test-1", true);
 
   const { summary } = await device.runSync();
 
   expect(summary).toMatchObject({ appliedCount: 1, rejectedCount: 1 });
-  expect(device.getQueue().refusedChanges).toMatchObject([{ code: "invalid_grade", payload: { value: "2-" } }]);
+  expect(device.getQueue().refusedChanges).toMatchObject([{ code: "out_of_scope", payload: { value: "2-" } }]);
 });
 
 test("a colleague's sign-in on this device uploads and downloads nothing", async () => {

@@ -25,12 +25,15 @@ function isInScope(school, teacher, { entity }, record, location) {
   );
 }
 
-function checkCourseRules(school, { entity, recordId, payload }, course, studentId) {
+function checkCourseRules(school, { entity, recordId, payload, gradeScale }, course, studentId) {
   if (payload?.courseId && (payload.courseId !== course.id || payload.studentId !== studentId)) {
     throw new RejectionError("invalid_value", `courseId and studentId of record ${recordId} cannot change`);
   }
   if (LOCKABLE_ENTITIES.includes(entity) && !findById(school.terms, course.termId).gradeEntryOpen) {
     throw new RejectionError("term_locked", `grade entry is locked for term ${course.termId}`);
+  }
+  if (gradeScale && gradeScale !== course.gradeScale) {
+    throw new RejectionError("invalid_grade", `gradeScale ${gradeScale} is not the scale of course ${course.id}`);
   }
   checkGradeScale(payload, course.gradeScale);
 }

@@ -6,8 +6,8 @@ import { getRecordKey } from "./records";
 const MAX_BATCH_BYTE_COUNT = MAX_UPLOAD_BYTE_COUNT / 2;
 
 export function serializeChange(change) {
-  const { id, entity, recordId, payload, baseVersion } = change;
-  return { id, entity, recordId, op: getOperation(change), payload, baseVersion };
+  const { id, entity, recordId, payload, baseVersion, gradeScale } = change;
+  return { id, entity, recordId, op: getOperation(change), payload, baseVersion, gradeScale };
 }
 
 /** The changes of the next POST /sync/changes: the oldest open change of each record, within the limits. */

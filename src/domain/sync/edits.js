@@ -38,12 +38,14 @@ function getGradeScale(view, target) {
 /** fallbackVersion applies when the device has neither the record nor the course whose counter versions it. */
 function createEdit(view, target, payload, fallbackVersion = 0) {
   assertEditable(view, target);
-  const { entity, recordId, termId, courseId, studentId, columnId } = target;
+  const { entity, recordId, termId, courseId, studentId, columnId, gradeScale } = target;
   const record = view.serverState.recordsByKey.get(getRecordKey(target));
   const course = view.serverState.roster.coursesById[payload?.courseId ?? courseId];
-  const seenVersion = record?.version ?? course?.serverVersion ?? fallbackVersion;
+  // An open change hides the record, including any newer version of it that a download has stored.
+  const openChange = view.overlay.get(getRecordKey(target));
+  const seenVersion = openChange?.baseVersion ?? record?.version ?? course?.serverVersion ?? fallbackVersion;
   const seenPayload = findShownRecord(view, entity, recordId)?.payload ?? null;
-  return { entity, recordId, termId, courseId, studentId, columnId, payload, seenVersion, seenPayload };
+  return { entity, recordId, termId, courseId, studentId, columnId, gradeScale, payload, seenVersion, seenPayload };
 }
 
 export function createGradeEdit(view, entity, { parentId, studentId, value }) {
@@ -57,13 +59,12 @@ function resolveGradeValue(view, target, value) {
   return serverPayload && serverPayload.value === value ? value : parseGrade(value, getGradeScale(view, target));
 }
 
-/** baseVersion is the version from when the form opened. */
-export function createAbsenceEdit(view, { id, baseVersion = null, ...fields }) {
+/** original is the view's absence from when its form opened. A sync can have changed the record since. */
+export function createAbsenceEdit(view, { id, original, ...fields }) {
   const payload = pickPayload("absence", fields);
   assertValid(validateAbsence(payload));
   const edit = createEdit(view, locateShownRecord(view, "absence", id, payload), payload);
-  const isFormCurrent = baseVersion === null || baseVersion === edit.seenVersion;
-  return isFormCurrent ? edit : { ...edit, seenVersion: baseVersion, seenPayload: undefined };
+  return original ? { ...edit, seenVersion: original.version, seenPayload: pickPayload("absence", original) } : edit;
 }
 
 export function createWarningEdit(view, { id, ...fields }) {

@@ -22,6 +22,8 @@ export function findEditRefusal({ roster, recordsByKey }, changes, target) {
     column: roster.columnsById[target.columnId],
   };
   if (SCOPE_BY_ENTITY[target.entity].some((name) => !scope[name] || scope[name].isFlagged)) return "out_of_scope";
+  // "2" is valid on both scales: a good grade on one, and a failing one on the other.
+  if (target.gradeScale && target.gradeScale !== scope.course.gradeScale) return "invalid_grade";
   if (TERM_LOCKED_ENTITIES.includes(target.entity) && !scope.course.gradeEntryOpen) return "term_locked";
   if (target.entity === "warning") {
     const isSent = changes.some((change) => change.recordId === target.recordId && change.state === "sent");

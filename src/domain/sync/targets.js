@@ -1,6 +1,8 @@
 // A target names a record and the roster rows that must stay on the device while the record has a change:
-// { entity, recordId, termId, courseId, studentId, columnId }.
+// { entity, recordId, termId, courseId, studentId, columnId, gradeScale }. gradeScale is null without a grade.
 import { parseGradeRecordId } from "./records";
+
+const GRADED_ENTITIES = ["partialGrade", "reportGrade", "warning"];
 
 export function findEnrolledStudent(roster, courseId, studentId) {
   return roster.studentsByCourse[courseId]?.find((student) => student.id === studentId);
@@ -38,5 +40,6 @@ export function locateRecord(roster, record) {
     courseId: course?.id ?? null,
     studentId: roster.studentsById[studentId]?.id ?? null,
     columnId: roster.columnsById[columnId]?.id ?? null,
+    gradeScale: course && GRADED_ENTITIES.includes(record.entity) ? course.gradeScale : null,
   };
 }

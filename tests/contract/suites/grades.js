@@ -26,6 +26,14 @@ export function defineGradeTests(context) {
     expect(results).toMatchObject([{ code: "invalid_grade" }, { status: "applied" }]);
   });
 
+  test("a grade that was entered on another scale is refused", async () => {
+    const results = await device.uploadChanges(
+      ["points0to15", "grades1to6"].map((gradeScale) => ({ ...buildUpsert("partialGrade"), gradeScale })),
+    );
+
+    expect(results).toMatchObject([{ code: "invalid_grade" }, { status: "applied" }]);
+  });
+
   test("invalid grades block no other change", async () => {
     const results = await device.uploadChanges(
       ["6+", "NB", "3"].map((value) => buildUpsert("partialGrade", { value })),

@@ -9,6 +9,7 @@ from pultino.absences.schemas import AbsencePayload
 from pultino.database import JsonObject
 from pultino.errors import describe_validation_errors
 from pultino.grades.schemas import GradePayload
+from pultino.roster.models import GradeScale
 from pultino.schemas import ApiModel, Identifier
 from pultino.seating.schemas import PlanPayload, ShareAnswerPayload
 from pultino.sync.models import Entity, RejectionCode
@@ -43,13 +44,14 @@ class Change(NamedTuple):
     record_id: str
     payload: JsonObject | None
     base_version: int
+    grade_scale: GradeScale | None
 
 
 def parse_change(change: ChangeSchema) -> Change:
     if (change.entity, change.op) in UNSUPPORTED_OPERATIONS:
         raise ChangeRejectedError("invalid_value", f"op {change.op} is not valid for entity {change.entity}")
     payload = parse_payload(change) if change.op == "upsert" else None
-    return Change(change.id, change.entity, parse_record_id(change), payload, change.base_version)
+    return Change(change.id, change.entity, parse_record_id(change), payload, change.base_version, change.grade_scale)
 
 
 def parse_payload(change: ChangeSchema) -> JsonObject:

@@ -18,6 +18,9 @@ def check_course_rules(scope: UploadScope, change: Change, course: LockedCourse,
         raise ChangeRejectedError("invalid_value", "courseId and studentId of a stored record cannot change")
     if change.entity in GRADE_FIELD_BY_ENTITY and course.subject is None:
         raise ChangeRejectedError("out_of_scope", f"course {course.id} has no subject, so it takes no {change.entity}")
+    # The values 1 to 6 are valid on both scales, with different meanings.
+    if change.grade_scale not in (None, course.grade_scale):
+        raise ChangeRejectedError("invalid_grade", f"gradeScale {change.grade_scale} is not that of course {course.id}")
     if change.entity in LOCKABLE_ENTITIES and course.term_id not in scope.open_term_ids:
         raise ChangeRejectedError("term_locked", f"grade entry is locked for term {course.term_id}")
 
