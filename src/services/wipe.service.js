@@ -1,6 +1,6 @@
 import { listChanges } from "../db/change.repository";
 import { AppError, runStorageOperation } from "../domain/errors";
-import { countPendingRecords } from "../domain/sync/changeQueue";
+import { indexRecords } from "../domain/sync/records";
 import { createTaskQueue } from "../domain/taskQueue";
 
 export function createWipeService({ database, secureItems, photoFiles }) {
@@ -8,10 +8,10 @@ export function createWipeService({ database, secureItems, photoFiles }) {
   const listeners = [];
   let abortController = new AbortController();
 
-  // Null means unknown. An unreadable database must not prevent its own wipe.
+  // Conflicts and rejections count too. Null means unknown: an unreadable database must not prevent its own wipe.
   async function countUnsentChanges() {
     try {
-      return countPendingRecords(await database.runTransaction(listChanges));
+      return indexRecords(await database.runTransaction(listChanges)).size;
     } catch (error) {
       if (error instanceof AppError) return null;
       throw error;

@@ -160,3 +160,15 @@ test("a secure store that fails once causes no wipe", async () => {
 
   expect(device.getPendingCount()).toBe(1);
 });
+
+test("the notice counts a rejected change as unsent", async () => {
+  const device = await createSyncedDevice();
+  await device.actions.setReportGrades("maths-9b", [{ studentId: "mia", value: "2" }]);
+  device.server.setTermLocked(true);
+  await device.runSync();
+  device.server.revokeDevice();
+
+  await device.runSync();
+
+  expect(device.getDeviceState().wipeNotice.unsentChangeCount).toBe(1);
+});

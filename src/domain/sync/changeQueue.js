@@ -20,10 +20,6 @@ export function indexChangesInState(changes, state) {
   return indexRecords(changes.filter((change) => change.state === state));
 }
 
-export function countPendingRecords(changes) {
-  return indexOverlay(changes).size;
-}
-
 function hasPayload(recordOrChange, payload) {
   return isDeepEqual(recordOrChange?.payload ?? null, payload);
 }
