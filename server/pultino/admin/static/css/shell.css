@@ -218,7 +218,7 @@ button.navigation-item {
   background: var(--error);
 }
 
-.connection-error {
+.sticky-banner {
   position: sticky;
   top: 64px;
   z-index: 4;

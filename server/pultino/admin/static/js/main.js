@@ -1,5 +1,6 @@
 // Every page also works without this script.
 
+import { submitAfterSessionCheck, trackEditedForm } from "./edited-forms.js";
 import { subscribeToTopic } from "./live-updates.js";
 import { updateRegions } from "./regions.js";
 
@@ -54,6 +55,8 @@ function limitFileSize(input) {
 
 document.querySelectorAll("form[data-filters]").forEach(filterWhileTyping);
 document.querySelectorAll("input[data-max-bytes]").forEach(limitFileSize);
+document.addEventListener("input", trackEditedForm);
+document.addEventListener("submit", submitAfterSessionCheck);
 document.addEventListener("submit", submitWithoutReload);
 document.addEventListener("click", ignoreRepeatedClick);
 document.addEventListener("keydown", moveFocusInMatrix);

@@ -1,6 +1,9 @@
 // A region is an element with an ID and a data-region attribute. Replacing only the regions keeps
 // the scroll position and whatever is being typed elsewhere.
 
+import { hasEditedForm } from "./edited-forms.js";
+import { fetchDocument, showErrorMessage } from "./requests.js";
+
 let latestRequestNumber = 0;
 
 function replaceRegions(nextDocument, selector) {
@@ -21,31 +24,14 @@ function replaceRegions(nextDocument, selector) {
   }
 }
 
-async function fetchDocument(url, options) {
-  const connectionError = document.getElementById("connection-error");
-  try {
-    const response = await fetch(url, options);
-    const nextDocument = new DOMParser().parseFromString(await response.text(), "text/html");
-    if (!nextDocument.querySelector("main")) {
-      throw new Error(`the response with status ${response.status} is not one of our pages`);
-    }
-    connectionError.hidden = true;
-    return { responseUrl: new URL(response.url), nextDocument };
-  } catch (error) {
-    connectionError.hidden = false;
-    throw error;
-  }
-}
-
-/** Requests a page and shows its regions, or the message of an error page. Follows a redirect to the login. */
+/** Requests a page and shows its regions, or its error message. Follows a redirect unless that would discard input. */
 export async function updateRegions(url, options = {}, selector = "[data-region]") {
   const requestNumber = ++latestRequestNumber;
-  const { responseUrl, nextDocument } = await fetchDocument(url, options);
-  const errorMessage = nextDocument.getElementById("error-message");
-  if (errorMessage) {
-    errorMessage.className = "snackbar refusal";
-    document.getElementById("flash").replaceChildren(errorMessage);
-  } else if (responseUrl.pathname !== location.pathname) {
+  const { responseUrl, nextDocument, isSignedOut } = await fetchDocument(url, options);
+  if (showErrorMessage(nextDocument) || (isSignedOut && hasEditedForm())) {
+    return;
+  }
+  if (responseUrl.pathname !== location.pathname) {
     location.assign(responseUrl);
   } else if (requestNumber === latestRequestNumber || options.method === "POST") {
     replaceRegions(nextDocument, selector);
