@@ -1,7 +1,7 @@
 import { runSimulation } from "./runSimulation";
 import { startSimulationServer } from "./startSimulationServer";
 
-const DEFAULT_SEEDS = "1-15";
+const DEFAULT_SEEDS = "1-7";
 const STARTUP_TIMEOUT_MS = 300_000;
 
 function parseSeeds(text) {

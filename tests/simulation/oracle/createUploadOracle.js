@@ -2,6 +2,12 @@ import assert from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
 import { formatKey, formatValue, getValue, listChangedKeys } from "../values";
 
+function describeChange(change) {
+  // The server draws the ID of a late conflict at random, so it would make the traces of one seed differ.
+  const subject = change.entity === "lateConflict" ? change.entity : formatKey(change);
+  return `${change.id} ${subject} = ${formatValue(change.payload)} over ${change.baseVersion}: ${change.result.status}`;
+}
+
 /** Checks that each write to PostgreSQL is an edit, applied once, over a value that its author has seen. */
 export function createUploadOracle(trace) {
   const editsByChangeId = new Map();
@@ -58,8 +64,7 @@ export function createUploadOracle(trace) {
       const newChanges = [];
       for (const change of changes) {
         const isReplay = firstResults.has(change.id);
-        const description = `${formatKey(change)} = ${formatValue(change.payload)} over version ${change.baseVersion}`;
-        trace.addLine(`    ${change.id} ${description}: ${change.result.status}${isReplay ? " (replay)" : ""}`);
+        trace.addLine(`    ${describeChange(change)}${isReplay ? " (replay)" : ""}`);
         if (isReplay) {
           checkReplay(change);
         } else {
