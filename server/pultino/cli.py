@@ -1,11 +1,18 @@
 """The pultino command."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Annotated
 
 import typer
 import uvicorn
+from sqlalchemy.orm import Session
 
+from pultino.admin.account_forms import ProfileForm
 from pultino.admin.accounts import AccountError, create_administrator, reset_password
+from pultino.admin.action_log import record_command_action
+from pultino.admin.errors import FormError
+from pultino.admin.forms import parse_form
 from pultino.database import create_session_factory
 from pultino.garbage_collection import tune_garbage_collector
 from pultino.jobs.celery_app import create_celery_app
@@ -28,6 +35,23 @@ cli = typer.Typer(
 def prompt_for_password() -> str:
     password: str = typer.prompt("Password", hide_input=True, confirmation_prompt=True)
     return password
+
+
+def parse_profile(name: str, email: str) -> ProfileForm:
+    try:
+        return parse_form(ProfileForm, {"display_name": name, "email": email})
+    except FormError as error:
+        raise SystemExit("\n".join(f"{field}: {text}" for field, text in error.message_by_field.items())) from error
+
+
+@contextmanager
+def begin_transaction() -> Iterator[Session]:
+    """An AccountError rolls back, and ends the process with its message."""
+    try:
+        with create_session_factory(load_settings_of_migrated_database().database_url).begin() as session:
+            yield session
+    except AccountError as error:
+        raise SystemExit(str(error)) from error
 
 
 @cli.command("migrate")
@@ -80,33 +104,29 @@ def run_scheduler() -> None:
 def create_admin_account(
     username: str,
     name: Annotated[str, typer.Option(prompt="Full name")],
-    email: Annotated[str | None, typer.Option(help="Receives a mail when a device waits for approval.")] = None,
+    email: Annotated[str, typer.Option(help="Receives a mail when a device waits for approval.")] = "",
 ) -> None:
     """Create an administrator. The password is read from a prompt."""
-    session_factory = create_session_factory(load_settings_of_migrated_database().database_url)
-    try:
-        with session_factory.begin() as session:
-            create_administrator(session, username, prompt_for_password(), name, email)
-    except AccountError as error:
-        raise SystemExit(str(error)) from error
+    profile = parse_profile(name, email)
+    with begin_transaction() as session:
+        create_administrator(session, username, prompt_for_password(), profile.display_name, profile.email)
+        record_command_action(session, "create-admin", "administrator_added", name=profile.display_name)
     typer.echo(f"Created administrator {username}.")
 
 
 @cli.command("reset-password")
 def reset_admin_password(username: str) -> None:
     """Set an administrator's password and end their sessions. The password is read from a prompt."""
-    session_factory = create_session_factory(load_settings_of_migrated_database().database_url)
-    try:
-        with session_factory.begin() as session:
-            reset_password(session, username, prompt_for_password())
-    except AccountError as error:
-        raise SystemExit(str(error)) from error
+    with begin_transaction() as session:
+        reset_password(session, username, prompt_for_password())
+        record_command_action(session, "reset-password", "password_reset", username=username)
     typer.echo(f"Changed the password of {username}.")
 
 
 @cli.command("finish-restore")
 def finish_database_restore() -> None:
     """Run after restoring a backup and before starting the server."""
-    with create_session_factory(load_settings_of_migrated_database().database_url).begin() as session:
+    with begin_transaction() as session:
         finish_restore(session)
+        record_command_action(session, "finish-restore", "restore_finished")
     typer.echo("Restore finished. At its next sync, each device offers the values that the backup lacks.")

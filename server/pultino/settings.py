@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Literal
 from zoneinfo import ZoneInfo
 
-from pydantic import EmailStr, Field, SecretStr, field_validator
+from pydantic import EmailStr, Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -51,7 +51,7 @@ class Settings(BaseSettings):
 
     @field_validator("public_url")
     @classmethod
-    def require_https_url(cls, public_url: str) -> str:
-        if not public_url.startswith("https://"):
+    def normalize_public_url(cls, public_url: str) -> str:
+        if not public_url.strip().lower().startswith("https://"):
             raise ValueError(f"must start with https://, got {public_url!r}")
-        return public_url.rstrip("/")
+        return str(HttpUrl(public_url)).rstrip("/")

@@ -8,6 +8,7 @@ from pultino.admin.models import ActionKind, AdminAction, Administrator
 DESCRIPTION_BY_KIND: dict[ActionKind, str | tuple[str, str]] = {
     "signed_in": mark_message("Signed in."),
     "password_changed": mark_message("Password changed. All other sessions have ended."),
+    "password_reset": mark_message("Password of “%(username)s” reset."),
     "account_changed": mark_message("Name and email address saved."),
     "administrator_added": mark_message("Administrator %(name)s added."),
     "administrator_removed": mark_message("Administrator %(name)s removed."),
@@ -54,6 +55,7 @@ DESCRIPTION_BY_KIND: dict[ActionKind, str | tuple[str, str]] = {
     "absence_total_confirmed": mark_message("Absence total of %(student)s confirmed."),
     "absence_total_resent": mark_message("Absence hours of %(student)s queued to be sent again."),
     "licence_saved": mark_message("Licence %(number)s saved."),
+    "restore_finished": mark_message("Backup restored."),
 }
 
 
@@ -64,6 +66,11 @@ def record_action(session: Session, author: Administrator, kind: ActionKind, **p
     )
     session.add(action)
     return action
+
+
+def record_command_action(session: Session, command_name: str, kind: ActionKind, **parameters: str) -> None:
+    """The pultino command has no signed-in administrator, so it is logged as the author itself."""
+    session.add(AdminAction(author_name="pultino", author_username=command_name, kind=kind, parameters=parameters))
 
 
 def translate_description(kind: ActionKind, count: int) -> str:

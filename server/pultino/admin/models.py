@@ -9,6 +9,7 @@ from pultino.database import Base, CreationTime, JsonObject, SortableName
 ActionKind = Literal[
     "signed_in",
     "password_changed",
+    "password_reset",
     "account_changed",
     "administrator_added",
     "administrator_removed",
@@ -48,6 +49,7 @@ ActionKind = Literal[
     "absence_total_confirmed",
     "absence_total_resent",
     "licence_saved",
+    "restore_finished",
 ]
 
 

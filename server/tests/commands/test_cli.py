@@ -2,10 +2,12 @@ import pytest
 from sqlalchemy import make_url, select
 from typer.testing import CliRunner
 
-from pultino.admin.models import Administrator
+from pultino.admin.action_log import describe_action
+from pultino.admin.models import AdminAction, Administrator
 from pultino.cli import cli
 from pultino.migrations import is_database_current
 from pultino.school.models import School
+from pultino.settings import Settings
 from pultino_dev.databases import create_missing_database, drop_database
 from tests.support.processes import create_environment, find_free_port
 
@@ -46,6 +48,16 @@ def test_command_refuses_an_http_public_url(run_command):
     assert "must start with https://" in run_command("serve", PUBLIC_URL="http://school.example").output
 
 
+def test_command_refuses_a_public_url_without_a_host(run_command):
+    assert "PUBLIC_URL: Input should be a valid URL" in run_command("migrate", PUBLIC_URL="https://").output
+
+
+def test_public_url_is_accepted_as_people_type_it(settings):
+    values = settings.model_dump() | {"public_url": " HTTPS://Pultino.School.example/grades/ "}
+
+    assert Settings(**values).public_url == "https://pultino.school.example/grades"
+
+
 def test_command_names_an_unreachable_database(run_command):
     result = run_command("migrate", DATABASE_URL=f"postgresql://127.0.0.1:{find_free_port()}/pultino")
 
@@ -75,6 +87,16 @@ def test_create_admin_refuses_a_short_password(run_command):
     assert "12" in result.output
 
 
+@pytest.mark.parametrize(
+    ("name", "email", "expected_output"),
+    [(" ", "", "display_name: Fill in this field."), ("Karin", "sommer@", "email: Enter a valid email address.")],
+)
+def test_create_admin_names_an_invalid_option(run_command, name, email, expected_output):
+    result = run_command("create-admin", "sommer", "--name", name, "--email", email)
+
+    assert (result.exit_code, result.output.strip()) == (1, expected_output)
+
+
 def test_reset_password_replaces_the_hash(run_command, session):
     run_command("create-admin", "sommer", "--name", "Karin Sommer", prompt_input=PASSWORD_INPUT)
     previous_hash = session.scalar(select(Administrator.password_hash))
@@ -97,3 +119,16 @@ def test_finish_restore_changes_the_server_epoch(run_command, session):
     run_command("finish-restore")
 
     assert session.scalar(select(School.server_epoch)) != previous_epoch
+
+
+def test_commands_are_in_the_action_log(run_command, session):
+    run_command("create-admin", "sommer", "--name", "Karin Sommer", prompt_input=PASSWORD_INPUT)
+    run_command("reset-password", "sommer", prompt_input=PASSWORD_INPUT)
+    run_command("finish-restore")
+
+    actions = session.scalars(select(AdminAction).order_by(AdminAction.id))
+    assert [(action.author_username, describe_action(action)) for action in actions] == [
+        ("create-admin", "Administrator Karin Sommer added."),
+        ("reset-password", "Password of “sommer” reset."),
+        ("finish-restore", "Backup restored."),
+    ]
