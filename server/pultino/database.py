@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated, Any, Literal
 
 from pydantic_core import from_json
-from sqlalchemy import BigInteger, DateTime, MetaData, Text, create_engine, func
+from sqlalchemy import BigInteger, DateTime, MetaData, Text, create_engine, func, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
@@ -51,3 +51,8 @@ def create_session_factory(database_url: str) -> sessionmaker[Session]:
         json_deserializer=from_json,
     )
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def get_libpq_url(database_url: str) -> str:
+    """Return database_url without SQLAlchemy's driver suffix, which psycopg does not accept."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)

@@ -11,13 +11,13 @@ from sqlalchemy import ClauseElement, MetaData, delete, make_url, select, text, 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from pultino.database import get_libpq_url
 from pultino.migrations import load_metadata, migrate_database
 
 
 def connect_to_cluster(database_url: str) -> psycopg.Connection:
-    maintenance_url = make_url(database_url).set(drivername="postgresql", database="postgres")
     try:
-        return psycopg.connect(maintenance_url.render_as_string(hide_password=False), autocommit=True)
+        return psycopg.connect(get_libpq_url(database_url), dbname="postgres", autocommit=True)
     except psycopg.OperationalError as error:
         cause = str(error).splitlines()[0]
         raise SystemExit(f"Cannot connect to PostgreSQL. Start it, or set DATABASE_URL in .env.\n{cause}") from error

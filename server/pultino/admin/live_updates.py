@@ -8,10 +8,10 @@ import psycopg
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from fastapi.concurrency import run_in_threadpool
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import make_url
 
 from pultino.admin.security import is_same_origin
 from pultino.admin.sessions import find_admin_session
+from pultino.database import get_libpq_url
 from pultino.dependencies import AppSettings
 from pultino.live_updates import NOTIFICATION_CHANNEL
 
@@ -47,7 +47,7 @@ async def cancel_on_disconnect(websocket: WebSocket, cancel_scope: anyio.CancelS
 async def stream_topics(websocket: WebSocket, settings: AppSettings) -> None:
     if not is_same_origin(websocket) or not await run_in_threadpool(has_valid_session, websocket):
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION)
-    libpq_url = make_url(settings.database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+    libpq_url = get_libpq_url(settings.database_url)
     async with await psycopg.AsyncConnection.connect(libpq_url, autocommit=True) as connection:
         await connection.execute(SQL("LISTEN {}").format(Identifier(NOTIFICATION_CHANNEL)))
         await websocket.accept()

@@ -1,6 +1,3 @@
-from contextlib import ExitStack
-
-import httpx2
 import pytest
 from sqlalchemy import text
 from starlette.websockets import WebSocketDisconnect
@@ -11,35 +8,20 @@ from pultino.devices.service import issue_pairing_code
 from pultino.live_updates import notify_admin_pages
 from tests.support.builders import create_licence
 from tests.support.device_client import build_pair_request
-from tests.support.processes import (
-    PULTINO_COMMAND,
-    WAIT_TIMEOUT_SECONDS,
-    create_environment,
-    find_free_port,
-    run_process,
-    wait_until,
-)
+from tests.support.processes import WAIT_TIMEOUT_SECONDS, wait_until
+from tests.support.server_process import PROXY_HEADERS, run_serve_command
 
 SOCKET_URL = "wss://testserver/admin/live"
-PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
 
 
 @pytest.fixture
-def start_server(settings):
-    with ExitStack() as processes:
-
-        def start_process():
-            port = find_free_port()
-            arguments = [PULTINO_COMMAND, "serve", "--port", str(port)]
-            processes.enter_context(run_process(arguments, port, env=create_environment(settings)))
-            return f"127.0.0.1:{port}"
-
-        yield start_process
-
-
-def open_socket(address, admin_client):
+def open_socket(settings, admin_client):
+    """Return a function that connects to a `pultino serve` process with the administrator's session."""
     headers = PROXY_HEADERS | {"Cookie": f"{SESSION_COOKIE}={admin_client.client.cookies[SESSION_COOKIE]}"}
-    return connect(f"ws://{address}/admin/live", origin=f"https://{address}", additional_headers=headers, proxy=None)
+    with run_serve_command(settings) as process_client:
+        address = process_client.base_url.netloc.decode()
+        options = {"origin": f"https://{address}", "additional_headers": headers, "proxy": None}
+        yield lambda: connect(f"ws://{address}/admin/live", **options)
 
 
 def count_listeners(session_factory):
@@ -67,25 +49,19 @@ def test_socket_sends_nothing_after_logout(session, settings, client, admin_clie
             socket.receive_text()
 
 
-def test_pairing_in_one_process_reaches_the_socket_of_another(session, admin_client, start_server, teacher):
+def test_pairing_in_one_process_reaches_the_socket_of_another(session, settings, open_socket, teacher):
     pairing_code = issue_pairing_code(session, teacher.id).code
     create_licence(session)
-    socket_address, api_address = start_server(), start_server()
 
-    with open_socket(socket_address, admin_client) as socket:
+    with run_serve_command(settings) as api_client, open_socket() as socket:
         assert socket.recv(WAIT_TIMEOUT_SECONDS) == "subscribed"
-        httpx2.post(
-            f"http://{api_address}/devices/pair",
-            json=build_pair_request(pairing_code),
-            headers=PROXY_HEADERS,
-            timeout=WAIT_TIMEOUT_SECONDS,
-        ).raise_for_status()
+        api_client.post("/devices/pair", json=build_pair_request(pairing_code)).raise_for_status()
 
         assert socket.recv(WAIT_TIMEOUT_SECONDS) == "devices"
 
 
-def test_closing_the_page_closes_its_database_connection(session_factory, admin_client, start_server):
-    with open_socket(start_server(), admin_client) as socket:
+def test_closing_the_page_closes_its_database_connection(session_factory, open_socket):
+    with open_socket() as socket:
         socket.recv(WAIT_TIMEOUT_SECONDS)
         assert count_listeners(session_factory) == 1
 

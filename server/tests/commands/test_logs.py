@@ -1,13 +1,13 @@
 import json
 import logging
 
-import httpx2
 import pytest
 from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from pultino.logs import JsonFormatter
-from tests.support.processes import PULTINO_COMMAND, create_environment, find_free_port, run_process, wait_until
+from tests.support.processes import wait_until
+from tests.support.server_process import run_serve_command
 
 
 @pytest.fixture
@@ -27,14 +27,9 @@ def test_database_error_is_logged_with_its_sqlstate(database_error_entry):
 
 
 def test_served_request_is_logged_as_json_without_student_id_or_query(settings, tmp_path):
-    port = find_free_port()
     log_path = tmp_path / "server.log"
-    arguments = [PULTINO_COMMAND, "serve", "--port", str(port)]
-    with (
-        log_path.open("w") as log_file,
-        run_process(arguments, port, env=create_environment(settings), stdout=log_file),
-    ):
-        httpx2.get(f"http://127.0.0.1:{port}/admin/students/4711?search=Keller", timeout=30)
+    with log_path.open("w") as log_file, run_serve_command(settings, stdout=log_file) as client:
+        client.get("/admin/students/4711?search=Keller", follow_redirects=False)
         wait_until(lambda: "uvicorn.access" in log_path.read_text(), "the server logged the request")
 
     entries = [json.loads(line) for line in log_path.read_text().splitlines()]

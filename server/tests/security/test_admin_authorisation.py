@@ -9,10 +9,10 @@ from fastapi import WebSocketDisconnect
 from fastapi.routing import iter_route_contexts
 from sqlalchemy import update
 
-from pultino.admin.accounts import create_administrator
 from pultino.admin.app import create_admin_app
 from pultino.admin.models import AdminSession
 from pultino.admin.sessions import IDLE_TIMEOUT, SESSION_COOKIE
+from tests.support.admin_client import sign_in_new_administrator
 from tests.support.builders import DEVICE_SECRET
 from tests.support.device_client import create_session_headers
 
@@ -24,11 +24,7 @@ PROTECTED_ROUTES = [route for route in ROUTES if route.path not in PUBLIC_PATHS]
 
 @pytest.fixture
 def administrator_client(client, session):
-    credentials = {"username": "admin", "password": "a long test password"}
-    create_administrator(session, display_name="Admin", **credentials)
-    session.commit()
-    client.post("/admin/login", data=credentials, follow_redirects=False)
-    return client
+    return sign_in_new_administrator(client, session).client
 
 
 @pytest.fixture(params=["anonymous", "teacher", "teacher's token as cookie", "expired session"])

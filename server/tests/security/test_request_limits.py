@@ -7,13 +7,16 @@ from itertools import repeat
 
 import pytest
 
-from pultino.admin.accounts import create_administrator
 from pultino.admin.course_columns import MAX_COLUMN_COUNT
 from pultino.photos.images import MAX_PHOTO_BYTES
 from pultino.schemas import MAX_BODY_BYTES
 from pultino.sync.schemas import MAX_CHANGES_PER_UPLOAD
 from pultino.sync.upload.batch import MAX_PLANS_PER_TEACHER
-from tests.support.admin_client import ADMIN_PASSWORD, ADMIN_USERNAME, AdminClient, get_field_errors, get_text
+from tests.support.admin_client import (
+    get_field_errors,
+    get_text,
+    sign_in_new_administrator,
+)
 from tests.support.changes import build_new_absence_change, build_new_plan_change
 from tests.support.device_client import JSON_HEADERS, get_error
 from tests.support.images import JPEG_PHOTO
@@ -38,11 +41,7 @@ def client(database_url, tmp_path_factory):
 
 @pytest.fixture
 def admin_client(client, session):
-    create_administrator(session, ADMIN_USERNAME, ADMIN_PASSWORD, "Karin Sommer")
-    session.commit()
-    signed_in_client = AdminClient(client)
-    signed_in_client.sign_in(follow_redirects=False)
-    return signed_in_client
+    return sign_in_new_administrator(client, session)
 
 
 @pytest.fixture

@@ -2,6 +2,8 @@
 
 from bs4 import BeautifulSoup
 
+from pultino.admin.accounts import create_administrator
+
 ADMIN_USERNAME = "sommer"
 ADMIN_PASSWORD = " correct horse battery "
 
@@ -69,3 +71,11 @@ class AdminClient:
             defaults = {"title": "Test 1", "weight_percent": 50, "position": position, "state": "shown"}
             form_fields.update({f"{name}-{key}": value for name, value in (defaults | fields).items()})
         return self.submit_form(path, row=list(fields_by_key), **form_fields)
+
+
+def sign_in_new_administrator(client, session):
+    create_administrator(session, ADMIN_USERNAME, ADMIN_PASSWORD, "Karin Sommer")
+    session.commit()
+    admin_client = AdminClient(client)
+    admin_client.sign_in(follow_redirects=False)
+    return admin_client

@@ -2,34 +2,20 @@
 
 import os
 from contextlib import closing, contextmanager
-from uuid import uuid4
 
 import psycopg
-from sqlalchemy import NullPool, create_engine, event, make_url, text
+from sqlalchemy import event, text
 
-from pultino.database import Base, create_session_factory
+from pultino.database import Base, create_session_factory, get_libpq_url
 from pultino.live_updates import NOTIFICATION_CHANNEL
-from pultino.migrations import migrate_database
 from pultino.school.models import SCHOOL_ID
+from pultino_dev import databases
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/pultino"
 
 
-@contextmanager
 def create_temporary_database():
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
-    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
-    name = f"pultino_test_{uuid4().hex}"
-    engine = create_engine(server_url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool)
-    with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
-    try:
-        database_url = server_url.set(database=name).render_as_string(hide_password=False)
-        migrate_database(database_url)
-        yield database_url
-    finally:
-        with engine.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+    return databases.create_temporary_database(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
 
 
 def reset_database(session_factory):
@@ -78,8 +64,7 @@ def record_statements(session_factory):
 @contextmanager
 def listen_for_topics(database_url):
     """Yield an iterator over the topics of the live updates that are committed from now on."""
-    libpq_url = make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
-    with psycopg.connect(libpq_url, autocommit=True) as connection:
+    with psycopg.connect(get_libpq_url(database_url), autocommit=True) as connection:
         connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
         with closing(connection.notifies(timeout=30)) as notifications:
             yield (notification.payload for notification in notifications)
