@@ -1,6 +1,5 @@
 import { cloneJson, findRecord, listRecords, writeRecord } from "./records";
 import { normalisePairingCode } from "./routes/devices";
-import { createShare } from "./routes/shares";
 import { findById, findCurrentTerm } from "./scope";
 
 const RESTORE_VERSION_OFFSET = 1_000_000;
@@ -67,7 +66,6 @@ export function createRecordControls(school) {
     writeRecord: (write) => writeRecord(school, write).version,
     readPayload: (entity, recordId) => findRecord(school, entity, recordId)?.payload ?? null,
     listRecords: (entity) => listRecords(school, entity),
-    offerShare: (offer) => createShare(school, offer).id,
 
     /** Returns {value, numericValue}, or null for a blank cell. */
     readGrade(entity, recordId) {

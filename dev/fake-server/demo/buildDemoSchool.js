@@ -20,7 +20,7 @@ export const DEMO_PLAN_IDS = {
   groupTables: "00000000-0000-4000-8000-000000000002",
   examHall: "00000000-0000-4000-8000-000000000003",
 };
-export const DEMO_SHARE_ID = "00000000-0000-4000-8000-000000000004";
+const DEMO_SHARE_ID = "00000000-0000-4000-8000-000000000004";
 
 function createCourse(random, students, levels, { classLabel, columns = [], reportFillRate = 0, ...course }) {
   const studentIds = students.filter((student) => student.classLabel === classLabel).map(({ id }) => id);

@@ -18,17 +18,12 @@ LOOPBACK_HOSTS = ["localhost", "127.0.0.1"]
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 HOP_BY_HOP_HEADERS = {"connection", "date", "host", "server", "strict-transport-security", "transfer-encoding"}
 WEBSOCKET_HEADERS = {"cookie", "origin"}
-# Safari stores no Secure cookie over plain HTTP, even for localhost, and the __Host- prefix requires that attribute.
-SECURE_COOKIE_PREFIX = "__Host-"
-PLAIN_COOKIE_PREFIX = "proxied-"
 
 
 def get_upstream_headers(connection: HTTPConnection, api_url: str) -> dict[str, str]:
     headers = {name: value for name, value in connection.headers.items() if name not in HOP_BY_HOP_HEADERS}
     if headers.get("origin") == f"http://{connection.headers['host']}":
         headers["origin"] = api_url
-    if "cookie" in headers:
-        headers["cookie"] = headers["cookie"].replace(PLAIN_COOKIE_PREFIX, SECURE_COOKIE_PREFIX)
     return headers
 
 
@@ -36,8 +31,8 @@ def create_browser_response(upstream: httpx2.Response, body: bytes) -> Response:
     response = Response(body, upstream.status_code)
     for name, value in upstream.headers.multi_items():
         if name == "set-cookie":
-            plain_cookie = re.sub(r"(?i);\s*secure\b", "", value).replace(SECURE_COOKIE_PREFIX, PLAIN_COOKIE_PREFIX)
-            response.headers.append(name, plain_cookie)
+            # Safari stores no Secure cookie over plain HTTP, even for localhost.
+            response.headers.append(name, re.sub(r"(?i);\s*secure\b", "", value))
         elif name not in HOP_BY_HOP_HEADERS:
             response.headers[name] = value
     return response

@@ -25,7 +25,7 @@ class ListFilters(BaseModel):
     page: int = Field(default=1, ge=1)
 
     @property
-    def is_narrowed(self) -> bool:
+    def is_filtered(self) -> bool:
         """Whether an empty list may be the result of the search or a filter."""
         return bool(self.model_dump(exclude={"page", "term"}, exclude_defaults=True))
 

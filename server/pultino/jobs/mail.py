@@ -17,15 +17,14 @@ mail_templates = Environment(loader=PackageLoader("pultino.jobs"), undefined=Str
 
 def queue_mail(
     session: Session, settings: Settings, recipient: str | None, template_name: str, **values: object
-) -> bool:
-    """Return False, and queue nothing, if recipient is empty or no SMTP server is configured."""
+) -> None:
+    """Queue nothing if recipient is empty or no SMTP server is configured."""
     if not recipient or not settings.is_mail_configured:
-        return False
+        return
     template = mail_templates.get_template(f"{settings.mail_language}/{template_name}.txt")
     # A template's first line is its subject. It takes no values, because a line break in one would split the header.
     subject, body = template.render(public_url=settings.public_url, **values).split("\n\n", maxsplit=1)
     session.add(OutgoingMail(recipient=recipient.strip(), subject=subject, encrypted_body=encrypt_text(settings, body)))
-    return True
 
 
 def queue_device_waiting_mail(session: Session, settings: Settings, teacher_name: str, device_name: str) -> None:
@@ -33,13 +32,11 @@ def queue_device_waiting_mail(session: Session, settings: Settings, teacher_name
         queue_mail(session, settings, email, "device_waiting", teacher_name=teacher_name, device_name=device_name)
 
 
-def queue_pairing_code_mail(session: Session, settings: Settings, teacher: Teacher, pairing_code: str) -> bool:
-    return queue_mail(session, settings, teacher.email, "pairing_code", teacher=teacher, pairing_code=pairing_code)
+def queue_pairing_code_mail(session: Session, settings: Settings, teacher: Teacher, pairing_code: str) -> None:
+    queue_mail(session, settings, teacher.email, "pairing_code", teacher=teacher, pairing_code=pairing_code)
 
 
 def queue_reminder_mail(
     session: Session, settings: Settings, teacher: Teacher, missing_count_by_course_name: Mapping[str, int]
-) -> bool:
-    return queue_mail(
-        session, settings, teacher.email, "missing_grades", teacher=teacher, counts=missing_count_by_course_name
-    )
+) -> None:
+    queue_mail(session, settings, teacher.email, "missing_grades", teacher=teacher, counts=missing_count_by_course_name)

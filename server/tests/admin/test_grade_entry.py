@@ -20,7 +20,9 @@ def test_switch_decides_on_uploaded_report_grades(
     assert device_client.upload_change(build_report_grade_change(course, student, "2"))["status"] == expected_status
 
 
-def test_teacher_is_listed_with_only_the_courses_that_have_gaps(session, admin_client, term, teacher, course, student):
+def test_teacher_is_listed_with_only_the_courses_that_lack_grades(
+    session, admin_client, term, teacher, course, student
+):
     builders.create_report_grade(session, course, student, "2")
     builders.create_course(session, term, [teacher], [student, builders.create_student(session)], name="Physics 9b")
 
@@ -51,7 +53,9 @@ def test_student_who_left_the_course_is_not_missing(session, admin_client, cours
 
 
 @pytest.mark.usefixtures("course")
-def test_reminder_goes_only_to_teachers_with_gaps(session, settings, admin_client, job_queue, teacher, colleague):
+def test_reminder_goes_only_to_teachers_with_missing_grades(
+    session, settings, admin_client, job_queue, teacher, colleague
+):
     builders.update_row(session, teacher, email="berg@school.example")
     builders.update_row(session, colleague, email="vogel@school.example")
 

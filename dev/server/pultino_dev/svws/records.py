@@ -43,12 +43,12 @@ def parse_timestamp(text: str) -> datetime:
     seconds, _, fraction = text.partition(".")
     if len(fraction) > 3:
         raise ValueError(f"timestamp {text!r} has more than 3 fractional digits")
-    moment = datetime.strptime(seconds, "%Y-%m-%d %H:%M:%S").replace(tzinfo=SVWS_TIME_ZONE)
-    return moment + timedelta(milliseconds=int(fraction.ljust(3, "0")))
+    timestamp = datetime.strptime(seconds, "%Y-%m-%d %H:%M:%S").replace(tzinfo=SVWS_TIME_ZONE)
+    return timestamp + timedelta(milliseconds=int(fraction.ljust(3, "0")))
 
 
-def format_timestamp(moment: datetime) -> str:
-    return moment.astimezone(SVWS_TIME_ZONE).replace(tzinfo=None).isoformat(sep=" ", timespec="milliseconds")
+def format_timestamp(timestamp: datetime) -> str:
+    return timestamp.astimezone(SVWS_TIME_ZONE).replace(tzinfo=None).isoformat(sep=" ", timespec="milliseconds")
 
 
 def iterate_records(students: list[JsonObject]) -> Iterator[tuple[RecordKind, JsonObject]]:

@@ -7,7 +7,7 @@ from pultino.admin.forms import SwitchValue
 from pultino.admin.labels import get_half_label
 from pultino.admin.listing import TermFilters, slice_page
 from pultino.admin.mailing import filter_mail_recipients
-from pultino.admin.queries.report_grades import list_course_progress, list_teachers_with_gaps
+from pultino.admin.queries.report_grades import list_course_progress, list_incomplete_progress
 from pultino.admin.queries.terms import list_terms, resolve_term_id
 from pultino.jobs.mail import queue_reminder_mail
 from pultino.roster.models import Term
@@ -21,7 +21,7 @@ def show_grade_entry(context: AdminContext, filters: Annotated[TermFilters, Quer
     filters.term = resolve_term_id(context.session, filters.term)
     terms = [term for term in list_terms(context.session) if term.is_offered or term.id == filters.term]
     courses_by_term_id = {term.id: list_course_progress(context.session, term.id) for term in terms}
-    teachers = list_teachers_with_gaps(context.session, courses_by_term_id.get(filters.term, []), filters.search)
+    teachers = list_incomplete_progress(context.session, courses_by_term_id.get(filters.term, []), filters.search)
     return context.render_page(
         "grade_entry",
         terms=terms,
@@ -49,7 +49,7 @@ def send_reminders(context: AdminContext, filters: Annotated[TermFilters, Query(
     courses = list_course_progress(context.session, resolve_term_id(context.session, filters.term))
     counts_by_teacher = {
         progress.teacher: progress.missing_count_by_course_name
-        for progress in list_teachers_with_gaps(context.session, courses, filters.search)
+        for progress in list_incomplete_progress(context.session, courses, filters.search)
     }
     recipients = filter_mail_recipients(context.settings, counts_by_teacher)
     for teacher in recipients:
