@@ -15,7 +15,6 @@ from pultino.admin.errors import FormError
 from pultino.admin.forms import parse_form
 from pultino.database import create_session_factory
 from pultino.garbage_collection import tune_garbage_collector
-from pultino.jobs.celery_app import create_celery_app
 from pultino.logs import LOG_CONFIG
 from pultino.migrations import migrate_database
 from pultino.startup import is_migration_needed, load_settings, load_settings_of_migrated_database
@@ -54,6 +53,15 @@ def begin_transaction() -> Iterator[Session]:
         raise SystemExit(str(error)) from error
 
 
+def start_celery(*arguments: str) -> None:
+    # The jobs' modules would add 6 MB to each web server process.
+    from pultino.jobs.celery_app import create_celery_app
+
+    celery_app = create_celery_app(load_settings_of_migrated_database())
+    tune_garbage_collector()
+    celery_app.start(["--quiet", *arguments])
+
+
 @cli.command("migrate")
 def run_migrations() -> None:
     """Create or upgrade the database schema."""
@@ -89,15 +97,13 @@ def run_web_server(
 @cli.command("worker")
 def run_worker() -> None:
     """Run the background jobs: exchange with the school system, mail and log retention."""
-    celery_app = create_celery_app(load_settings_of_migrated_database())
-    tune_garbage_collector()
-    celery_app.start(["--quiet", "worker", f"--concurrency={WORKER_PROCESS_COUNT}", "--without-mingle"])
+    start_celery("worker", f"--concurrency={WORKER_PROCESS_COUNT}", "--without-mingle")
 
 
 @cli.command("scheduler")
 def run_scheduler() -> None:
     """Start the background jobs on their schedule. Run one scheduler per school."""
-    create_celery_app(load_settings_of_migrated_database()).start(["--quiet", "beat"])
+    start_celery("beat")
 
 
 @cli.command("create-admin")

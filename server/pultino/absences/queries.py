@@ -1,12 +1,8 @@
 """Absences as devices receive them: complete inside the teacher's scope, and as date and hours outside it."""
 
-from collections.abc import Collection
-
-from sqlalchemy.orm import Session
-
 from pultino.absences.models import Absence
 from pultino.absences.schemas import AbsenceSchema, ColleagueAbsenceSchema
-from pultino.queries import TERM_ID, AnySelect, fetch_schemas, select_columns
+from pultino.queries import TERM_ID, AnySelect, select_columns
 from pultino.roster.models import Course, Enrollment
 from pultino.roster.scope import IS_CLASS_TEACHER_COURSE, SELECT_ENROLLED_STUDENT_IDS, match_enrollments
 from pultino.sync.queries import select_versioned_records
@@ -33,15 +29,3 @@ SELECT_ABSENCES = limit_to_term(
 SELECT_COLLEAGUE_ABSENCES = limit_to_term(
     select_columns(Absence, ColleagueAbsenceSchema.model_fields).where(~IS_OWN_ABSENCE)
 )
-
-
-def list_absences(session: Session, term_id: str | None, course_ids: Collection[str]) -> list[AbsenceSchema]:
-    return fetch_schemas(session, AbsenceSchema, SELECT_ABSENCES, term_id=term_id, course_ids=course_ids)
-
-
-def list_colleague_absences(
-    session: Session, term_id: str | None, course_ids: Collection[str]
-) -> list[ColleagueAbsenceSchema]:
-    return fetch_schemas(
-        session, ColleagueAbsenceSchema, SELECT_COLLEAGUE_ABSENCES, term_id=term_id, course_ids=course_ids
-    )

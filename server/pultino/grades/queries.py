@@ -1,13 +1,10 @@
 """Columns and grades as devices receive them."""
 
-from collections.abc import Collection
-
 from sqlalchemy import any_, select
-from sqlalchemy.orm import Session
 
 from pultino.grades.models import PartialColumn, PartialGrade, ReportGrade
-from pultino.grades.schemas import ColumnSchema, PartialGradeSchema, ReportGradeSchema
-from pultino.queries import COURSE_IDS, fetch_schemas, match_subquery, select_json_array
+from pultino.grades.schemas import PartialGradeSchema, ReportGradeSchema
+from pultino.queries import COURSE_IDS, match_subquery
 from pultino.roster.scope import match_enrollments
 from pultino.sync.queries import select_versioned_records
 
@@ -20,26 +17,11 @@ SELECT_COLUMNS = (
     .add_columns(PartialColumn.order, (PartialColumn.source == "school_system").label("is_transferable"))
     .order_by(PartialColumn.course_id, PartialColumn.order, PartialColumn.id)
 )
-SELECT_PARTIAL_GRADES_JSON = select_json_array(
-    select_versioned_records(PartialGrade, PartialGradeSchema.model_fields).where(
-        match_enrollments(PartialGrade), match_subquery(PartialGrade.column_id, SELECT_VISIBLE_COLUMN_IDS)
-    )
+SELECT_PARTIAL_GRADES = select_versioned_records(PartialGrade, PartialGradeSchema.model_fields).where(
+    match_enrollments(PartialGrade), match_subquery(PartialGrade.column_id, SELECT_VISIBLE_COLUMN_IDS)
 )
 SELECT_REPORT_GRADES = (
     select_versioned_records(ReportGrade, ReportGradeSchema.model_fields)
     .where(match_enrollments(ReportGrade))
     .order_by(ReportGrade.course_id, ReportGrade.student_id)
 )
-
-
-def list_columns(session: Session, course_ids: Collection[str]) -> list[ColumnSchema]:
-    return fetch_schemas(session, ColumnSchema, SELECT_COLUMNS, course_ids=course_ids)
-
-
-def fetch_partial_grades_json(session: Session, course_ids: Collection[str]) -> str:
-    """Return a JSON array of PartialGradeSchema. PostgreSQL encodes thousands of rows much faster than Python."""
-    return session.execute(SELECT_PARTIAL_GRADES_JSON, {"course_ids": course_ids}).scalar_one()
-
-
-def list_report_grades(session: Session, course_ids: Collection[str]) -> list[ReportGradeSchema]:
-    return fetch_schemas(session, ReportGradeSchema, SELECT_REPORT_GRADES, course_ids=course_ids)

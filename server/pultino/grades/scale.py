@@ -1,6 +1,7 @@
 """The values of the two grade scales, and their numbers in integer hundredths."""
 
 from decimal import Decimal
+from functools import lru_cache
 
 from pultino.roster.models import GradeScale
 
@@ -42,6 +43,7 @@ def is_special_code(value: str, grade_scale: GradeScale) -> bool:
     return value not in HUNDREDTHS_BY_VALUE[grade_scale]
 
 
+@lru_cache
 def get_numeric_value(value: str, grade_scale: GradeScale) -> Decimal | None:
     """Return 2.33 for "2-", and None for a special code."""
     if is_special_code(value, grade_scale):

@@ -38,7 +38,7 @@ class ContactSchema(ApiModel):
     value: str
 
 
-# A download has hundreds of students and enrollments, and a dictionary is much cheaper to create than a model.
+# A download has hundreds of students, and a dictionary is much cheaper to create than a model.
 class StudentSchema(TypedDict):
     """A field that the school does not expose, or that has no value, is absent."""
 
@@ -51,6 +51,6 @@ class StudentSchema(TypedDict):
     contacts: NotRequired[list[ContactSchema]]
 
 
-class EnrollmentSchema(TypedDict):
+class EnrollmentSchema(ApiModel):
     course_id: str
     student_id: str

@@ -4,11 +4,12 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from operator import itemgetter
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, update
 from sqlalchemy.orm import Session
 
 from pultino.bulk import Rows, bind_rows, get_table, match_given_rows, upsert_rows
 from pultino.database import Base
+from pultino.queries import fetch_rows, select_columns
 
 
 @dataclass(frozen=True)
@@ -45,7 +46,7 @@ def find_row_changes(
     key_names = table.primary_key.columns.keys()
     compared_names = [*key_names, *imported_table.updated_columns]
     get_key, get_compared_values = itemgetter(*key_names), itemgetter(*compared_names)
-    stored_rows = session.execute(select(*(table.c[name] for name in compared_names)).where(*scope)).mappings().all()
+    stored_rows = fetch_rows(session, select_columns(imported_table.model, compared_names).where(*scope))
     stored_values = set(map(get_compared_values, stored_rows))
     imported_keys = set(map(get_key, rows))
     return RowChanges(

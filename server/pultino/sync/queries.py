@@ -1,12 +1,10 @@
 """Queries on versions and late conflicts."""
 
-from collections.abc import Collection, Iterable
-
-from sqlalchemy.orm import Session
+from collections.abc import Iterable
 
 from pultino.bulk import get_table
 from pultino.database import Base
-from pultino.queries import TEACHER_ID, AnySelect, fetch_schemas, select_columns
+from pultino.queries import TEACHER_ID, AnySelect, select_columns
 from pultino.roster.models import Teacher
 from pultino.roster.scope import match_enrollments
 from pultino.sync.models import LateConflict
@@ -28,9 +26,3 @@ SELECT_LATE_CONFLICTS = (
     .where(LateConflict.teacher_id == TEACHER_ID, match_enrollments(LateConflict))
     .order_by(LateConflict.created_at, LateConflict.id)
 )
-
-
-def list_late_conflicts(session: Session, teacher_id: str, course_ids: Collection[str]) -> list[LateConflictSchema]:
-    return fetch_schemas(
-        session, LateConflictSchema, SELECT_LATE_CONFLICTS, teacher_id=teacher_id, course_ids=course_ids
-    )

@@ -19,6 +19,7 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 @router.post(
     "/changes",
+    response_model=UploadResponse,
     responses={
         status.HTTP_423_LOCKED: {
             "model": UploadResponse,
@@ -29,22 +30,21 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 )
 def upload_changes(
     request: UploadRequest,
-    response: Response,
     caller: AuthorisedCaller,
     session: DatabaseSession,
     integrations: AppIntegrations,
     background_tasks: BackgroundTasks,
-) -> UploadResponse:
+) -> Response:
     """Returns one result per change, in order. A replayed change gets its first result."""
     results = process_upload(session, caller, request.changes)
-    if any(result["code"] == "term_locked" for result in results):
-        response.status_code = status.HTTP_423_LOCKED
     if any(
         result["status"] == "applied" and change.entity in EXCHANGED_ENTITIES
         for change, result in zip(request.changes, results, strict=True)
     ):
         background_tasks.add_task(integrations.job_queue.request_reconciliation)
-    return UploadResponse(results=results)
+    is_term_locked = any(result["code"] == "term_locked" for result in results)
+    status_code = status.HTTP_423_LOCKED if is_term_locked else status.HTTP_200_OK
+    return Response(UploadResponse(results=results).model_dump_json(), status_code, media_type="application/json")
 
 
 @router.get(

@@ -3,6 +3,7 @@ from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field
+from pydantic.dataclasses import dataclass
 from typing_extensions import TypedDict
 
 from pultino.absences.schemas import AbsenceSchema, ColleagueAbsenceSchema, ExternalAbsenceTotalSchema
@@ -18,7 +19,9 @@ from pultino.warning_notices.schemas import WarningSchema
 MAX_CHANGES_PER_UPLOAD = 500
 
 
-class ChangeSchema(ApiModel):
+# Waiting uploads hold thousands of these, and a class with slots needs a fraction of a model's memory.
+@dataclass(slots=True, kw_only=True, config=ApiModel.model_config)
+class ChangeSchema:
     id: UUID
     entity: Entity
     record_id: StorableText = Field(max_length=201)
@@ -63,7 +66,9 @@ class LateConflictSchema(ApiModel):
     created_at: datetime
 
 
-class Download(ApiModel):
+class DownloadHead(ApiModel):
+    """The fields of a download that Python encodes. PostgreSQL encodes the others."""
+
     server_epoch: UUID
     term_id: str | None = Field(description="Null until the first import from the school system.")
     teacher: TeacherSchema
@@ -71,17 +76,20 @@ class Download(ApiModel):
     exposure: ExposureSchema
     courses: list[CourseSchema]
     students: list[StudentSchema]
+    external_absence_totals: list[ExternalAbsenceTotalSchema]
+    plans: list[PlanSchema]
+    offered_shares: list[OfferedShareSchema]
+    untransferable_record_ids: list[str] = Field(
+        description="Records and empty cells that cannot reach the school system, beyond those of a local column."
+    )
+
+
+class Download(DownloadHead):
     enrollments: list[EnrollmentSchema]
     columns: list[ColumnSchema]
     partial_grades: list[PartialGradeSchema] = Field(description="In no particular order.")
     report_grades: list[ReportGradeSchema]
     absences: list[AbsenceSchema]
     colleague_absences: list[ColleagueAbsenceSchema]
-    external_absence_totals: list[ExternalAbsenceTotalSchema]
     warnings: list[WarningSchema]
-    plans: list[PlanSchema]
-    offered_shares: list[OfferedShareSchema]
     late_conflicts: list[LateConflictSchema]
-    untransferable_record_ids: list[str] = Field(
-        description="Records and empty cells that cannot reach the school system, beyond those of a local column."
-    )

@@ -1,6 +1,8 @@
 import pytest
 from sqlalchemy import text
 
+from pultino.sync.download import SELECT_JSON_LISTS
+from pultino.sync.schemas import Download
 from tests.support import builders
 from tests.support.changes import build_grade_change
 from tests.support.database import listen_to_engine
@@ -9,6 +11,23 @@ from tests.support.device_client import get_error
 
 def list_course_ids(download):
     return [course["id"] for course in download["courses"]]
+
+
+def list_field_names(records):
+    return [set(record) for record in records]
+
+
+def test_lists_that_postgresql_encodes_have_exactly_the_declared_fields(
+    device_client, session, term, course, column, student, teacher, colleague
+):
+    builders.create_student_records(session, course, column, student, teacher)
+    builders.create_absence(session, builders.create_course(session, term, [colleague], [student]), student, colleague)
+
+    download = device_client.download_term()
+
+    expected_download = Download.model_validate(download).model_dump()
+    for name in [*SELECT_JSON_LISTS.selected_columns.keys(), "partialGrades"]:
+        assert list_field_names(download[name]) == list_field_names(expected_download[name]) != []
 
 
 def test_download_has_only_the_assigned_courses(device_client, session, term, teacher, colleague):

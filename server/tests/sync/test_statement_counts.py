@@ -37,7 +37,7 @@ def count_upload_statements(app, device_client):
 def test_grade_upload_has_a_constant_statement_count(count_upload_statements, cells):
     changes = [build_grade_change(column, student, "2") for _, column, student in cells]
 
-    assert count_upload_statements(changes) == 18
+    assert count_upload_statements(changes) == 17
 
 
 def test_replay_only_reads_the_stored_results(count_upload_statements, device_client, cells):
@@ -77,4 +77,4 @@ def test_download_has_a_constant_statement_count(app, device_client, session, te
     with record_statements(app.state.session_factory) as statements:
         device_client.download_term()
 
-    assert len(statements) == 22
+    assert len(statements) == 17

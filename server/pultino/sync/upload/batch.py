@@ -38,10 +38,8 @@ class Batch:
             outcome.old_payload, outcome.old_author = stored.payload, stored.author
         if target.course:
             check_course_rules(self.scope, change, target.course, target.student_id)
-            outcome.new_payload = normalise_payload(self.scope, change, target.course)
-        outcome.status, outcome.version = self.merge_change(
-            change._replace(payload=outcome.new_payload), stored, target
-        )
+            outcome.new_payload = change.payload = normalise_payload(self.scope, change, target.course)
+        outcome.status, outcome.version = self.merge_change(change, stored, target)
 
     def merge_change(self, change: Change, stored: StoredRecord | None, target: Target) -> tuple[ChangeStatus, int]:
         old_payload = stored.payload if stored else None
@@ -81,4 +79,4 @@ def has_same_value(old_payload: JsonObject | None, new_payload: JsonObject | Non
     """Compare the fields that a device sends. A stored warning also has issuedOn."""
     if old_payload is None or new_payload is None:
         return old_payload is new_payload
-    return all(old_payload[name] == value for name, value in new_payload.items())
+    return new_payload.items() <= old_payload.items()

@@ -1,6 +1,6 @@
 """Validates the form of one uploaded change, without the database."""
 
-from typing import NamedTuple
+from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
@@ -36,7 +36,8 @@ class ChangeRejectedError(Exception):
         self.code = code
 
 
-class Change(NamedTuple):
+@dataclass(slots=True)
+class Change:
     """A well-formed change with a canonical record_id. payload is None for a delete."""
 
     id: UUID

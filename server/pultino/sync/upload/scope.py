@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import NamedTuple
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -32,7 +31,8 @@ class UploadScope:
     open_term_ids: set[str]
 
 
-class Target(NamedTuple):
+@dataclass(slots=True)
+class Target:
     """What a change refers to. course is None if it is not one of the locked courses."""
 
     course: LockedCourse | None

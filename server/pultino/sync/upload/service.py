@@ -57,9 +57,10 @@ def apply_changes(session: Session, teacher_id: str, uploaded_changes: list[Chan
 
 def start_batch(session: Session, teacher_id: str, changes: list[Change]) -> Batch:
     scope = lock_upload_scope(session, teacher_id, changes)
+    has_plan_change = any(change.entity == "seatingPlan" for change in changes)
     return Batch(
         scope=scope,
         records=load_stored_records(session, changes),
         teacher_name=get_teacher(session, teacher_id).display_name,
-        plan_count=count_plans(session, teacher_id, scope.student_ids_by_course),
+        plan_count=count_plans(session, teacher_id, scope.student_ids_by_course) if has_plan_change else 0,
     )
