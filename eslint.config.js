@@ -39,7 +39,7 @@ module.exports = defineConfig([
     rules: { "no-console": "error", "no-restricted-globals": ["error", "__DEV__", "document", "localStorage"] },
   },
   {
-    files: ["*.config.js", "plugins/**", "dev/scripts/**", "dev/screenshots/**", "dev/*.config.js", "tests/**"],
+    files: ["*.config.js", "plugins/**", "dev/{benchmarks,screenshots,scripts}/**", "dev/*.config.js", "tests/**"],
     languageOptions: { globals: globals.node },
   },
   { files: ["tests/**"], ignores: ["tests/e2e/**"], languageOptions: { globals: globals.jest } },

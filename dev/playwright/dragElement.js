@@ -1,7 +1,7 @@
 // Longer than the hold that lifts a tile in a room that scrolls.
-const HOLD_DURATION_MS = 400;
+export const HOLD_DURATION_MS = 400;
 
-async function getCenter(locator) {
+export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return [x + width / 2, y + height / 2];
 }
