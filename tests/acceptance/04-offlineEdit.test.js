@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { enterGrades, getButton, renderSegment } from "../screens/courses/courseSteps";
-import { runSync } from "../screens/courses/runSync";
+import { runSync } from "../support/runSync";
 
 test("acceptance check 4: offline edit then sync", async () => {
   const app = await renderSegment("partialGrades");

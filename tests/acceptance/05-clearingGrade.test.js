@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildColumns, enterGrades, getButton, renderSegment } from "../screens/courses/courseSteps";
-import { runSync } from "../screens/courses/runSync";
 import { renderApp } from "../support/renderApp";
+import { runSync } from "../support/runSync";
 
 test("acceptance check 5: clearing a grade", async () => {
   const { server } = await renderSegment("partialGrades", { course: { columns: buildColumns({ mia: "3" }) } });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderSegment } from "../screens/courses/courseSteps";
-import { runSync } from "../screens/courses/runSync";
+import { runSync } from "../support/runSync";
 import { pressControl } from "../support/screenActions";
 
 test("acceptance check 7: locked term", async () => {

@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { renderSegment } from "../screens/courses/courseSteps";
-import { runSync } from "../screens/courses/runSync";
+import { runSync } from "../support/runSync";
 import { pressButton } from "../support/screenActions";
 
 test("acceptance check 8: photos disabled", async () => {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { runSync } from "../screens/courses/runSync";
+import { runSync } from "../support/runSync";
 import {
   buildCourseWithPlan,
   listSeatLabels,

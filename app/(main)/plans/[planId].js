@@ -1,15 +1,13 @@
 import { Stack, useLocalSearchParams } from "expo-router";
 
+import { EDGE_SWIPE_ONLY_OPTIONS } from "../../../src/screens/courses/navigation";
 import { PlanScreen } from "../../../src/screens/seating/PlanScreen";
-
-// From iOS 26 a swipe anywhere on the screen goes back by default, which would compete with a drag.
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function PlanRoute() {
   const { planId } = useLocalSearchParams();
   return (
     <>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <Stack.Screen options={EDGE_SWIPE_ONLY_OPTIONS} />
       <PlanScreen planId={planId} />
     </>
   );

@@ -4,7 +4,7 @@ import { createThemedStyles, radii, spacing } from "../../theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 
-/** Stands in for a chart that has no values. */
+/** The placeholder of a chart that has no values. */
 export function ChartNote({ icon, message }) {
   const styles = useStyles();
   return (

@@ -1,36 +1,23 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { Banner, Button, useSnackbar } from "../../components";
+import { Banner, Button } from "../../components";
 import { useAbsenceSummaries } from "../../hooks/useAbsenceSummaries";
 import { useTranslation } from "../../i18n";
 import { createThemedStyles, spacing } from "../../theme";
-import { openNewAbsence } from "../courses/navigation";
+import { BackButtonHandler } from "../courses/BackButtonHandler";
 import { SegmentList } from "../courses/SegmentList";
 import { SegmentToolbar } from "../courses/SegmentToolbar";
 import { AbsenceTotalRow } from "./AbsenceTotalRow";
+import { useAbsentSelection } from "./useAbsentSelection";
 
 export function AbsencesByStudent({ course, students }) {
   const { t } = useTranslation();
-  const { hideSnackbar } = useSnackbar();
   const styles = useStyles();
   const summaries = useAbsenceSummaries(course.id);
   const [expandedId, setExpandedId] = useState(null);
-  const [checkedIds, setCheckedIds] = useState([]);
+  const { absentIds, toggleStudent, clearSelection, openAbsenceForm } = useAbsentSelection(course.id);
   const hasAbsences = Object.values(summaries).some((summary) => summary.hours > 0);
-
-  // The selection ends when the form has added its entries, and survives a form that was cancelled.
-  const entryCount = Object.values(summaries).reduce((count, summary) => count + summary.entries.length, 0);
-  const [previousEntryCount, setPreviousEntryCount] = useState(entryCount);
-  if (entryCount !== previousEntryCount) {
-    setPreviousEntryCount(entryCount);
-    if (entryCount > previousEntryCount) setCheckedIds([]);
-  }
-
-  function toggleChecked(studentId) {
-    hideSnackbar();
-    setCheckedIds((ids) => (ids.includes(studentId) ? ids.filter((id) => id !== studentId) : [...ids, studentId]));
-  }
 
   const guidance = (
     <SegmentToolbar>
@@ -48,19 +35,20 @@ export function AbsencesByStudent({ course, students }) {
             course={course}
             student={student}
             summary={summaries[student.id]}
-            isChecked={checkedIds.includes(student.id)}
+            isChecked={absentIds.includes(student.id)}
             isExpanded={student.id === expandedId}
-            onToggleChecked={() => toggleChecked(student.id)}
+            onToggleChecked={() => toggleStudent(student.id)}
             onToggleExpanded={() => setExpandedId(student.id === expandedId ? null : student.id)}
           />
         )}
       />
-      {checkedIds.length > 0 && (
+      {absentIds.length > 0 && (
         <View style={styles.footer}>
-          <Button label={t("common.cancel")} variant="secondary" onPress={() => setCheckedIds([])} />
+          <BackButtonHandler onPress={clearSelection} />
+          <Button label={t("common.cancel")} variant="secondary" onPress={clearSelection} />
           <Button
-            label={t("absences.record", { count: checkedIds.length })}
-            onPress={() => openNewAbsence(course.id, checkedIds)}
+            label={t("absences.record", { count: absentIds.length })}
+            onPress={openAbsenceForm}
             style={styles.recordButton}
           />
         </View>

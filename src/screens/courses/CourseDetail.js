@@ -11,7 +11,6 @@ import { PartialGradesSegment } from "../grades/PartialGradesSegment";
 import { ReportGradesSegment } from "../grades/ReportGradesSegment";
 import { StudentsSegment } from "../students/StudentsSegment";
 import { WarningsSegment } from "../warnings/WarningsSegment";
-import { MissingRecord } from "./MissingRecord";
 import { openSyncTab } from "./navigation";
 import { SegmentTabs } from "./SegmentTabs";
 import { SegmentToolbar } from "./SegmentToolbar";
@@ -33,7 +32,6 @@ export function CourseDetail({ courseId, initialSegment, width, isPane = false }
   const styles = useStyles();
   const gradebook = useGradebook(courseId);
   const [requestedSegment, setRequestedSegment] = useState(initialSegment);
-  if (!gradebook) return <MissingRecord />;
 
   const { course, students } = gradebook;
   const { segments, defaultSegment } = course.subject === null ? CLASS_LAYOUT : SUBJECT_LAYOUT;

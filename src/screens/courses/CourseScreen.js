@@ -1,12 +1,17 @@
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "../../components";
+import { useCourse } from "../../hooks/useCourse";
 import { useLayout } from "../../hooks/useLayout";
 import { CourseDetail } from "./CourseDetail";
+import { MissingRecord } from "./MissingRecord";
 
 export function CourseScreen({ courseId, initialSegment }) {
   const { width } = useLayout();
   const { left, right } = useSafeAreaInsets();
+  const course = useCourse(courseId);
+  if (!course) return <MissingRecord />;
+
   return (
     <Screen background="surface">
       <CourseDetail courseId={courseId} initialSegment={initialSegment} width={width - left - right} />

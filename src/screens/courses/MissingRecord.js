@@ -1,7 +1,7 @@
 import { EmptyState, navigateBack, Screen, ScrollContent } from "../../components";
 import { useTranslation } from "../../i18n";
 
-/** For a course, student or entry that a sync has removed, or that a link names wrongly. */
+/** For a course, student or entry that a sync has removed, or whose ID in the route is unknown. */
 export function MissingRecord() {
   const { t } = useTranslation();
   return (

@@ -2,7 +2,7 @@ import { Banner, Button, FormScreen, IconButton, StackHeader } from "../../compo
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useTranslation } from "../../i18n";
 
-/** The frame of the absence and warning forms. A rejected onSave or onDelete is shown, and the fields keep their text. */
+/** The layout of the absence and warning forms. It shows a rejection of onSave or onDelete, and keeps the input. */
 export function RecordFormScreen({ title, subtitle, onSave, onDelete, children }) {
   const { t, formatError } = useTranslation();
   const { runAction, isRunning, error } = useAsyncAction((action) => action());

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { createThemedStyles, spacing } from "../../theme";
 
-/** The strip above a segment's list, for its controls or a banner. */
+/** The container above a segment's list, for its controls or a banner. */
 export function SegmentToolbar({ children }) {
   const styles = useStyles();
   return <View style={styles.toolbar}>{children}</View>;

@@ -1,9 +1,16 @@
 import { router } from "expo-router";
 
+// From iOS 26 a swipe anywhere on the screen goes back by default, which competes with a horizontal scroll or drag.
+export const EDGE_SWIPE_ONLY_OPTIONS = { fullScreenGestureEnabled: false };
+
 // navigate, unlike push, opens a screen only once on a double tap.
 
 export function openCourse(courseId) {
   router.navigate({ pathname: "/courses/[courseId]", params: { courseId } });
+}
+
+export function openCourseSegment(courseId, segment) {
+  router.navigate({ pathname: "/courses/[courseId]", params: { courseId, segment } });
 }
 
 export function openStudent(courseId, studentId) {

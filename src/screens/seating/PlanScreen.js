@@ -21,7 +21,7 @@ function CoursePlan({ plan }) {
     <Screen>
       <StackHeader title={plan.name} subtitle={formatCourseName(course)} />
       <ScrollContent>
-        <Banner tone="pending" icon="lock-closed-outline" message={t("seating.readOnly")} />
+        <Banner tone="neutral" icon="lock-closed-outline" message={t("seating.readOnly")} />
         <RoomPreview room={plan} students={students} />
       </ScrollContent>
     </Screen>

@@ -46,7 +46,7 @@ export function RoomPreview({ room, students }) {
 }
 
 const styles = StyleSheet.create({
-  // The layout brings the screen's padding itself.
+  // calculateRoomLayout already includes the screen's horizontal padding.
   preview: { gap: spacing.xs, marginHorizontal: -spacing.lg },
   seat: { position: "absolute" },
 });

@@ -25,7 +25,7 @@ function NoPlans({ hasCourses, onCreate }) {
     ? { message: t("seating.empty.message"), actionLabel: t("seating.newPlan"), actionIcon: "add", onAction: onCreate }
     : {
         message: t("seating.empty.noCourses"),
-        actionLabel: t("seating.empty.sync"),
+        actionLabel: t("courses.empty.action"),
         actionIcon: "sync-outline",
         onAction: openSignIn,
       };

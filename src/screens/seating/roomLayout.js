@@ -29,7 +29,7 @@ function calculateColumnWeights(cols, aisleCols, fittingSeatCount) {
 
 /** Seats fill the viewport while their names stay readable. Below that size the room scrolls. */
 function calculateReadableSize({ fittingSize, fittingSeatCount, viewport, gap, seatScale }) {
-  // The viewport's edge cuts a seat in half, which shows that the room goes on.
+  // The viewport clips half of a seat, which shows that the room scrolls.
   const scrollingWidth = Math.floor((viewport.width - ROOM_PADDING.x) / (Math.floor(fittingSeatCount) + 0.5) - gap);
   const fitsWidth = fittingSize.width >= MIN_SEAT_WIDTH * seatScale;
   const seatWidth = fitsWidth ? Math.min(fittingSize.width, MAX_SEAT_WIDTH) : scrollingWidth;

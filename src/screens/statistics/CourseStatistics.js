@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,6 +7,7 @@ import { listResults, REPORT_GRADE_SOURCE, summarizeResults } from "../../domain
 import { useLayout } from "../../hooks/useLayout";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
+import { openCourseSegment } from "../courses/navigation";
 import { DistributionCard } from "./DistributionCard";
 import { ResultsSheet } from "./ResultsSheet";
 import { TrendCard } from "./TrendCard";
@@ -21,8 +21,7 @@ export function CourseStatistics({ gradebook, gradebooks, source, sourceName }) 
   const summary = summarizeResults(results, course.gradeScale);
 
   function openGradeEntry() {
-    const segment = source === REPORT_GRADE_SOURCE ? "reportGrades" : "partialGrades";
-    router.navigate({ pathname: "/courses/[courseId]", params: { courseId: course.id, segment } });
+    openCourseSegment(course.id, source === REPORT_GRADE_SOURCE ? "reportGrades" : "partialGrades");
   }
 
   const tiles = (

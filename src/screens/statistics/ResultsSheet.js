@@ -10,7 +10,7 @@ import { openStudent } from "../courses/navigation";
 import { BandSwatch } from "./BandSwatch";
 import { useBands } from "./useBands";
 
-/** The students behind each slice. They are in a sheet so that a teacher can show the charts to a class. */
+/** The students of each band. They are in a sheet so that a teacher can show the charts to a class. */
 export function ResultsSheet({ course, sourceName, results, onClose }) {
   const { t, locale } = useTranslation();
   const styles = useStyles();

@@ -92,7 +92,7 @@ export function StatisticsScreen() {
             icon="pie-chart-outline"
             title={t("statistics.noCourses.title")}
             message={t("statistics.noCourses.message")}
-            actionLabel={t("statistics.noCourses.action")}
+            actionLabel={t("courses.empty.action")}
             actionIcon="sync-outline"
             onAction={openSignIn}
           />

@@ -46,7 +46,7 @@ export function TrendCard({ gradebook, gradebooks }) {
           height={isTablet ? TABLET_CHART_HEIGHT : undefined}
         />
       ) : (
-        <ChartNote icon="grid-outline" message={t("statistics.trend.noColumns")} />
+        <ChartNote icon="grid-outline" message={t("grades.noColumns.title")} />
       )}
       {hasSingleTerm && (
         <Text variant="metadata" color="textSubtle">

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 
 import { EmptyState, SearchField } from "../../components";
 import { formatFullName, matchesSearch } from "../../domain/names";
@@ -12,6 +13,11 @@ export function StudentsSegment({ gradebook: { course, students } }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
 
+  function handleStudentPress(studentId) {
+    Keyboard.dismiss();
+    openStudent(course.id, studentId);
+  }
+
   return (
     <>
       <SegmentToolbar>
@@ -23,7 +29,7 @@ export function StudentsSegment({ gradebook: { course, students } }) {
           <StudentRow
             student={student}
             subtitle={student.classLabel && t("common.className", { name: student.classLabel })}
-            onPress={() => openStudent(course.id, student.id)}
+            onPress={() => handleStudentPress(student.id)}
           />
         )}
         ListEmptyComponent={

@@ -1,4 +1,4 @@
-import { Avatar, Banner, IconSquare } from "../../components";
+import { Avatar, Banner, IconSquare, ListRow } from "../../components";
 import { summarizeStudent } from "../../domain/gradeSummary";
 import { formatFullName } from "../../domain/names";
 import { canCreateWarning, isAtRisk } from "../../domain/warnings";
@@ -85,7 +85,11 @@ export function WarningsSegment({ gradebook }) {
   return (
     <>
       <TermLockBanner course={course} />
-      <SectionedList sections={sections} ListHeaderComponent={needsGuidance ? guidance : null} />
+      <SectionedList
+        sections={sections}
+        ListHeaderComponent={needsGuidance ? guidance : null}
+        ListEmptyComponent={<ListRow title={t("warnings.none")} titleColor="textSubtle" />}
+      />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { openRoute } from "../../support/renderApp";
+import { runSync } from "../../support/runSync";
 import { pressButton } from "../../support/screenActions";
 import { listServerPayloads, renderSegment } from "../courses/courseSteps";
-import { runSync } from "../courses/runSync";
 
 const RealDate = Date;
 const NEW_ABSENCE_ROUTE = "/courses/maths-9b/absence?studentIds=mia";

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { getTodayDate } from "../../../src/domain/dates";
+import { mockAndroidBackButton } from "../../support/mockAndroidBackButton";
+import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
 import { CLASS_COURSE, listServerPayloads, renderSegment } from "../courses/courseSteps";
-import { runSync } from "../courses/runSync";
 
 const ABSENCES = [
   { studentId: "mia", date: "2027-01-07", hours: 2 },
@@ -17,6 +18,8 @@ async function selectLenaAndMia(options) {
   await pressButton("Record 2 absences");
   return app;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test("a course without absences says how to record one", async () => {
   await renderSegment("absences");
@@ -72,6 +75,16 @@ test("leaving the form without saving keeps the selection", async () => {
   await pressButton("Back");
 
   expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
+});
+
+test("Android's back button clears the selection and stays in the course", async () => {
+  await renderSegment("absences");
+  const pressBackButton = mockAndroidBackButton();
+  await pressControl("checkbox", /Lena Albrecht/);
+
+  await pressBackButton();
+
+  expect(screen.getByRole("checkbox", { name: /Lena Albrecht/ })).not.toBeChecked();
 });
 
 test("the class teacher edits an entry from a colleague's course", async () => {

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 
+import { runSync } from "../../support/runSync";
 import { pressButton } from "../../support/screenActions";
 import { buildColumns, enterGrades, getButton, renderSegment } from "../courses/courseSteps";
-import { runSync } from "../courses/runSync";
 
 const renderGrid = (course, options) => renderSegment("partialGrades", { course, ...options });
 

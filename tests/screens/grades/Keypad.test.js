@@ -1,11 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { screen } from "@testing-library/react-native";
 
+import { mockAndroidBackButton } from "../../support/mockAndroidBackButton";
 import { setAppState, unlockApp } from "../../support/renderApp";
-import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
+import { runSync } from "../../support/runSync";
 import { pressButton } from "../../support/screenActions";
+import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import { buildColumns, enterGrades, getButton, listServerPayloads, renderSegment } from "../courses/courseSteps";
-import { runSync } from "../courses/runSync";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -81,12 +81,10 @@ test("Done closes the keypad", async () => {
 
 test("Android's back button closes the keypad and stays in the course", async () => {
   await renderSegment("partialGrades");
-  jest.replaceProperty(Platform, "OS", "android");
-  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+  const pressBackButton = mockAndroidBackButton();
   await enterGrades("Lena Albrecht, Test 1");
-  const [, handleBackPress] = addEventListener.mock.lastCall;
 
-  await act(async () => expect(handleBackPress()).toBe(true));
+  await pressBackButton();
 
   expect(screen.queryByLabelText("Keypad")).toBeNull();
   expect(getButton(/^Lena Albrecht, Test 1/)).toBeCollapsed();

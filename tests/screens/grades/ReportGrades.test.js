@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
 import { buildColumns, enterGrades, getButton, renderSegment } from "../courses/courseSteps";
-import { runSync } from "../courses/runSync";
 
 // Lena's average is 1.00, Emre's a borderline 2.50, and Mia's 3.00.
 const COURSE = {

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { formatGrade, listGradeValues } from "../../../src/domain/grades";
+import { runSync } from "../../support/runSync";
 import { pressButton } from "../../support/screenActions";
 import { enterGrades, renderSegment } from "../courses/courseSteps";
-import { runSync } from "../courses/runSync";
 
 const STUDENTS = Array.from({ length: 30 }, (_, index) => ({
   id: `student-${index + 1}`,

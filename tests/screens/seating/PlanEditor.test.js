@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { State } from "react-native-gesture-handler";
 
+import { mockAndroidBackButton } from "../../support/mockAndroidBackButton";
 import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import { pressButton, pressControl } from "../../support/screenActions";
 import { dragStudent, getSeatCenter, listSeatLabels, PLAN_ID, pressSeat, renderEditor, VIEWPORT } from "./seatingSteps";
@@ -11,6 +13,8 @@ const INITIAL_LABELS = [
   "Free seat, row 2, seat 1",
   "Mia Keller, not seated",
 ];
+
+afterEach(() => jest.restoreAllMocks());
 
 describe("dragging", () => {
   test("a seated student onto an occupied seat swaps the two", async () => {
@@ -103,6 +107,26 @@ test.each([/Alphabetically/, /At random/])("the fill %s adds the unseated studen
   await pressButton(name);
 
   expect(listSeatLabels()).toEqual([...INITIAL_LABELS.slice(0, 2), "Mia Keller, row 2, seat 1"]);
+});
+
+test.each(["Students", "Roll call"])("Android's back button clears the selection in the mode %s", async (mode) => {
+  await renderEditor();
+  await pressControl("radio", mode);
+  const pressBackButton = mockAndroidBackButton();
+  await pressSeat(/Lena Albrecht/);
+
+  await pressBackButton();
+
+  expect(screen.getByRole("checkbox", { name: /Lena Albrecht/ })).not.toBeChecked();
+});
+
+test("a screen reader announces that a student lost the seat", async () => {
+  await renderEditor();
+  await pressSeat(/Lena Albrecht/);
+
+  await pressButton("Unseat");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Lena Albrecht, not seated");
 });
 
 test("undo reverts each step", async () => {

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { getTodayDate } from "../../../src/domain/dates";
+import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
-import { runSync } from "../courses/runSync";
 import { pressSeat, renderEditor } from "./seatingSteps";
 
 async function openAbsenceFormForLenaAndMia() {
@@ -26,7 +26,7 @@ test("a roll call records seated and unseated students in one step", async () =>
   ]);
 });
 
-test("after saving, the marks give way to the recorded hours", async () => {
+test("after saving, the recorded hours replace the selection", async () => {
   await openAbsenceFormForLenaAndMia();
 
   await pressButton(/^Save/);
@@ -34,7 +34,7 @@ test("after saving, the marks give way to the recorded hours", async () => {
   expect(await screen.findAllByRole("checkbox", { name: /1 hour recorded today/, checked: false })).toHaveLength(2);
 });
 
-test("leaving the form without saving keeps the marks", async () => {
+test("leaving the form without saving keeps the selection", async () => {
   await openAbsenceFormForLenaAndMia();
 
   await pressButton("Back");

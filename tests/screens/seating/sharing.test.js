@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { renderApp } from "../../support/renderApp";
+import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
-import { runSync } from "../courses/runSync";
 import { buildCourseWithPlan, listSeatLabels, renderEditor, shareWithDavid } from "./seatingSteps";
 
 test("an offer made offline reaches the server at the next sync", async () => {

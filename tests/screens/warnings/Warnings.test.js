@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getTodayDate } from "../../../src/domain/dates";
+import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
 import { buildColumns, CLASS_COURSE, getButton, listServerPayloads, renderSegment } from "../courses/courseSteps";
-import { runSync } from "../courses/runSync";
 
 const COURSE = { columns: buildColumns({ lena: "2", emre: "4-", mia: "5" }) };
 const WARNING = { courseId: "maths-9b", studentId: "mia", grade: "5", date: "2027-01-08", reason: "Test 1 failed" };
@@ -62,7 +62,7 @@ test("a grade does not carry over to another subject", async () => {
   await pressControl("radio", "Physics");
   await pressButton("Save");
 
-  expect(screen.getByRole("alert")).toHaveTextContent("Choose a grade on this subject's scale.");
+  expect(screen.getByRole("alert")).toHaveTextContent("Choose a grade on this subject’s scale.");
 });
 
 test("a reason of 501 characters is kept and explained", async () => {

@@ -1,13 +1,12 @@
-import { useIsFocused } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar, IconButton, IconSquare, Touchable } from "../../../components";
 import { formatFullName } from "../../../domain/names";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { useBackButton } from "../../../hooks/useBackButton";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme";
+import { BackButtonHandler } from "../../courses/BackButtonHandler";
 import { TableText } from "../TableText";
 import { GradeKeys } from "./GradeKeys";
 
@@ -71,20 +70,14 @@ function HintHeader() {
   );
 }
 
-function BackButtonHandler({ onPress }) {
-  useBackButton(onPress);
-  return null;
-}
-
 export function Keypad({ entry, gradeScale, style, ...headerProps }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const enterValue = useStableCallback(entry.enterValue);
   const undoEntry = useStableCallback(entry.undoEntry);
   return (
     <View role="group" aria-label={t("grades.keypad.title")} style={[styles.keypad, style]}>
       {entry.selection ? <SelectionHeader entry={entry} {...headerProps} /> : <HintHeader />}
-      {entry.selection && isFocused && <BackButtonHandler onPress={entry.closeKeypad} />}
+      {entry.selection && <BackButtonHandler onPress={entry.closeKeypad} />}
       <GradeKeys
         gradeScale={gradeScale}
         canEnter={entry.selection?.isAtEnd === false}

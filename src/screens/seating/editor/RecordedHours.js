@@ -13,7 +13,7 @@ export function RecordedHours({ hourCount, style }) {
   if (!hourCount) return null;
   return (
     <Text variant="caption" color="error" allowFontScaling={false} style={[styles.badge, style]}>
-      {t("seating.rollCall.hours", { count: hourCount })}
+      {t("absences.hours", { hours: hourCount })}
     </Text>
   );
 }

@@ -4,22 +4,24 @@ import { Button } from "../../../components";
 import { listUnseatedStudents } from "../../../domain/seating";
 import { useTranslation } from "../../../i18n";
 import { spacing } from "../../../theme";
+import { BackButtonHandler } from "../../courses/BackButtonHandler";
 import { PanelHeader } from "./PanelHeader";
-import { StudentChips } from "./StudentChips";
+import { UnseatedStudents } from "./UnseatedStudents";
 
 export function RollCallPanel({ room, students, rollCall, drag }) {
   const { t } = useTranslation();
-  const { absentIds, recordedHoursById, toggleStudent, openAbsenceForm } = rollCall;
+  const { absentIds, recordedHoursById, toggleStudent, clearSelection, openAbsenceForm } = rollCall;
   const recordedCount = recordedHoursById.size;
   return (
     <>
+      {absentIds.length > 0 && <BackButtonHandler onPress={clearSelection} />}
       <PanelHeader
         title={t("seating.rollCall.title")}
         hint={
           recordedCount > 0 ? t("seating.rollCall.recordedCount", { count: recordedCount }) : t("seating.rollCall.hint")
         }
       />
-      <StudentChips
+      <UnseatedStudents
         students={listUnseatedStudents(room, students)}
         markedIds={absentIds}
         recordedHoursById={recordedHoursById}

@@ -7,9 +7,10 @@ import { countFreeSeats, listUnseatedStudents } from "../../../domain/seating";
 import { useLayout } from "../../../hooks/useLayout";
 import { useTranslation } from "../../../i18n";
 import { createThemedStyles, radii, spacing } from "../../../theme";
+import { BackButtonHandler } from "../../courses/BackButtonHandler";
 import { FillSheet } from "./FillSheet";
 import { PanelHeader } from "./PanelHeader";
-import { StudentChips } from "./StudentChips";
+import { UnseatedStudents } from "./UnseatedStudents";
 
 function SelectionHeader({ student, isSeated, assignment }) {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ function SelectionHeader({ student, isSeated, assignment }) {
         />
       )}
       <IconButton icon="close" color="textSecondary" label={t("common.cancel")} onPress={assignment.clearSelection} />
+      <BackButtonHandler onPress={assignment.clearSelection} />
     </PanelHeader>
   );
 }
@@ -78,7 +80,7 @@ export function StudentsPanel({ room, students, assignment, drag, onChangeRoom }
           </Text>
         </View>
       )}
-      <StudentChips
+      <UnseatedStudents
         students={unseatedStudents}
         markedIds={[studentId]}
         drag={drag}

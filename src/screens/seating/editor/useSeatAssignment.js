@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import { playLightHaptic } from "../../../components";
 import { seatStudent, unseatStudent } from "../../../domain/seating";
 import { useTranslation } from "../../../i18n";
-import { describeSeat } from "./describeSeat";
+import { describeSeat, describeUnseatedStudent } from "./describeSeat";
 
 const NO_SELECTION = { studentId: null, seatIndex: null };
 
@@ -14,19 +14,20 @@ export function useSeatAssignment({ room, changeRoom, studentsById }) {
   const [selection, setSelection] = useState(NO_SELECTION);
   const clearSelection = () => setSelection(NO_SELECTION);
 
-  function applyMove(nextRoom) {
+  function applyMove(nextRoom, announcement) {
     playLightHaptic();
     clearSelection();
     changeRoom(nextRoom);
+    AccessibilityInfo.announceForAccessibility(announcement);
   }
 
   function moveToSeat(studentId, seatIndex) {
-    applyMove(seatStudent(room, studentId, seatIndex));
-    AccessibilityInfo.announceForAccessibility(describeSeat(room.seats[seatIndex], studentsById.get(studentId), t));
+    const announcement = describeSeat(room.seats[seatIndex], studentsById.get(studentId), t);
+    applyMove(seatStudent(room, studentId, seatIndex), announcement);
   }
 
   function moveToUnseated(studentId) {
-    applyMove(unseatStudent(room, studentId));
+    applyMove(unseatStudent(room, studentId), describeUnseatedStudent(studentsById.get(studentId), t));
   }
 
   function selectStudent(studentId) {

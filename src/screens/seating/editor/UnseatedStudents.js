@@ -2,12 +2,13 @@ import { memo } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Avatar, Icon, Text, Touchable } from "../../../components";
-import { compareNames, formatFullName } from "../../../domain/names";
+import { compareNames } from "../../../domain/names";
 import { useLayout } from "../../../hooks/useLayout";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from "../../../theme";
 import { MAX_SEAT_FONT_SCALE } from "../roomLayout";
+import { describeUnseatedStudent } from "./describeSeat";
 import { DraggableStudent } from "./DraggableStudent";
 import { appendRecordedHours, RecordedHours } from "./RecordedHours";
 
@@ -26,7 +27,7 @@ const StudentChip = memo(function StudentChip({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const description = t("seating.seat.unseatedLabel", { name: formatFullName(student) });
+  const description = describeUnseatedStudent(student, t);
   return (
     <DraggableStudent
       studentId={isRollCall ? null : student.id}
@@ -61,7 +62,7 @@ const StudentChip = memo(function StudentChip({
 });
 
 /** The unseated students: in rows that scroll sideways on an upright phone, and in wrapping rows elsewhere. */
-export function StudentChips({ students, markedIds, isRollCall = false, recordedHoursById, drag, onPress }) {
+export function UnseatedStudents({ students, markedIds, isRollCall = false, recordedHoursById, drag, onPress }) {
   const { height, isLandscape, isTablet } = useLayout();
   const styles = useStyles();
   const handlePress = useStableCallback((studentId) => drag.draggedStudentId === null && onPress(studentId));

@@ -1,5 +1,5 @@
-import { openRoute } from "../../support/renderApp";
-import { pressButton, submitCredentials } from "../../support/screenActions";
+import { openRoute } from "./renderApp";
+import { pressButton, submitCredentials } from "./screenActions";
 
 /** Syncs from any screen, and returns to that screen. */
 export async function runSync(server, teacherId) {
