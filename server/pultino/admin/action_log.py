@@ -7,6 +7,7 @@ from pultino.admin.models import ActionKind, AdminAction, Administrator
 
 DESCRIPTION_BY_KIND: dict[ActionKind, str | tuple[str, str]] = {
     "signed_in": mark_message("Signed in."),
+    "password_refused": mark_message("Wrong password entered for this account."),
     "password_changed": mark_message("Password changed. All other sessions have ended."),
     "password_reset": mark_message("Password of “%(username)s” reset."),
     "account_changed": mark_message("Name and email address saved."),

@@ -5,6 +5,7 @@ import math
 from sqlalchemy.orm import Session
 
 from pultino.admin.accounts import find_administrator, get_throttle_key, verify_password
+from pultino.admin.action_log import record_action
 from pultino.admin.errors import FormError
 from pultino.admin.i18n import translate_plural
 from pultino.admin.models import Administrator
@@ -27,6 +28,8 @@ def check_credentials(session: Session, username: str, password: str) -> Adminis
     session.commit()
     administrator = find_administrator(session, username)
     if not verify_password(administrator, password):
+        if administrator:
+            record_action(session, administrator, "password_refused")
         return None
     reset_attempts(session, throttle_key)
     return administrator

@@ -8,6 +8,7 @@ from pultino.database import Base, CreationTime, JsonObject, SortableName
 
 ActionKind = Literal[
     "signed_in",
+    "password_refused",
     "password_changed",
     "password_reset",
     "account_changed",

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from pultino.admin.accounts import reset_password
-from pultino.admin.models import AdminSession
+from pultino.admin.models import AdminAction, AdminSession
 from pultino.admin.sessions import ABSOLUTE_TIMEOUT, IDLE_TIMEOUT, SESSION_COOKIE
 from pultino.auth.throttle import MAX_ATTEMPT_COUNT
 from tests.support.admin_client import ADMIN_PASSWORD, ADMIN_USERNAME, get_field_errors, get_field_value
@@ -48,6 +48,13 @@ def test_refused_login_keeps_the_username_but_not_the_password(anonymous_client)
 
     assert get_field_value(response, "username") == "somer"
     assert "mistyped password" not in response.text
+
+
+@pytest.mark.parametrize(("username", "expected_kinds"), [("sommer", ["password_refused"]), ("nobody", [])])
+def test_wrong_password_is_logged_only_for_an_existing_account(session, anonymous_client, username, expected_kinds):
+    anonymous_client.sign_in(username, "wrong")
+
+    assert session.scalars(select(AdminAction.kind)).all() == expected_kinds
 
 
 def test_username_with_a_null_character_is_refused_at_its_field(anonymous_client):
