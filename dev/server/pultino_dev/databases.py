@@ -35,7 +35,8 @@ def create_missing_database(database_url: str) -> None:
         if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
             return
         try:
-            connection.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
+            # ICU collations need UTF-8, which is not the default of a cluster with the C locale.
+            connection.execute(SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0").format(Identifier(name)))
         except psycopg.errors.InsufficientPrivilege as error:
             raise SystemExit(f"Cannot create the database {name!r}. Give the role of DATABASE_URL CREATEDB.") from error
 
