@@ -1,8 +1,7 @@
 import { Stack } from "expo-router";
 import { useState } from "react";
-import { Portal } from "react-native-paper";
 
-import { ConfirmationProvider, SnackbarProvider } from "../../src/components";
+import { ConfirmationProvider, OverlayHost, SnackbarProvider } from "../../src/components";
 import { useLockStore } from "../../src/hooks/useLockStore";
 import { useStackOptions } from "../../src/screens/shell/useStackOptions";
 
@@ -19,9 +18,9 @@ export default function MainLayout() {
   return (
     <SnackbarProvider>
       <ConfirmationProvider>
-        <Portal.Host>
+        <OverlayHost>
           <Stack screenOptions={stackOptions} />
-        </Portal.Host>
+        </OverlayHost>
       </ConfirmationProvider>
     </SnackbarProvider>
   );

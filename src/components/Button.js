@@ -12,6 +12,7 @@ const COLOR_NAMES_BY_VARIANT = {
   muted: { text: "textSecondary", background: "surfaceMuted" },
   text: { text: "primary" },
   danger: { text: "onSolid", background: "errorSolid" },
+  dangerTonal: { text: "error", background: "errorTint" },
 };
 
 /** Paper's own Button truncates its label to one line, which cuts German and enlarged text. This one wraps. */

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 
 import { useTranslation } from "../i18n";
 import { spacing } from "../theme";
@@ -8,19 +9,23 @@ import { Text } from "./Text";
 
 /** Asks before an irreversible action. children are further actions, shown above the confirmation. */
 export function ConfirmDialog({
-  visible = true,
   title,
   message,
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  confirmVariant = isDestructive ? "danger" : "primary",
   isLoading = false,
   onConfirm,
   onCancel,
   children,
 }) {
   const { t } = useTranslation();
-  if (!visible) return null;
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, which would then cover the buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Overlay role="alertdialog" label={title} maxWidth={380} onDismiss={onCancel}>
@@ -31,12 +36,7 @@ export function ConfirmDialog({
         <Text color="textSecondary">{message}</Text>
         <View style={styles.actions}>
           {children}
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? "danger" : "primary"}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
+          <Button label={confirmLabel} variant={confirmVariant} isLoading={isLoading} onPress={onConfirm} />
           <Button
             label={cancelLabel ?? t("common.cancel")}
             variant="secondary"

@@ -1,30 +1,18 @@
-import { useState } from "react";
-
-import { Banner, Button, ConfirmDialog } from "../../components";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { DestructiveActionButton } from "../../components";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { useTranslation } from "../../i18n";
 
 /** Offers the wipe when the data cannot be opened. */
 export function WipeButton({ label, message }) {
-  const { t, formatError } = useTranslation();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const wipe = useAsyncAction(useDeviceStore((state) => state.unpairAndWipe));
+  const { t } = useTranslation();
+  const unpairAndWipe = useDeviceStore((state) => state.unpairAndWipe);
   return (
-    <>
-      <Button variant="text" label={label} isCompact onPress={() => setIsDialogVisible(true)} />
-      <ConfirmDialog
-        visible={isDialogVisible}
-        title={t("lock.wipe.title")}
-        message={message}
-        confirmLabel={t("lock.wipe.confirm")}
-        isDestructive
-        isLoading={wipe.isRunning}
-        onConfirm={() => wipe.runAction()}
-        onCancel={() => setIsDialogVisible(false)}
-      >
-        {wipe.error && <Banner tone="error" message={formatError(wipe.error)} />}
-      </ConfirmDialog>
-    </>
+    <DestructiveActionButton
+      label={label}
+      title={t("lock.wipe.title")}
+      message={message}
+      confirmLabel={t("lock.wipe.confirm")}
+      action={unpairAndWipe}
+    />
   );
 }

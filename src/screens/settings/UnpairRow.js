@@ -28,7 +28,7 @@ function UnpairDialog({ onClose }) {
       title={t("settings.unpair.question")}
       message={t("settings.unpair.message")}
       confirmLabel={t("lock.wipe.confirm")}
-      isDestructive
+      confirmVariant={openChanges.length > 0 ? "dangerTonal" : "danger"}
       onConfirm={confirmWipe}
       onCancel={onClose}
     >

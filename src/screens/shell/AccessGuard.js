@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 
+import { OverlayHost } from "../../components";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { useLockStore } from "../../hooks/useLockStore";
@@ -18,7 +18,7 @@ function BlockingLayer({ children }) {
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
-  return children;
+  return <OverlayHost>{children}</OverlayHost>;
 }
 
 function useBlockingScreen() {
@@ -36,22 +36,27 @@ function useBlockingScreen() {
 }
 
 /**
- * Hides every route, with its sheets and dialogs, while the app is locked. The lock screen is no route itself, so no
- * link can lead around it, and the location and typed input are still there after the unlock.
+ * Hides every route, with its sheets and dialogs, while the app is locked. The lock screen is not a route, so no deep
+ * link can bypass it, and the navigation state and typed input survive the lock.
  */
 export function AccessGuard({ children }) {
   const blockingScreen = useBlockingScreen();
+  const isBlocked = blockingScreen !== null;
   return (
     <>
-      <View collapsable={false} style={blockingScreen ? styles.hiddenRoutes : styles.routes}>
-        <Portal.Host>{children}</Portal.Host>
+      <View collapsable={false} aria-hidden={isBlocked} style={isBlocked ? styles.hiddenRoutes : styles.routes}>
+        <OverlayHost>{children}</OverlayHost>
       </View>
-      {blockingScreen && <BlockingLayer>{blockingScreen}</BlockingLayer>}
+      {isBlocked && <BlockingLayer>{blockingScreen}</BlockingLayer>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   routes: { flex: 1 },
-  hiddenRoutes: { display: "none" },
+  hiddenRoutes: Platform.select({
+    // On iOS, display "none" destroys the native views, including the stack's controllers and the gesture recognizers.
+    ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: "none" },
+    default: { display: "none" },
+  }),
 });
