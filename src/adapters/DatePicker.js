@@ -1,8 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { Touchable } from "../components";
 import { formatCalendarDate, parseCalendarDate } from "../domain/dates";
+import { useLockStore } from "../hooks/useLockStore";
 import { useTranslation } from "../i18n";
 import { useTheme } from "../theme";
 import { DateFieldFrame } from "./DateFieldFrame";
@@ -11,12 +12,18 @@ import { DateFieldFrame } from "./DateFieldFrame";
 export function DatePicker({ value, onChange, label }) {
   const { locale, formatDate } = useTranslation();
   const { colors, isDark } = useTheme();
+  const isLocked = useLockStore((state) => state.status === "locked");
   const [isCalendarExpanded, setIsCalendarExpanded] = useState(false);
   const pickerProps = {
     mode: "date",
     value: parseCalendarDate(value),
     onValueChange: (event, date) => onChange(formatCalendarDate(date)),
   };
+
+  // Android's dialog is a separate window, which would stay above the lock screen.
+  useEffect(() => {
+    if (isLocked && Platform.OS === "android") DateTimePickerAndroid.dismiss("date");
+  }, [isLocked]);
 
   function handlePress() {
     Keyboard.dismiss();

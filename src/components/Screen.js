@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../hooks/useLayout";
 import { MAX_CONTENT_WIDTH, MAX_FORM_WIDTH, spacing, useTheme } from "../theme";
 
+const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
+
 /** The root of a screen: keeps its children inside the safe area. background is a key of theme.colors. */
 export function Screen({ background = "page", style, ...viewProps }) {
   const { colors } = useTheme();
@@ -23,9 +25,13 @@ export function ScrollContent({ maxWidth = MAX_CONTENT_WIDTH, contentStyle, ...s
   );
 }
 
-/** A screen whose fields scroll and whose footer stays above the keyboard. On a tablet the footer follows the fields. */
+/**
+ * A screen whose fields scroll and whose footer is pinned above the keyboard. The footer scrolls with the fields on a
+ * tablet, and where it would leave them no height: in landscape and with enlarged text.
+ */
 export function FormScreen({ header, footer, contentStyle, children, ...scrollViewProps }) {
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscape, fontScale } = useLayout();
+  const isFooterPinned = !isTablet && !isLandscape && fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
   return (
     <Screen>
       {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
@@ -33,9 +39,9 @@ export function FormScreen({ header, footer, contentStyle, children, ...scrollVi
         {header}
         <ScrollContent maxWidth={MAX_FORM_WIDTH} contentStyle={[styles.fields, contentStyle]} {...scrollViewProps}>
           {children}
-          {isTablet && footer}
+          {!isFooterPinned && footer}
         </ScrollContent>
-        {!isTablet && footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {isFooterPinned && footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { View } from "react-native";
+import { StatusBar, View } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 
 import { matchesSearch } from "../domain/names";
@@ -11,6 +11,9 @@ import { Icon } from "./Icon";
 import { SearchField } from "./SearchField";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+// The library adds Android's status bar height to a position that already includes it in an edge-to-edge window.
+const LIST_OFFSET = -(StatusBar.currentHeight ?? 0);
 
 function Trigger({ label, valueText, isCompact, ...touchableProps }) {
   const styles = useStyles();
@@ -138,7 +141,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     trigger: { ...row, ...surface, flexGrow: 1, flexShrink: 1 },
     texts: { flexGrow: 1, flexShrink: 1 },
     hidden: { display: "none" },
-    list: { ...surface, overflow: "hidden", boxShadow: `0 8px 24px ${colors.shadow}` },
+    list: { ...surface, top: LIST_OFFSET, overflow: "hidden", boxShadow: `0 8px 24px ${colors.shadow}` },
     option: row,
     compactOption: { gap: 0 },
     search: { margin: spacing.sm },

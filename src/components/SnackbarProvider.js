@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
@@ -21,11 +21,12 @@ export function SnackbarProvider({ children }) {
     function showSnackbar(snackbar) {
       setSnackbar((previous) => ({ ...snackbar, sequenceNumber: previous.sequenceNumber + 1 }));
     }
-    return {
-      showSnackbar,
-      hideSnackbar: () => showSnackbar({ message: null }),
-      showError: (error) => showSnackbar({ message: formatError(error) }),
-    };
+    function showError(error) {
+      // An open keyboard would cover the snackbar.
+      Keyboard.dismiss();
+      showSnackbar({ message: formatError(error) });
+    }
+    return { showSnackbar, showError, hideSnackbar: () => showSnackbar({ message: null }) };
   }, [formatError]);
 
   // Paper dismisses after the Undo handler, which may already have shown the next message.

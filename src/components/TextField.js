@@ -26,6 +26,8 @@ export function TextField({ label, value, error, hint, lengthLimit, multiline = 
         value={value}
         error={Boolean(error)}
         multiline={multiline}
+        // iOS scrolls a multiline field above the keyboard only if the field does not scroll itself.
+        scrollEnabled={!multiline}
         keyboardAppearance={isDark ? "dark" : "light"}
         dense
         style={styles.input}
