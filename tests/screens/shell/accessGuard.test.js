@@ -79,6 +79,14 @@ test("typed text survives an auto-lock, except a password", async () => {
   expect(screen.getByLabelText("Password")).toHaveDisplayValue("");
 });
 
+test("a restored backup without its keys shows the wipe notice and then Set PIN", async () => {
+  await renderApp({ isLocked: true, prepare: ({ adapters }) => adapters.secureStore.entries.clear() });
+
+  expect(screen.getByText(/as happens after restoring a backup/)).toBeVisible();
+  await pressButton("Continue");
+  expect(await screen.findByText("Set your PIN")).toBeVisible();
+});
+
 test("an unknown link leads back to Courses", async () => {
   await renderApp({ route: "/unknown" });
 
