@@ -23,6 +23,12 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// The dropdown's FlatList updates its render window in a timer, outside act. This period exceeds the test timeout.
+jest.mock("react-native/Libraries/Lists/FlatList", () => {
+  const FlatList = jest.requireActual("react-native/Libraries/Lists/FlatList").default;
+  return { __esModule: true, default: (props) => <FlatList {...props} updateCellsBatchingPeriod={3_600_000} /> };
+});
+
 // The dropdown opens its list only after it has measured its field.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 400, 48);
 
