@@ -17,8 +17,10 @@ SELECT_COLUMNS = (
     .add_columns(PartialColumn.order, (PartialColumn.source == "school_system").label("is_transferable"))
     .order_by(PartialColumn.course_id, PartialColumn.order, PartialColumn.id)
 )
-SELECT_PARTIAL_GRADES = select_versioned_records(PartialGrade, PartialGradeSchema.model_fields).where(
-    match_enrollments(PartialGrade), match_subquery(PartialGrade.column_id, SELECT_VISIBLE_COLUMN_IDS)
+SELECT_PARTIAL_GRADES = (
+    select_versioned_records(PartialGrade, PartialGradeSchema.model_fields)
+    .where(match_enrollments(PartialGrade), match_subquery(PartialGrade.column_id, SELECT_VISIBLE_COLUMN_IDS))
+    .order_by(PartialGrade.column_id.collate("C"), PartialGrade.student_id.collate("C"))
 )
 SELECT_REPORT_GRADES = (
     select_versioned_records(ReportGrade, ReportGradeSchema.model_fields)

@@ -1,4 +1,4 @@
-"""Builds the download: everything of one term that the teacher may see."""
+"""Builds the download: everything of one term that the teacher may see, in a deterministic order."""
 
 import hashlib
 from typing import NamedTuple

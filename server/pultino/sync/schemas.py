@@ -87,7 +87,7 @@ class DownloadHead(ApiModel):
 class Download(DownloadHead):
     enrollments: list[EnrollmentSchema]
     columns: list[ColumnSchema]
-    partial_grades: list[PartialGradeSchema] = Field(description="In no particular order.")
+    partial_grades: list[PartialGradeSchema]
     report_grades: list[ReportGradeSchema]
     absences: list[AbsenceSchema]
     colleague_absences: list[ColleagueAbsenceSchema]
