@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -42,6 +42,8 @@ export const GridHeader = memo(function GridHeader({ columns, selectedColumnId, 
   const { t } = useTranslation();
   const styles = useStyles();
   const visibleRatio = metrics.visibleColumnCount / columns.length;
+  // The first frame has only the titles that are on screen.
+  const columnLimit = useDeferredValue(Infinity, metrics.visibleColumnCount);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   return (
     <View style={[styles.header, { height: metrics.rowHeight }]}>
@@ -52,7 +54,7 @@ export const GridHeader = memo(function GridHeader({ columns, selectedColumnId, 
       </View>
       <View style={styles.viewport}>
         <Animated.View style={[styles.columns, { width: columns.length * metrics.columnWidth }, scrollStyle]}>
-          {columns.map((column) => (
+          {columns.slice(0, columnLimit).map((column) => (
             <ColumnHeader
               key={column.id}
               column={column}
