@@ -1,5 +1,5 @@
 import { cloneJson, findRecord, listRecords, writeRecord } from "./records";
-import { normalisePairingCode } from "./routes/devices";
+import { normalizePairingCode } from "./routes/devices";
 import { findById, findCurrentTerm } from "./scope";
 
 const RESTORE_VERSION_OFFSET = 1_000_000;
@@ -16,7 +16,7 @@ export function createDeviceControls(school) {
   return {
     issuePairingCode(teacherId = school.teachers[0].id) {
       const pairingCode = crypto.randomUUID().slice(-12).toUpperCase().match(/.{4}/g).join("-");
-      school.pairingCodes[normalisePairingCode(pairingCode)] = { teacherId, deviceId: null };
+      school.pairingCodes[normalizePairingCode(pairingCode)] = { teacherId, deviceId: null };
       return pairingCode;
     },
     approveDevice(deviceId) {

@@ -1,7 +1,7 @@
 import { ApiError } from "../apiErrors";
 import { findById, getTeacherName } from "../scope";
 
-export function normalisePairingCode(pairingCode) {
+export function normalizePairingCode(pairingCode) {
   return pairingCode.toUpperCase().replace(/[\s-]/g, "").replace(/O/g, "0").replace(/[IL]/g, "1");
 }
 
@@ -21,7 +21,7 @@ export function pairDevice(school, { body: { pairingCode, deviceId, deviceSecret
   if (!/^[0-9a-f]{64}$/.test(deviceSecret)) {
     throw new ApiError("invalid_request", "deviceSecret must be 64 hexadecimal digits");
   }
-  const issuedCode = school.pairingCodes[normalisePairingCode(pairingCode)];
+  const issuedCode = school.pairingCodes[normalizePairingCode(pairingCode)];
   if (!issuedCode) {
     throw new ApiError("pairing_code_invalid", "pairingCode is unknown");
   }

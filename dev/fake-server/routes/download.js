@@ -11,9 +11,9 @@ import {
   listAssignedCourses,
   unseatOtherStudents,
 } from "../scope";
-import { serialiseStudent, serialiseTeacher } from "./roster";
+import { serializeStudent, serializeTeacher } from "./roster";
 
-function serialiseRecords(school, records, getKeyFields) {
+function serializeRecords(school, records, getKeyFields) {
   return records.map((record) => ({
     ...getKeyFields(record),
     ...record.payload,
@@ -32,7 +32,7 @@ function selectRoster(school, courses) {
     courses: courses.map(({ teacherIds, studentIds, ...course }) => course),
     students: school.students
       .filter(({ id }) => studentIds.has(id))
-      .map((student) => serialiseStudent(student, school.exposure)),
+      .map((student) => serializeStudent(student, school.exposure)),
     enrollments: courses.flatMap((course) =>
       course.studentIds.map((studentId) => ({ courseId: course.id, studentId })),
     ),
@@ -47,12 +47,12 @@ function selectGrades(school, courses) {
     selectEnrolled(listRecords(school, entity), courses).filter(({ recordId }) => hasDownloadedParent(recordId));
   return {
     columns: columns.map(({ isHidden, ...column }) => column),
-    partialGrades: serialiseRecords(school, listGrades("partialGrade"), ({ columnId, studentId, updatedAt }) => ({
+    partialGrades: serializeRecords(school, listGrades("partialGrade"), ({ columnId, studentId, updatedAt }) => ({
       columnId,
       studentId,
       updatedAt,
     })),
-    reportGrades: serialiseRecords(school, listGrades("reportGrade"), ({ courseId, studentId }) => ({
+    reportGrades: serializeRecords(school, listGrades("reportGrade"), ({ courseId, studentId }) => ({
       courseId,
       studentId,
     })),
@@ -67,7 +67,7 @@ function selectAbsences(school, courses, termId) {
   );
   const isEditable = (record) => canEditAbsence(school, courses, record);
   return {
-    absences: serialiseRecords(school, records.filter(isEditable), ({ recordId, courseId }) => ({
+    absences: serializeRecords(school, records.filter(isEditable), ({ recordId, courseId }) => ({
       id: recordId,
       courseName: findById(school.courses, courseId).name,
     })),
@@ -82,7 +82,7 @@ function selectSeating(school, courses, teacher) {
   const records = listRecords(school, "seatingPlan").filter(
     (plan) => plan.authorId === teacher.id && findById(courses, plan.courseId),
   );
-  const plans = serialiseRecords(school, records, ({ recordId, updatedAt }) => ({
+  const plans = serializeRecords(school, records, ({ recordId, updatedAt }) => ({
     id: recordId,
     ownerId: teacher.id,
     updatedAt,
@@ -105,14 +105,14 @@ export function downloadTerm(school, { teacher, query, headers }) {
   const body = {
     serverEpoch: school.serverEpoch,
     termId,
-    teacher: serialiseTeacher(teacher),
+    teacher: serializeTeacher(teacher),
     terms: school.terms,
     exposure: school.exposure,
     ...selectRoster(school, courses),
     ...selectGrades(school, courses),
     ...selectAbsences(school, courses, termId),
     ...selectSeating(school, courses, teacher),
-    warnings: serialiseRecords(school, warnings, ({ recordId }) => ({ id: recordId, issuedOn: null })),
+    warnings: serializeRecords(school, warnings, ({ recordId }) => ({ id: recordId, issuedOn: null })),
     lateConflicts: selectEnrolled(school.lateConflicts, courses)
       .filter(({ teacherId }) => teacherId === teacher.id)
       .map(({ teacherId, ...lateConflict }) => lateConflict),

@@ -1,12 +1,12 @@
 import { ApiError } from "../apiErrors";
 import { collectStudentIds, findById, listAssignedCourses } from "../scope";
 
-export function serialiseTeacher({ id, shortCode, displayName }) {
+export function serializeTeacher({ id, shortCode, displayName }) {
   return { id, shortCode, displayName };
 }
 
 /** A field that is not exposed is undefined, and therefore absent from the JSON body. */
-export function serialiseStudent({ dateOfBirth, photoVersion, contacts = [], ...masterData }, exposure) {
+export function serializeStudent({ dateOfBirth, photoVersion, contacts = [], ...masterData }, exposure) {
   const exposedContacts = contacts.filter((contact) => exposure[contact.kind]);
   return {
     ...masterData,
@@ -17,7 +17,7 @@ export function serialiseStudent({ dateOfBirth, photoVersion, contacts = [], ...
 }
 
 export function listColleagues(school, { teacher }) {
-  return { body: school.teachers.filter(({ id, isActive }) => isActive && id !== teacher.id).map(serialiseTeacher) };
+  return { body: school.teachers.filter(({ id, isActive }) => isActive && id !== teacher.id).map(serializeTeacher) };
 }
 
 export async function getPhoto(school, { teacher, pathId, drawPhoto }) {

@@ -5,7 +5,7 @@ import { authenticateDevice } from "./devices";
 const SESSION_SECONDS = 15 * 60;
 const MAX_FAILED_SIGN_INS = 5;
 
-function authoriseDevice(school, device) {
+function authorizeDevice(school, device) {
   if (device.status !== "approved") {
     throw new ApiError(`device_${device.status}`, `device ${device.id} has status ${device.status}`);
   }
@@ -18,7 +18,7 @@ function authoriseDevice(school, device) {
 
 export function createSession(school, { body: { username, password, deviceId, deviceSecret } }) {
   const device = authenticateDevice(school, deviceId, deviceSecret);
-  const teacher = authoriseDevice(school, device);
+  const teacher = authorizeDevice(school, device);
   const failureTimes = device.signInFailureTimes.filter((time) => time > Date.now() - THROTTLE_SECONDS * 1000);
   if (failureTimes.length >= MAX_FAILED_SIGN_INS) {
     throw new ApiError("too_many_attempts", `device ${deviceId} has ${failureTimes.length} failed sign-ins`);
@@ -41,6 +41,6 @@ export function requireSession(handleRequest) {
       throw new ApiError("session_expired", "the bearer token is missing, expired or belongs to another device");
     }
     const device = findById(school.devices, session.deviceId);
-    return handleRequest(school, { ...request, device, teacher: authoriseDevice(school, device) });
+    return handleRequest(school, { ...request, device, teacher: authorizeDevice(school, device) });
   };
 }

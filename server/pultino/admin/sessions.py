@@ -14,7 +14,7 @@ from pultino.admin.models import Administrator, AdminSession
 SESSION_COOKIE = "pultino_admin_session"
 IDLE_TIMEOUT = timedelta(hours=1)
 ABSOLUTE_TIMEOUT = timedelta(hours=12)
-# An update locks the row until the commit, so updating in every request would serialise a browser's requests.
+# An update locks the row until the commit, so updating in every request would serialize a browser's requests.
 LAST_USE_RESOLUTION = timedelta(minutes=1)
 
 IS_UNEXPIRED = (AdminSession.last_used_at > func.now() - IDLE_TIMEOUT) & (

@@ -33,4 +33,4 @@ def get_caller(caller: Annotated[Caller, Depends(verify_headers)], session: Data
     return caller
 
 
-AuthorisedCaller = Annotated[Caller, Depends(get_caller)]
+AuthorizedCaller = Annotated[Caller, Depends(get_caller)]

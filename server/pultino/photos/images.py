@@ -20,7 +20,7 @@ class InvalidPhotoError(Exception):
         self.code = code
 
 
-def normalise_photo(content: bytes) -> bytes:
+def normalize_photo(content: bytes) -> bytes:
     """Return an upright JPEG without metadata, at most MAX_EDGE_PIXELS wide and high."""
     if len(content) > MAX_PHOTO_BYTES:
         raise InvalidPhotoError("file_too_large", f"content has {len(content)} bytes; the limit is {MAX_PHOTO_BYTES}")

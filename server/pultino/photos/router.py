@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Path, Response, status
 from sqlalchemy import select
 
-from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorisedCaller
+from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorizedCaller
 from pultino.dependencies import AppSettings, DatabaseSession
 from pultino.errors import ApiError, declare_errors
 from pultino.photos.storage import read_photo
@@ -19,7 +19,7 @@ StudentIdParameter = Annotated[Identifier, Path(alias="id")]
 router = APIRouter(tags=["roster"])
 
 
-def is_photo_visible(student_id: StudentIdParameter, caller: AuthorisedCaller, session: DatabaseSession) -> bool:
+def is_photo_visible(student_id: StudentIdParameter, caller: AuthorizedCaller, session: DatabaseSession) -> bool:
     statement = select(Student.id).where(
         Student.id == student_id,
         Student.id.in_(SELECT_VISIBLE_STUDENT_IDS),

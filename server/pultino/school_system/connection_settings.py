@@ -36,7 +36,7 @@ class ConnectionSettings(BaseModel):
 
     @field_validator("base_url")
     @classmethod
-    def normalise_base_url(cls, text: str) -> str:
+    def normalize_base_url(cls, text: str) -> str:
         address = text.strip()
         try:
             url = HttpUrl(address if "://" in address else f"https://{address}")
@@ -50,7 +50,7 @@ class ConnectionSettings(BaseModel):
 
     @field_validator("certificate_pem")
     @classmethod
-    def normalise_certificate_pem(cls, text: str | None, info: ValidationInfo) -> str | None:
+    def normalize_certificate_pem(cls, text: str | None, info: ValidationInfo) -> str | None:
         """Keep only the certificates, so that a private key in the same file is never stored."""
         if info.data.get("certificate_trust", "system") == "system":
             return None

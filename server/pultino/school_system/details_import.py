@@ -10,7 +10,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session, sessionmaker
 
 from pultino.bulk import match_any, upsert_rows
-from pultino.photos.images import InvalidPhotoError, normalise_photo
+from pultino.photos.images import InvalidPhotoError, normalize_photo
 from pultino.photos.storage import delete_photo, store_photo
 from pultino.roster.models import Student
 from pultino.school.schemas import ExposureSchema
@@ -78,7 +78,7 @@ def convert_photo(details: StudentDetails) -> bytes | None:
     if details.photo is None:
         return None
     try:
-        return normalise_photo(details.photo)
+        return normalize_photo(details.photo)
     except InvalidPhotoError as error:
         logger.warning("Skipped a photo from the school system: %s", error.code)
         return None

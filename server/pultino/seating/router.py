@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorisedCaller
+from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorizedCaller
 from pultino.dependencies import DatabaseSession
 from pultino.errors import declare_errors
 from pultino.seating.schemas import ShareRequest, ShareResponse
@@ -16,7 +16,7 @@ router = APIRouter(tags=["seating"])
 def share_plan(
     plan_id: Annotated[UUID, Path(alias="id")],
     request: ShareRequest,
-    caller: AuthorisedCaller,
+    caller: AuthorizedCaller,
     session: DatabaseSession,
 ) -> ShareResponse:
     """Offers a snapshot of the caller's plan to a colleague. Idempotent for one shareId."""

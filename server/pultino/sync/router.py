@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Header, Query, Response, status
 
-from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorisedCaller
+from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorizedCaller
 from pultino.dependencies import AppIntegrations, DatabaseSession
 from pultino.devices.service import record_last_sync
 from pultino.errors import declare_errors
@@ -30,7 +30,7 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 )
 def upload_changes(
     request: UploadRequest,
-    caller: AuthorisedCaller,
+    caller: AuthorizedCaller,
     session: DatabaseSession,
     integrations: AppIntegrations,
     background_tasks: BackgroundTasks,
@@ -57,7 +57,7 @@ def upload_changes(
     },
 )
 def download_term(
-    caller: AuthorisedCaller,
+    caller: AuthorizedCaller,
     session: DatabaseSession,
     term_id: Annotated[Identifier | None, Query(alias="term", description="Defaults to the current term.")] = None,
     known_etags: Annotated[str, Header(alias="If-None-Match")] = "",

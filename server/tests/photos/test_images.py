@@ -3,28 +3,28 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from pultino.photos.images import MAX_PHOTO_BYTES, InvalidPhotoError, normalise_photo
+from pultino.photos.images import MAX_PHOTO_BYTES, InvalidPhotoError, normalize_photo
 from tests.support.images import JPEG_PHOTO, encode_image
 
 ROTATE_CLOCKWISE_ORIENTATION = 6
 
 
-def normalise_image(image, image_format="JPEG", **options):
-    return Image.open(BytesIO(normalise_photo(encode_image(image, image_format, **options))))
+def normalize_image(image, image_format="JPEG", **options):
+    return Image.open(BytesIO(normalize_photo(encode_image(image, image_format, **options))))
 
 
 def get_error_code(content):
     with pytest.raises(InvalidPhotoError) as error_info:
-        normalise_photo(content)
+        normalize_photo(content)
     return error_info.value.code
 
 
 def test_large_photo_is_resized_with_its_aspect_ratio():
-    assert normalise_image(Image.new("RGB", (1500, 2000))).size == (360, 480)
+    assert normalize_image(Image.new("RGB", (1500, 2000))).size == (360, 480)
 
 
 def test_small_photo_is_not_enlarged():
-    assert normalise_image(Image.new("RGB", (30, 40))).size == (30, 40)
+    assert normalize_image(Image.new("RGB", (30, 40))).size == (30, 40)
 
 
 def test_photo_taken_sideways_is_upright():
@@ -33,7 +33,7 @@ def test_photo_taken_sideways_is_upright():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = ROTATE_CLOCKWISE_ORIENTATION
 
-    photo = normalise_image(image, exif=exif)
+    photo = normalize_image(image, exif=exif)
 
     assert photo.size == (360, 480)
     assert (photo.getpixel((350, 10)), photo.getpixel((10, 470))) == ((255, 255, 255), (0, 0, 0))
@@ -45,18 +45,18 @@ def test_metadata_is_removed():
     content = encode_image(Image.new("RGB", (30, 40)), exif=exif, comment=b"private", xmp=b"private")
 
     assert content.count(b"private") == 3
-    assert b"private" not in normalise_photo(content)
+    assert b"private" not in normalize_photo(content)
 
 
 def test_transparent_area_becomes_white():
-    assert normalise_image(Image.new("RGBA", (8, 8)), "PNG").getpixel((4, 4)) == (255, 255, 255)
+    assert normalize_image(Image.new("RGBA", (8, 8)), "PNG").getpixel((4, 4)) == (255, 255, 255)
 
 
 @pytest.mark.parametrize(
     ("image_format", "mode"), [("JPEG", "CMYK"), ("PNG", "P"), ("PNG", "LA"), ("WEBP", "RGB"), ("BMP", "1")]
 )
 def test_common_formats_become_rgb_jpeg(image_format, mode):
-    photo = normalise_image(Image.new(mode, (600, 600)), image_format)
+    photo = normalize_image(Image.new(mode, (600, 600)), image_format)
 
     assert (photo.format, photo.mode) == ("JPEG", "RGB")
 

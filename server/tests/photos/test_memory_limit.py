@@ -9,10 +9,10 @@ from tests.support.images import encode_image
 
 SCRIPT = """
 import resource, sys
-from pultino.photos.images import normalise_photo
+from pultino.photos.images import normalize_photo
 limit_bytes = int(sys.argv[1]) * 1024 * 1024
 resource.setrlimit(resource.RLIMIT_DATA, (limit_bytes, limit_bytes))
-sys.stdout.buffer.write(normalise_photo(sys.stdin.buffer.read()))
+sys.stdout.buffer.write(normalize_photo(sys.stdin.buffer.read()))
 """
 
 

@@ -19,7 +19,7 @@ VALID_FIELDS = {"base_url": "svws.example", "schema_name": "school", "username":
         ("HTTPS://svws.example/central/", "https://svws.example/central"),
     ],
 )
-def test_address_is_normalised(address, expected_url):
+def test_address_is_normalized(address, expected_url):
     assert ConnectionSettings(**VALID_FIELDS | {"base_url": address}).base_url == expected_url
 
 

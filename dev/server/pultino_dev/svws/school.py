@@ -85,7 +85,7 @@ def load_school(state_path: Path) -> SvwsSchool:
 
 
 class SchoolStore:
-    """Serialises access to the school, and saves it to state_path after each edit."""
+    """Serializes access to the school, and saves it to state_path after each edit."""
 
     def __init__(self, school: SvwsSchool, state_path: Path | None = None) -> None:
         self.school = school

@@ -12,7 +12,7 @@ from pultino.admin.labels import PHOTO_ERRORS
 from pultino.admin.listing import ListFilters
 from pultino.admin.models import ActionKind
 from pultino.admin.pages.students import RequestedStudent, show_student
-from pultino.photos.images import MAX_PHOTO_BYTES, InvalidPhotoError, normalise_photo
+from pultino.photos.images import MAX_PHOTO_BYTES, InvalidPhotoError, normalize_photo
 from pultino.photos.storage import delete_photo, read_photo, store_photo
 from pultino.roster.models import Student
 from pultino.school_system.models import StudentDetailsState
@@ -26,7 +26,7 @@ router = APIRouter(prefix="/students/{student_id}/photo")
 def read_uploaded_photo(form: FormData) -> bytes:
     upload = form.get("photo")
     try:
-        return normalise_photo(upload.file.read() if isinstance(upload, UploadFile) else b"")
+        return normalize_photo(upload.file.read() if isinstance(upload, UploadFile) else b"")
     except InvalidPhotoError as error:
         raise FormError({"photo": _(PHOTO_ERRORS[error.code])}) from error
 

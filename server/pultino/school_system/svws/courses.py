@@ -26,7 +26,7 @@ from pultino.school_system.svws.response_models import SvwsCourse
 
 # The year groups Q1 and Q2.
 POINTS_STAGES = ("SII-2", "SII-3")
-# SchILD's default types "Sek1-KAG" and "Sek1-SomiG" summarise other columns, so they must not count again.
+# SchILD's default types "Sek1-KAG" and "Sek1-SomiG" summarize other columns, so they must not count again.
 SUMMARY_TITLE_PATTERN = re.compile(r"-(KA|Somi)G$", re.IGNORECASE)
 
 # A column type ID and an occurrence, counted from 1: one student can have several cells of one type.

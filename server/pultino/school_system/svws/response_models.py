@@ -69,6 +69,6 @@ class SvwsPhone(BaseModel):
     is_blocked: bool = Field(alias="istGesperrt")
 
 
-class SvwsCatalogueEntry(BaseModel):
+class SvwsCatalogEntry(BaseModel):
     id: int
     label: Text = Field("", alias="bezeichnung")

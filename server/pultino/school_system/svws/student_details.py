@@ -12,7 +12,7 @@ from pultino.school_system.batches import split_into_batches
 from pultino.school_system.protocol import StudentDetails
 from pultino.school_system.svws.client import ErrorCodes, SvwsClient
 from pultino.school_system.svws.response_models import (
-    SvwsCatalogueEntry,
+    SvwsCatalogEntry,
     SvwsGuardian,
     SvwsPhone,
     SvwsStudentProfile,
@@ -83,7 +83,7 @@ class StudentDetailsReader:
         return contacts
 
     def fetch_labels(self, path: str) -> dict[int | None, str]:
-        return {entry.id: entry.label for entry in self.client.fetch_json(path, list[SvwsCatalogueEntry])}
+        return {entry.id: entry.label for entry in self.client.fetch_json(path, list[SvwsCatalogEntry])}
 
 
 def decode_photo(profile: SvwsStudentProfile) -> bytes | None:

@@ -6,12 +6,12 @@ from typing import Annotated
 from pydantic import BeforeValidator
 
 
-def normalise_text(value: object) -> object:
+def normalize_text(value: object) -> object:
     """Turn null into an empty string, and drop the U+0000 characters that PostgreSQL cannot store."""
     if value is None:
         return ""
     return value.replace("\x00", "").strip() if isinstance(value, str) else value
 
 
-Text = Annotated[str, BeforeValidator(normalise_text)]
+Text = Annotated[str, BeforeValidator(normalize_text)]
 OptionalDate = Annotated[date | None, BeforeValidator(lambda value: value or None)]

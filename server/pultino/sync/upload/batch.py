@@ -8,8 +8,8 @@ from pultino.sync.record_types import RECORD_TYPES
 from pultino.sync.records import RecordWrite
 from pultino.sync.upload.changes import Change, ChangeRejectedError
 from pultino.sync.upload.results import Outcome
-from pultino.sync.upload.rules import check_course_rules, normalise_payload
-from pultino.sync.upload.scope import Target, UploadScope, find_target, is_authorised
+from pultino.sync.upload.rules import check_course_rules, normalize_payload
+from pultino.sync.upload.scope import Target, UploadScope, find_target, is_authorized
 from pultino.sync.upload.stored_records import StoredRecord, StoredRecords
 
 MAX_PLANS_PER_TEACHER = 200
@@ -32,13 +32,13 @@ class Batch:
         outcome.course_id = target.course.id if target.course else None
         outcome.student_id = target.student_id
         outcome.new_payload = change.payload
-        if not is_authorised(self.scope, change, stored, target):
+        if not is_authorized(self.scope, change, stored, target):
             raise ChangeRejectedError("out_of_scope", f"the {change.entity} is outside the teacher's scope")
         if stored:
             outcome.old_payload, outcome.old_author = stored.payload, stored.author
         if target.course:
             check_course_rules(self.scope, change, target.course, target.student_id)
-            outcome.new_payload = change.payload = normalise_payload(self.scope, change, target.course)
+            outcome.new_payload = change.payload = normalize_payload(self.scope, change, target.course)
         outcome.status, outcome.version = self.merge_change(change, stored, target)
 
     def merge_change(self, change: Change, stored: StoredRecord | None, target: Target) -> tuple[ChangeStatus, int]:
@@ -62,7 +62,7 @@ class Batch:
     def build_new_record(self, change: Change, stored: StoredRecord | None, target: Target) -> StoredRecord:
         if stored and change.entity not in RECORD_TYPES:
             return stored._replace(payload=change.payload)
-        assert target.course, "is_authorised accepts a write of a versioned record only in a locked course"
+        assert target.course, "is_authorized accepts a write of a versioned record only in a locked course"
         version = target.course.server_version + 1
         return StoredRecord(target.course.id, target.student_id, None, change.payload, version, self.teacher_name)
 

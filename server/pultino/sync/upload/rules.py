@@ -25,7 +25,7 @@ def check_course_rules(scope: UploadScope, change: Change, course: LockedCourse,
         raise ChangeRejectedError("term_locked", f"grade entry is locked for term {course.term_id}")
 
 
-def normalise_payload(scope: UploadScope, change: Change, course: LockedCourse) -> JsonObject | None:
+def normalize_payload(scope: UploadScope, change: Change, course: LockedCourse) -> JsonObject | None:
     """Return the payload in the form in which it is compared and stored."""
     payload = change.payload
     if payload is None:

@@ -66,10 +66,10 @@ def find_target(scope: UploadScope, change: Change, stored: StoredRecord | None)
     return Target(scope.locked_courses.get(payload.get("courseId", "")), payload.get("studentId"))
 
 
-def is_authorised(scope: UploadScope, change: Change, stored: StoredRecord | None, target: Target) -> bool:
+def is_authorized(scope: UploadScope, change: Change, stored: StoredRecord | None, target: Target) -> bool:
     is_missing = stored is None or stored.payload is None
     if is_missing and change.payload is None and change.entity not in GRADE_ENTITIES:
-        # The record is already deleted: nothing is left to authorise, and nothing will be written.
+        # The record is already deleted: nothing is left to authorize, and nothing will be written.
         return True
     if stored and stored.owner_id not in (None, scope.teacher_id):
         return False

@@ -28,7 +28,7 @@ def administrator_client(client, session):
 
 
 @pytest.fixture(params=["anonymous", "teacher", "teacher's token as cookie", "expired session"])
-def unauthorised_client(request, client, session, settings, device):
+def unauthorized_client(request, client, session, settings, device):
     teacher_headers = create_session_headers(session, settings, device)
     match request.param:
         case "teacher":
@@ -52,11 +52,11 @@ def connect_websocket(client, path):
     return client.websocket_connect(f"wss://testserver/admin{path}", headers={"Origin": "https://testserver"})
 
 
-def test_every_protected_route_redirects_to_the_login(unauthorised_client):
+def test_every_protected_route_redirects_to_the_login(unauthorized_client):
     requests = [(method, route.path) for route in PROTECTED_ROUTES for method in route.methods or ()]
 
     assert ("GET", "/devices") in requests
-    assert [request for request in requests if not is_redirected_to_login(unauthorised_client, *request)] == []
+    assert [request for request in requests if not is_redirected_to_login(unauthorized_client, *request)] == []
 
 
 def test_administrator_is_not_redirected(administrator_client):
@@ -68,8 +68,8 @@ def test_every_protected_route_without_http_methods_is_a_listed_websocket():
 
 
 @pytest.mark.parametrize("path", WEBSOCKET_PATHS)
-def test_websocket_is_refused(unauthorised_client, path):
-    with pytest.raises(WebSocketDisconnect), connect_websocket(unauthorised_client, path) as websocket:
+def test_websocket_is_refused(unauthorized_client, path):
+    with pytest.raises(WebSocketDisconnect), connect_websocket(unauthorized_client, path) as websocket:
         websocket.receive_text()
 
 
