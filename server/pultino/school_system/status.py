@@ -54,10 +54,9 @@ def select_waiting_values() -> Select[*tuple[Any, ...]]:
     return statement.where(statement.selected_columns.reason == "waiting")
 
 
-def select_untransferable_values(term_id: str | None = None) -> Select[*tuple[Any, ...]]:
+def select_untransferable_values() -> Select[*tuple[Any, ...]]:
     statement = select_described_values(MAY_HAVE_UNDELIVERED_VALUES)
-    statement = statement.where(statement.selected_columns.reason != "waiting")
-    return statement if term_id is None else statement.where(statement.selected_columns.term_id == term_id)
+    return statement.where(statement.selected_columns.reason != "waiting")
 
 
 def select_described_values(course_condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
