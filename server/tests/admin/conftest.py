@@ -1,7 +1,7 @@
 import pytest
 from fastapi.testclient import TestClient
+from passlib.hash import argon2
 
-from pultino.admin.accounts import hash_password
 from pultino.admin.models import Administrator
 from tests.support.admin_client import ADMIN_PASSWORD, ADMIN_USERNAME, AdminClient
 from tests.support.builders import save_row
@@ -14,7 +14,8 @@ def settings(settings):
 
 @pytest.fixture(scope="session")
 def password_hash():
-    return hash_password(ADMIN_PASSWORD)
+    """A hash carries its cost parameters, so the lowest ones make each test's sign-in cheap."""
+    return argon2.using(rounds=1, memory_cost=8, parallelism=1).hash(ADMIN_PASSWORD)
 
 
 @pytest.fixture
