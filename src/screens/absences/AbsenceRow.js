@@ -8,7 +8,7 @@ import { StatusBadge } from "../courses/StatusBadge";
 export function AbsenceRow({ absence, course, student, ...rowProps }) {
   const { t } = useTranslation();
   const isEditable = !course.isFlagged && !student.isFlagged;
-  const details = [absence.courseId !== course.id && absence.courseName, absence.note].filter(Boolean);
+  const otherCourseName = absence.courseId !== course.id && absence.courseName;
 
   return (
     <ListRow
@@ -24,8 +24,13 @@ export function AbsenceRow({ absence, course, student, ...rowProps }) {
         <Text variant="metadata" weight="medium" color={absence.excused ? "success" : "failing"}>
           {t(absence.excused ? "absences.excused" : "absences.unexcused")}
         </Text>
-        {details.map((detail) => ` · ${detail}`).join("")}
+        {otherCourseName && ` · ${otherCourseName}`}
       </Text>
+      {absence.note !== "" && (
+        <Text variant="metadata" color="textSecondary">
+          {absence.note}
+        </Text>
+      )}
       <BadgeRow>
         {absence.dirty && <StatusBadge status="pending" />}
         {!absence.isTransferable && <StatusBadge status="notTransferable" />}

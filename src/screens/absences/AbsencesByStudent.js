@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Banner, Button } from "../../components";
 import { useAbsenceSummaries } from "../../hooks/useAbsenceSummaries";
 import { useTranslation } from "../../i18n";
-import { createThemedStyles, spacing } from "../../theme";
+import { createThemedStyles, MAX_FORM_WIDTH, spacing } from "../../theme";
 import { BackButtonHandler } from "../courses/BackButtonHandler";
 import { SegmentList } from "../courses/SegmentList";
 import { SegmentToolbar } from "../courses/SegmentToolbar";
@@ -61,11 +61,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",
+    justifyContent: "flex-end",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  recordButton: { flexGrow: 1, flexShrink: 1 },
+  recordButton: { maxWidth: MAX_FORM_WIDTH, flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,7 +1,9 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { SegmentedControl } from "../../components";
 import { useTranslation } from "../../i18n";
+import { MAX_FORM_WIDTH } from "../../theme";
 import { SegmentToolbar } from "../courses/SegmentToolbar";
 import { AbsencesByDate } from "./AbsencesByDate";
 import { AbsencesByStudent } from "./AbsencesByStudent";
@@ -20,6 +22,7 @@ export function AbsencesSegment({ gradebook: { course, students } }) {
           options={GROUPINGS.map((value) => ({ value, label: t(`absences.groupBy.${value}`) }))}
           value={grouping}
           onChange={setGrouping}
+          style={styles.grouping}
         />
       </SegmentToolbar>
       {grouping === "student" ? (
@@ -30,3 +33,7 @@ export function AbsencesSegment({ gradebook: { course, students } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grouping: { maxWidth: MAX_FORM_WIDTH },
+});

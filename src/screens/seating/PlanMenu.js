@@ -66,7 +66,7 @@ export function PlanMenu({ plan, onClose, onDelete }) {
   }
   return (
     <BottomSheet title={plan.name} isPadded={false} onClose={onClose}>
-      <MenuRow icon="pencil-outline" title={t("seating.menu.rename")} onPress={() => setIsRenaming(true)} />
+      <MenuRow icon="create-outline" title={t("seating.menu.rename")} onPress={() => setIsRenaming(true)} />
       <MenuRow
         icon="copy-outline"
         title={t("seating.menu.duplicate")}

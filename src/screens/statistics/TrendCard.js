@@ -11,12 +11,12 @@ import { ChartCard } from "./ChartCard";
 
 const AXES = ["columns", "terms"];
 const AXIS_CONTROL_WIDTH = 173;
-const TABLET_CHART_HEIGHT = 210;
+const TABLET_CHART_HEIGHT = { landscape: 210, portrait: 380 };
 
 export function TrendCard({ gradebook, gradebooks }) {
   const { t, formatTerm } = useTranslation();
   const { terms } = useTerms();
-  const { fontScale, isTablet } = useLayout();
+  const { fontScale, isTablet, isLandscape } = useLayout();
   const [chosenAxis, setChosenAxis] = useState(null);
   const axis = chosenAxis ?? (gradebook.columns.length > 0 ? "columns" : "terms");
   const title = t("statistics.trend.title");
@@ -43,7 +43,7 @@ export function TrendCard({ gradebook, gradebooks }) {
           title={title}
           points={points}
           gradeScale={gradebook.course.gradeScale}
-          height={isTablet ? TABLET_CHART_HEIGHT : undefined}
+          height={isTablet ? TABLET_CHART_HEIGHT[isLandscape ? "landscape" : "portrait"] : undefined}
         />
       ) : (
         <ChartNote icon="grid-outline" message={t("grades.noColumns.title")} />

@@ -12,6 +12,7 @@ import { StudentRow } from "./StudentRow";
 export function StudentsSegment({ gradebook: { course, students } }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
+  const hasSeveralClasses = new Set(students.map((student) => student.classLabel)).size > 1;
 
   function handleStudentPress(studentId) {
     Keyboard.dismiss();
@@ -28,7 +29,7 @@ export function StudentsSegment({ gradebook: { course, students } }) {
         renderRow={(student) => (
           <StudentRow
             student={student}
-            subtitle={student.classLabel && t("common.className", { name: student.classLabel })}
+            subtitle={hasSeveralClasses && student.classLabel && t("common.className", { name: student.classLabel })}
             onPress={() => handleStudentPress(student.id)}
           />
         )}

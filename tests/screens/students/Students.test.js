@@ -39,6 +39,18 @@ test("a search without a result says so", async () => {
   expect(screen.getByText("No matches")).toBeOnTheScreen();
 });
 
+test("the list names each student's class in a course with several classes", async () => {
+  await renderSegment("students", { school: { students: [MIA, { ...STUDENTS[1], classLabel: "9a" }] } });
+
+  expect(screen.getByRole("button", { name: /^Zoë Çelik/ })).toHaveTextContent(/Class 9a/);
+});
+
+test("the list omits the class that all students have", async () => {
+  await renderSegment("students");
+
+  expect(screen.getByRole("button", { name: /^Mia Keller/ })).not.toHaveTextContent(/Class 9b/);
+});
+
 test("Student Detail shows master data and contacts", async () => {
   await renderMia();
 

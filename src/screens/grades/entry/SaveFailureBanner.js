@@ -16,7 +16,7 @@ export function SaveFailureBanner({ failures, students, onRetry }) {
     <Banner
       tone="error"
       message={`${t("grades.notSaved", { names })} ${formatError(failures[0].error)}`}
-      actionLabel={t("common.retry")}
+      actionLabel={t("grades.retrySave")}
       onAction={onRetry}
       style={styles.banner}
     />
