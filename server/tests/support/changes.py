@@ -2,18 +2,8 @@
 
 from uuid import uuid4
 
+from pultino_dev.changes import build_change
 from tests.support.payloads import build_absence_payload, build_plan_payload, build_warning_payload
-
-
-def build_change(entity, record_id, payload, base_version=0):
-    return {
-        "id": str(uuid4()),
-        "entity": entity,
-        "recordId": str(record_id),
-        "op": "delete" if payload is None else "upsert",
-        "payload": payload,
-        "baseVersion": base_version,
-    }
 
 
 def build_grade_change(column, student, value, base_version=0, entity="partialGrade"):
