@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from "react";
 
-/** Returns a function with a constant identity that calls the latest `callback`, for memoised children. */
+/** Returns a function with a constant identity that calls the latest `callback`, for memoized children. */
 export function useStableCallback(callback) {
   const callbackRef = useRef(callback);
   useLayoutEffect(() => {
