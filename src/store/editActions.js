@@ -1,5 +1,4 @@
 import { AppError } from "../domain/errors";
-import { isOpenChange } from "../domain/sync/changeQueue";
 import {
   createAbsenceEdit,
   createDeleteEdit,
@@ -10,6 +9,7 @@ import {
   createShareAnswerEdit,
   createWarningEdit,
 } from "../domain/sync/edits";
+import { listRefusedChanges } from "../domain/view/queueItems";
 
 /** Each action shows at once, is stored in one transaction, and rejects with an AppError if it is refused. */
 export function createEditActions({ dataStore, random }) {
@@ -31,7 +31,21 @@ export function createEditActions({ dataStore, random }) {
     return recordId;
   }
 
+  async function reapplyChanges(changeIds) {
+    // A second tap finds its changes already resolved.
+    const refusedChanges = listRefusedChanges(getView()).filter(({ id }) => changeIds.includes(id));
+    if (refusedChanges.length === 0) return;
+    await submitEdits((view) =>
+      refusedChanges.flatMap((change) => [
+        createReapplyEdit(view, change),
+        ...(change.isLate ? [createDeleteEdit(view, "lateConflict", change.id)] : []),
+      ]),
+    );
+  }
+
   return {
+    reapplyChanges,
+    reapplyChange: (changeId) => reapplyChanges([changeId]),
     setPartialGrade: ({ columnId, studentId, value }) =>
       submitEdit((view) => createGradeEdit(view, "partialGrade", { parentId: columnId, studentId, value })),
     setReportGrades: (courseId, grades) =>
@@ -72,16 +86,6 @@ export function createEditActions({ dataStore, random }) {
       const resolution = getView().changes.find(({ recordId }) => recordId === change.id);
       if (!resolution) throw new AppError("change_in_flight", { changeId: change.id });
       return discardChanges([resolution.id]);
-    },
-
-    async reapplyChange(changeId) {
-      const change = findLateConflict(changeId) ?? getView().changes.find(({ id }) => id === changeId);
-      // A second tap on the same item finds it already resolved.
-      if (!change || isOpenChange(change)) return;
-      await submitEdits((view) => [
-        createReapplyEdit(view, change),
-        ...(change.isLate ? [createDeleteEdit(view, "lateConflict", changeId)] : []),
-      ]);
     },
   };
 }

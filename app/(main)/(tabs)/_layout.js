@@ -17,7 +17,7 @@ export default function TabsLayout() {
       <Tabs.Screen name="index" options={{ title: t("common.tabs.courses") }} />
       <Tabs.Screen name="statistics" options={{ title: t("common.tabs.statistics"), freezeOnBlur: true }} />
       <Tabs.Screen name="seating" options={{ title: t("common.tabs.seating"), freezeOnBlur: true }} />
-      <Tabs.Screen name="sync" options={{ title: t("common.tabs.sync") }} />
+      <Tabs.Screen name="sync" options={{ title: t("common.tabs.sync"), freezeOnBlur: true }} />
       <Tabs.Screen name="settings" options={{ title: t("common.tabs.settings") }} />
     </Tabs>
   );

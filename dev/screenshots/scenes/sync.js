@@ -74,3 +74,31 @@ scene("refusals", async ({ app, page }) => {
   await app.openRoute("/sync");
   await app.captureScreen("rejections");
 });
+
+scene("long queue", async ({ app, page }) => {
+  await app.openApp({
+    route: "/sync",
+    prepare: async ({ actions, server, runSync }) => {
+      const { id: courseId, studentIds } = server.school.courses.find(({ id }) => id === "physics-10a");
+      await actions.setReportGrades(
+        courseId,
+        studentIds.map((studentId) => ({ studentId, value: "2+" })),
+      );
+      server.setTermLocked(true);
+      await runSync();
+      server.setTermLocked(false);
+      await runSync();
+      const dates = Array.from({ length: 12 }, (_, index) => `2026-12-${10 + index}`);
+      await actions.saveAbsences(
+        dates.flatMap((date) =>
+          studentIds.map((studentId) => ({ courseId, studentId, date, hours: 2, excused: true, note: "" })),
+        ),
+      );
+    },
+  });
+  await app.captureScreen("term-reopened");
+  await page.getByRole("button", { name: app.t("sync.reapplyAll.action") }).click();
+  await page.getByText(app.t("sync.reapplyAll.done")).waitFor();
+  await page.mouse.wheel(0, 10_000);
+  await app.captureScreen("long-queue");
+});

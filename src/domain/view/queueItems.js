@@ -1,4 +1,4 @@
-import { getOperation, isOpenChange } from "../sync/changeQueue";
+import { isOpenChange } from "../sync/changeQueue";
 import { findEditRefusal } from "../sync/permissions";
 import { getRecordKey } from "../sync/records";
 
@@ -18,7 +18,6 @@ function describeChange(view, change) {
     change,
     id: change.id,
     entity: change.entity,
-    op: getOperation(change),
     state: change.state,
     code: change.code,
     createdAt: change.createdAt,
@@ -26,6 +25,8 @@ function describeChange(view, change) {
     refusalCode,
     canDiscard: change.state !== "sent",
     canReapply: !isOpenChange(change) && !refusalCode,
+    isTermReopened: change.code === "term_locked" && !refusalCode,
+    hasNewerServerValue: record !== undefined && record.version > change.baseVersion,
     // The discard also deletes the flagged course, student or column that was kept for this change.
     canUndoDiscard: refusalCode !== "out_of_scope",
     payload: change.payload,
@@ -39,12 +40,16 @@ function describeChange(view, change) {
   };
 }
 
+/** The conflicts and rejections that need the teacher's decision. */
+export function listRefusedChanges(view) {
+  return [...view.changes.filter((change) => !isOpenChange(change)), ...view.lateConflicts];
+}
+
 /** openChanges has one item for each record, so that its length is the pending count. */
 export function describeQueue(view) {
-  const refusedChanges = [...view.changes.filter((change) => !isOpenChange(change)), ...view.lateConflicts];
   return {
     openChanges: [...view.overlay.values()].map((change) => describeChange(view, change)),
-    refusedChanges: refusedChanges.map((change) => describeChange(view, change)),
+    refusedChanges: listRefusedChanges(view).map((change) => describeChange(view, change)),
     oldestOpenAt:
       view.changes
         .filter(isOpenChange)

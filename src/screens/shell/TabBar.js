@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { BrandMark, Icon, Text, Touchable } from "../../components";
-import { useChangeQueue } from "../../hooks/useChangeQueue";
+import { useHasRefusedChanges } from "../../hooks/useHasRefusedChanges";
 import { usePendingCount } from "../../hooks/usePendingCount";
 import { useTranslation } from "../../i18n";
 import { createThemedStyles, radii, spacing } from "../../theme";
@@ -38,8 +38,8 @@ function SyncTab(tabProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const pendingCount = usePendingCount();
-  const { refusedChanges } = useChangeQueue();
-  if (pendingCount === 0 && refusedChanges.length === 0) return <Tab {...tabProps} />;
+  const hasRefusedChanges = useHasRefusedChanges();
+  if (pendingCount === 0 && !hasRefusedChanges) return <Tab {...tabProps} />;
 
   const hasPendingChanges = pendingCount > 0;
   const status = hasPendingChanges ? t("common.pendingCount", { count: pendingCount }) : t("sync.sections.refused");

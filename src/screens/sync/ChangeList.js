@@ -5,6 +5,7 @@ import { RowGroupItem, SectionTitle } from "../../components";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
 import { OpenChangeRow } from "./OpenChangeRow";
+import { ReapplyAllBanner } from "./ReapplyAllBanner";
 import { RefusedChangeCard } from "./RefusedChangeCard";
 
 // The default would keep a row in view and scroll a new conflict above it out of sight.
@@ -32,12 +33,12 @@ function renderRow({ item: row }) {
   );
 }
 
-/** Conflicts and rejections, then the changes that wait for a sync. */
+/** Conflicts and rejections, then the open changes, newest first. */
 export function ChangeList({ refusedChanges, openChanges, header, emptyState }) {
   const { t } = useTranslation();
   const rows = [
     ...buildSection("refused", t("sync.sections.refused"), refusedChanges),
-    ...buildSection("open", t("sync.sections.open"), openChanges),
+    ...buildSection("open", t("sync.sections.open"), [...openChanges].reverse()),
   ];
   return (
     <FlashList
@@ -46,7 +47,12 @@ export function ChangeList({ refusedChanges, openChanges, header, emptyState }) 
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <ReapplyAllBanner refusedChanges={refusedChanges} />
+        </View>
+      }
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
     />

@@ -33,8 +33,8 @@ function ValueBox({ label, value, isShort }) {
   );
 }
 
-/** Two halves side by side, or stacked when the text is enlarged. */
-function Pair({ first, second }) {
+/** Two columns of equal width, or stacked when the text is enlarged. */
+function SplitRow({ first, second }) {
   const styles = useStyles();
   const isSideBySide = useLayout().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
   return (
@@ -46,7 +46,7 @@ function Pair({ first, second }) {
 }
 
 function explainRefusal(item, { t, formatError }) {
-  if (item.code === "term_locked" && item.canReapply) return t("sync.refused.termReopened");
+  if (item.isTermReopened) return t("sync.refused.termReopened");
   const code = item.refusalCode ?? item.code;
   if (code) return formatError({ code });
   return item.isLate ? t("sync.refused.lateConflict") : null;
@@ -99,11 +99,11 @@ export function RefusedChangeCard({ item }) {
           {explanation}
         </Text>
       )}
-      <Pair
+      <SplitRow
         first={<ValueBox label={getServerValueLabel(item, t)} value={currentValue} isShort={isShort} />}
         second={<ValueBox label={t("sync.refused.ownValue")} value={ownValue} isShort={isShort} />}
       />
-      <Pair
+      <SplitRow
         first={
           <Button
             variant="secondary"

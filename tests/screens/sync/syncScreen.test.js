@@ -24,6 +24,23 @@ async function createTermLockRejection({ actions, server, runSync }) {
   await runSync();
 }
 
+function renderLongQueue(prepare) {
+  const students = Array.from({ length: 300 }, (_, index) => ({
+    id: `student-${index + 1}`,
+    firstName: "Student",
+    lastName: String(index + 1),
+  }));
+  const grades = students.map(({ id }) => ({ studentId: id, value: "2" }));
+  return renderApp({
+    school: { students },
+    route: "/sync",
+    prepare: async (device) => {
+      await device.actions.setReportGrades("maths-9b", grades);
+      await prepare?.(device);
+    },
+  });
+}
+
 test("an empty queue shows the last sync time", async () => {
   await renderSyncTab();
 
@@ -116,6 +133,29 @@ test("a rejection can be reapplied once the term is open again", async () => {
   await pressButton("Reapply 2");
 
   expect(await screen.findByText("1 change to send")).toBeVisible();
+});
+
+test("a queue of 300 changes renders only its newest rows", async () => {
+  await renderLongQueue();
+
+  expect(await screen.findByText("Student 300")).toBeOnTheScreen();
+  expect(screen.getByText("300 changes to send")).toBeVisible();
+  expect(screen.queryByText("Student 1")).toBeNull();
+});
+
+test("Reapply all queues the rejections of a reopened term, except one with a newer server value", async () => {
+  await renderLongQueue(async ({ server, runSync }) => {
+    server.setTermLocked(true);
+    await runSync();
+    server.setTermLocked(false);
+    server.writeRecord({ entity: "reportGrade", recordId: "maths-9b:student-7", payload: { value: "4" } });
+    await runSync();
+  });
+
+  await pressButton("Reapply all");
+
+  expect(await screen.findByText("299 changes to send")).toBeVisible();
+  expect(screen.getByLabelText("On the server: 4")).toBeOnTheScreen();
 });
 
 test("discarding the change of a flagged course asks first", async () => {
