@@ -32,7 +32,7 @@ export const lightTheme = {
     failing: "#B91C1C",
     success: "#166534",
     successTint: "#DCFCE7",
-    pressed: "rgba(15, 23, 42, 0.1)",
+    pressed: "rgba(15, 23, 42, 0.08)",
     backdrop: "rgba(15, 23, 42, 0.45)",
     shadow: "rgba(15, 23, 42, 0.16)",
   },

@@ -6,6 +6,7 @@ export function PairingCodeField(textFieldProps) {
   return (
     <TextField
       label={t("pairing.code")}
+      placeholder="XXXX-XXXX-XXXX"
       hint={t("pairing.codeHint")}
       autoCapitalize="characters"
       autoComplete="off"

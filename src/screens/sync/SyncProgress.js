@@ -30,13 +30,15 @@ function RunningStep({ step }) {
   const { colors } = useTheme();
   const { completedCount, totalCount } = useSyncStore((state) => state.progress);
   const hasTotal = totalCount > 0;
+  // The download counts requests, which mean nothing to the teacher.
+  const isCountVisible = hasTotal && step !== "download";
   useAnnouncement(t(`sync.steps.${step}`));
 
   return (
     <StepRow
       step={step}
       progress={hasTotal ? completedCount / totalCount : 0}
-      subtitle={hasTotal ? t("sync.progress.count", { completedCount, totalCount }) : t("sync.progress.running")}
+      subtitle={isCountVisible ? t("sync.progress.count", { completedCount, totalCount }) : t("sync.progress.running")}
       leading={
         <View aria-hidden style={styles.spinner}>
           <ActivityIndicator color={colors.primary} />

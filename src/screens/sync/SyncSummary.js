@@ -43,19 +43,21 @@ export function SyncSummary({ summary }) {
           />
         </Intro>
       </View>
-      <StatTileRow>
-        <StatTile value={appliedCount} label={t("sync.summary.applied")} />
-        <StatTile
-          value={conflictCount}
-          label={t("sync.summary.conflicts")}
-          valueColor={conflictCount > 0 ? "failing" : "text"}
-        />
-        <StatTile
-          value={rejectedCount}
-          label={t("sync.summary.rejections")}
-          valueColor={rejectedCount > 0 ? "failing" : "text"}
-        />
-      </StatTileRow>
+      {(appliedCount > 0 || needsDecision) && (
+        <StatTileRow>
+          <StatTile value={appliedCount} label={t("sync.summary.applied")} />
+          <StatTile
+            value={conflictCount}
+            label={t("sync.summary.conflicts")}
+            valueColor={conflictCount > 0 ? "failing" : "text"}
+          />
+          <StatTile
+            value={rejectedCount}
+            label={t("sync.summary.rejections")}
+            valueColor={rejectedCount > 0 ? "failing" : "text"}
+          />
+        </StatTileRow>
+      )}
       {courseCount === 0 && <Banner tone="neutral" message={t("sync.summary.noCourses")} />}
       {failedPhotoCount > 0 && (
         <Banner
