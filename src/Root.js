@@ -25,7 +25,7 @@ function App() {
   const isStarting = useLockStore((state) => state.status === "starting");
   const language = useSettingsStore((state) => state.language);
   const appearance = useSettingsStore((state) => state.appearance);
-  // After a font error the system font takes over, so that the teacher still reaches unsent changes.
+  // After a font error the text falls back to the system font, so that unsent changes stay accessible.
   const isReady = (areFontsLoaded || fontError !== null) && !isStarting;
 
   useEffect(() => {

@@ -7,7 +7,7 @@ function getPhotoDirectory() {
 }
 
 function getPhotoFile(name) {
-  // The name derives from the server's IDs, and must not lead out of the directory.
+  // The name derives from the server's IDs, and must not allow path traversal.
   if (!/^[\w-][\w.-]*$/.test(name)) {
     throw new Error(`name "${name}" is not a plain file name`);
   }

@@ -6,7 +6,7 @@ import { usePhotoUri } from "../hooks/usePhotoUri";
 import { radii, selectAccent, useTheme } from "../theme";
 import { Text } from "./Text";
 
-/** The student's photo, or initials. Screen readers skip it, because the name always stands beside it. */
+/** The student's photo, or initials. Screen readers skip it, because the name is always rendered beside it. */
 export function Avatar({ student, size = 36 }) {
   const accent = selectAccent(useTheme(), student.id);
   const photoUri = usePhotoUri(student);

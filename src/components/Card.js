@@ -14,10 +14,10 @@ export function Divider() {
 }
 
 /** Related rows in one card, divided by hairlines. */
-export function RowGroup({ children, style, ...viewProps }) {
+export function RowGroup({ children, ...viewProps }) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, style]} {...viewProps}>
+    <View style={styles.card} {...viewProps}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

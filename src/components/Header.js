@@ -19,7 +19,7 @@ function Titles({ title, subtitle, variant, style }) {
   );
 }
 
-/** The large title of a tab. children stand at its right, or below it when the row is too narrow. */
+/** The large title of a tab. children are rendered at its right, or below it when the row is too narrow. */
 export function TabHeader({ title, subtitle, style, children }) {
   return (
     <View style={[styles.tabHeader, style]}>
@@ -30,11 +30,11 @@ export function TabHeader({ title, subtitle, style, children }) {
 }
 
 /** The header of a stack screen. children are its actions. A tablet's detail pane has no back button. */
-export function StackHeader({ title, subtitle, hasBackButton = true, onBack = navigateBack, style, children }) {
+export function StackHeader({ title, subtitle, hasBackButton = true, style, children }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.stackHeader, !hasBackButton && styles.paneHeader, style]}>
-      {hasBackButton && <IconButton icon="chevron-back" size={24} label={t("common.back")} onPress={onBack} />}
+      {hasBackButton && <IconButton icon="chevron-back" size={24} label={t("common.back")} onPress={navigateBack} />}
       <Titles
         title={title}
         subtitle={subtitle}

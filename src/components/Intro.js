@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../theme";
 import { Text } from "./Text";
 
-/** The centered opening of a step, such as pairing or a sync's result. children stand above the title. */
+/** The centered heading of a step, such as pairing or a sync's result. children are rendered above the title. */
 export function Intro({ title, message, children }) {
   return (
     <View style={styles.intro}>

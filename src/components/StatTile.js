@@ -6,14 +6,13 @@ import { Text } from "./Text";
 
 const MIN_TILE_WIDTH = 88;
 
-export function StatTile({ value, label, valueColor, testID }) {
+export function StatTile({ value, label, valueColor }) {
   const { fontScale } = useWindowDimensions();
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      testID={testID}
       style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
     >
       <Text variant="title" color={valueColor} isTabular>

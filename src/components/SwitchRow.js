@@ -4,20 +4,14 @@ import { Switch } from "react-native-paper";
 import { MIN_TOUCH_SIZE, spacing } from "../theme";
 import { Text } from "./Text";
 
-export function SwitchRow({ label, value, onValueChange, disabled = false, style }) {
+export function SwitchRow({ label, value, onValueChange, style }) {
   return (
     <View style={[styles.row, style]}>
       {/* The label enlarges the touch target. Screen readers and keyboards use the switch itself. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onValueChange(!value)}
-        style={styles.texts}
-      >
+      <Pressable accessible={false} tabIndex={-1} onPress={() => onValueChange(!value)} style={styles.texts}>
         <Text variant="rowTitle">{label}</Text>
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onValueChange} disabled={disabled} />
+      <Switch aria-label={label} value={value} onValueChange={onValueChange} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "../i18n";
 import { useConfirmation } from "./ConfirmationProvider";
 import { navigateBack } from "./navigation";
 
-/** Returns confirmDiscard(), which resolves to whether the teacher gives up unsaved input. */
+/** Returns confirmDiscard(), which resolves to whether the teacher discards unsaved input. */
 export function useDiscardConfirmation() {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();

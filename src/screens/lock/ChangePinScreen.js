@@ -29,8 +29,9 @@ export function ChangePinScreen() {
     }
   }
 
-  if (currentPin !== null)
+  if (currentPin !== null) {
     return <NewPinEntry title={t("lock.change.newTitle")} savePin={savePin} footer={cancelButton} />;
+  }
   return (
     <CurrentPinEntry
       title={t("lock.change.title")}

@@ -94,7 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   dots: { flexDirection: "row", gap: spacing.lg, marginTop: spacing.sm },
   dot: { width: 14, height: 14, borderWidth: 1.5, borderColor: colors.borderStrong, borderRadius: radii.round },
   filledDot: { borderColor: colors.primary, backgroundColor: colors.primary },
-  // The two slots keep their height when empty, so that the keys do not move under the thumb.
+  // The two slots keep their height when empty, so that the keys do not move during entry.
   alertSlot: { minHeight: 44, justifyContent: "center" },
   footer: { minHeight: 44 },
   alert: {

@@ -14,7 +14,7 @@ export function SignInScreen() {
   const clearCredentials = useSyncStore((state) => state.clearCredentials);
   const [username, setUsername] = useState("");
 
-  // A layout effect, so that the previous sync's result is never painted. Leaving the screen gives up the retry.
+  // A layout effect, so that the previous sync's result is never painted. Leaving the screen cancels the retry.
   useLayoutEffect(() => {
     resetSync();
     return clearCredentials;

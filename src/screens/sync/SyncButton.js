@@ -3,11 +3,12 @@ import { isConnectionError } from "../../domain/errors";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
 
-/** Reads as offline without a connection or after a timeout. It stays enabled, since only a request can tell. */
+/** Shows the offline label without a connection or after a timeout. It stays enabled, since that state can be stale. */
 export function SyncButton({ label, onPress }) {
   const { t } = useTranslation();
   const isOffline = useSyncStore((state) => !state.isOnline || isConnectionError(state.error));
-  if (isOffline)
+  if (isOffline) {
     return <Button variant="muted" icon="cloud-offline-outline" label={t("sync.offline")} onPress={onPress} />;
+  }
   return <Button icon="sync-outline" label={label} onPress={onPress} />;
 }
