@@ -53,3 +53,10 @@ def test_worker_runs_every_entry_of_the_beat_schedule(session, settings):
     wait_until(lambda: len(session.scalars(select(JobRun.job_name)).all()) == 3, "the worker started three jobs")
 
     assert not get_job_status(session).are_jobs_delayed
+
+
+def test_scheduler_requests_a_reconciliation_when_it_starts(session, settings):
+    with run_process([PULTINO_COMMAND, "scheduler"], env=create_environment(settings)):
+        wait_until(lambda: session.scalar(select(JobRun.job_name)), "the worker started a job")
+
+    assert session.scalars(select(JobRun.job_name)).all() == ["reconcile_school_system"]
