@@ -17,9 +17,11 @@ export function isAtRisk({ average, reportGrade }, gradeScale) {
   return isFailingAverage(average, gradeScale) || isFailingGrade(reportGrade, gradeScale);
 }
 
-/** The grade that a new warning starts with: the numeric report grade, else the suggestion, else null. */
+/** The grade that a new warning starts with: the numeric report grade, unless only the average is failing. */
 export function suggestWarningGrade({ average, reportGrade }, gradeScale) {
-  return getGradeHundredths(reportGrade, gradeScale) === null ? suggestReportGrade(average, gradeScale) : reportGrade;
+  if (isFailingGrade(reportGrade, gradeScale)) return reportGrade;
+  const usesSuggestion = isFailingAverage(average, gradeScale) || getGradeHundredths(reportGrade, gradeScale) === null;
+  return usesSuggestion ? suggestReportGrade(average, gradeScale) : reportGrade;
 }
 
 export function canCreateWarning(course, student) {

@@ -37,3 +37,12 @@ test("a new warning starts with the report grade", () => {
 test("a new warning starts with the suggestion when the report grade is a special code", () => {
   expect(suggestWarningGrade({ average: 468, reportGrade: "NB" }, "grades1to6")).toBe("5");
 });
+
+test.each([
+  { average: 467, reportGrade: "2", gradeScale: "grades1to6", expected: "5" },
+  { average: 467, reportGrade: "6", gradeScale: "grades1to6", expected: "6" },
+  { average: 300, reportGrade: "4-", gradeScale: "grades1to6", expected: "4-" },
+  { average: 220, reportGrade: "9", gradeScale: "points0to15", expected: "2" },
+])("a new warning for average $average and report grade $reportGrade starts with $expected", (example) => {
+  expect(suggestWarningGrade(example, example.gradeScale)).toBe(example.expected);
+});

@@ -9,9 +9,18 @@ import { STATUS_ICONS } from "../../courses/StatusBadge";
 import { TableText } from "../TableText";
 import { ScrollIndicator } from "./ScrollIndicator";
 
+const MAX_SINGLE_LINE_TITLE_LENGTH = 7;
+const TWO_LINE_HEIGHT_RATIO = 1.25;
+
 /** "Klassenarbeit 2" becomes ["Klassenarbeit", " 2"], so that truncation keeps what tells similar columns apart. */
 function splitTrailingNumber(title) {
   return title.match(/^(.{6,})(\s\d{1,2})$/)?.slice(1) ?? [title];
+}
+
+/** A long title wraps at a space or hyphen. A single word is truncated instead of broken. */
+function hasTwoTitleLines(column) {
+  const [text] = splitTrailingNumber(column.title);
+  return text.length > MAX_SINGLE_LINE_TITLE_LENGTH && /[\s-]/.test(text);
 }
 
 const ColumnHeader = memo(function ColumnHeader({ column, width, isSelected }) {
@@ -22,7 +31,14 @@ const ColumnHeader = memo(function ColumnHeader({ column, width, isSelected }) {
     <View accessible style={[styles.column, { width }]}>
       <View style={styles.line}>
         {splitTrailingNumber(column.title).map((text, index) => (
-          <TableText key={index} variant="label" color={color} style={index === 0 ? styles.title : styles.number}>
+          <TableText
+            key={index}
+            variant="label"
+            color={color}
+            align="center"
+            numberOfLines={hasTwoTitleLines(column) ? 2 : 1}
+            style={index === 0 ? styles.title : styles.number}
+          >
             {text.trim()}
           </TableText>
         ))}
@@ -42,11 +58,12 @@ export const GridHeader = memo(function GridHeader({ columns, selectedColumnId, 
   const { t } = useTranslation();
   const styles = useStyles();
   const visibleRatio = metrics.visibleColumnCount / columns.length;
+  const height = metrics.rowHeight * (columns.some(hasTwoTitleLines) ? TWO_LINE_HEIGHT_RATIO : 1);
   // The first frame has only the titles that are on screen.
   const columnLimit = useDeferredValue(Infinity, metrics.visibleColumnCount);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   return (
-    <View style={[styles.header, { height: metrics.rowHeight }]}>
+    <View style={[styles.header, { height }]}>
       <View style={[styles.name, { width: metrics.nameWidth }]}>
         <TableText variant="label" color="textSubtle">
           {t("grades.student")}
