@@ -6,8 +6,9 @@ from datetime import timedelta
 from logging.config import dictConfig
 
 from celery import Celery, Task
+from celery.beat import Service
 from celery.schedules import crontab
-from celery.signals import setup_logging
+from celery.signals import beat_init, setup_logging
 
 from pultino.database import create_session_factory
 from pultino.jobs.mailer import SmtpMailer
@@ -29,6 +30,12 @@ CONCURRENT_RUN_RETRY_SECONDS = 20
 @setup_logging.connect
 def configure_logging(**_signal_arguments: object) -> None:
     dictConfig(LOG_CONFIG)
+
+
+@beat_init.connect
+def request_first_reconciliation(sender: Service, **_signal_arguments: object) -> None:
+    """Celery beat waits one interval before its first job, during which the Overview would report a delay."""
+    sender.app.send_task("reconcile_school_system")
 
 
 def register_task(celery_app: Celery, runner: JobRunner, job_name: JobName) -> None:
