@@ -9,32 +9,23 @@ const VIEWPORTS = {
   tablet: { width: 820, height: 1180 },
   landscape: { width: 1180, height: 820 },
 };
-const COLOR_SCHEMES = ["light", "dark"];
 const LANGUAGES = ["en", "de"];
 
 const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
 const screenshotDirectory = path.resolve(ROOT_DIRECTORY, process.env.SCREENSHOT_DIRECTORY ?? "screenshots");
 
 const projects = Object.entries(VIEWPORTS).flatMap(([sizeName, viewport]) =>
-  COLOR_SCHEMES.flatMap((colorScheme) =>
-    LANGUAGES.map((locale) => ({
-      name: `${sizeName}-${colorScheme}-${locale}`,
-      use: {
-        viewport,
-        deviceScaleFactor,
-        colorScheme,
-        locale,
-        screenshotDirectory,
-        contextOptions: { reducedMotion: "reduce" },
-      },
-    })),
-  ),
+  LANGUAGES.map((locale) => ({
+    name: `${sizeName}-${locale}`,
+    use: { viewport, deviceScaleFactor, locale, screenshotDirectory, contextOptions: { reducedMotion: "reduce" } },
+  })),
 );
 
 module.exports = defineConfig({
   ...sharedConfig,
   testDir: "scenes",
   testMatch: "*.js",
+  timeout: 300_000,
   outputDir: path.join(screenshotDirectory, "failures"),
   projects,
 });

@@ -3,6 +3,7 @@ import { expect, test } from "@playwright/test";
 import { createPreviewDevice } from "../playwright/createPreviewDevice";
 import { findAccessibilityViolations } from "../playwright/findAccessibilityViolations";
 
+const COLOR_SCHEMES = ["light", "dark"];
 // Animations driven by JavaScript give no signal when they end.
 const ANIMATION_DURATION_MS = 400;
 // Scrolling with the keyboard is a concern of browsers only.
@@ -13,14 +14,18 @@ export { expect };
 export const scene = test.extend({
   screenshotDirectory: ["", { option: true }],
 
-  /** captureScreen(name) writes the page as a PNG file and checks it with axe. */
+  /** captureScreen(name) writes the page as one PNG file per color scheme, and checks each with axe. */
   async captureScreen({ page, screenshotDirectory }, provideFixture, testInfo) {
+    const [sizeName, language] = testInfo.project.name.split("-");
     await provideFixture(async (name) => {
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      const fileName = `${path.basename(testInfo.file, ".js")}-${name}.${testInfo.project.name}.png`;
-      await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
-      const violations = await findAccessibilityViolations(page, { disabledRules: BROWSER_ONLY_RULES });
-      expect.soft(violations, `accessibility violations in ${fileName}`).toEqual([]);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(ANIMATION_DURATION_MS);
+        const fileName = `${path.basename(testInfo.file, ".js")}-${name}.${sizeName}-${colorScheme}-${language}.png`;
+        await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
+        const violations = await findAccessibilityViolations(page, { disabledRules: BROWSER_ONLY_RULES });
+        expect.soft(violations, `accessibility violations in ${fileName}`).toEqual([]);
+      }
     });
   },
 
