@@ -1,4 +1,5 @@
-import { createSyncedDevice, TEST_PIN } from "../support/createTestDevice";
+import { TEST_PIN } from "../../dev/testPin";
+import { createSyncedDevice } from "../support/createTestDevice";
 import { buildStudents, syncWithFault, syncWithPause } from "../support/syncScenarios";
 
 const NOTHING_STORED = { hasDatabase: false, secureKeys: [], photoCount: 0, gradebooks: [], changes: [] };

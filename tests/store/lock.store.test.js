@@ -1,5 +1,6 @@
+import { TEST_PIN } from "../../dev/testPin";
 import { MINUTE_MS } from "../../src/domain/dates";
-import { createSyncedDevice, TEST_PIN } from "../support/createTestDevice";
+import { createSyncedDevice } from "../support/createTestDevice";
 
 const WRONG_PIN = "000000";
 

@@ -1,5 +1,6 @@
+import { TEST_PIN } from "../../dev/testPin";
 import { readStoredText } from "../support/createTestAdapters";
-import { createSyncedDevice, TEST_PIN } from "../support/createTestDevice";
+import { createSyncedDevice } from "../support/createTestDevice";
 import { readServerGrade, syncWithFault } from "../support/syncScenarios";
 
 test("no password, token or PIN is in any storage or store after a sync", async () => {

@@ -1,11 +1,10 @@
 import { buildSchool } from "../../dev/fake-server/buildSchool";
 import { createFakeServer, FAKE_SERVER_URL } from "../../dev/fake-server/createFakeServer";
+import { TEST_PIN } from "../../dev/testPin";
 import { describeQueue } from "../../src/domain/view/queueItems";
 import { selectGradebook } from "../../src/domain/view/selectors";
 import { createStores } from "../../src/store/createStores";
 import { createTestAdapters } from "./createTestAdapters";
-
-export const TEST_PIN = "482913";
 
 /**
  * Launches the app without its screens: the real stores and services, on real SQLite, against the fake server.

@@ -1,7 +1,7 @@
+import { TEST_PIN } from "../../../dev/testPin";
 // Steps that run, sync and terminate the app on one device.
 import assert from "node:assert/strict";
 import { createSecureItems } from "../../../src/db/secureItems";
-import { TEST_PIN } from "../../support/createTestDevice";
 
 // A sync with an upload has about 90 operations.
 const OPERATION_COUNTS = [1, 2, 3, 5, 8, 13, 21, 34, 55, 89];
