@@ -22,29 +22,6 @@ export const SERVER_ERROR_CODES = [
   "school_system_unavailable",
 ];
 
-/** Codes that the app raises itself. */
-export const APP_ERROR_CODES = [
-  "address_required",
-  "address_invalid",
-  "address_not_https",
-  "pairing_code_required",
-  "offline",
-  "timeout",
-  "certificate_invalid",
-  "server_unreachable",
-  "unexpected_response",
-  "storage_full",
-  "storage_failed",
-  "invalid_grade",
-  "invalid_value",
-  "term_locked",
-  "out_of_scope",
-  "warning_read_only",
-  "plan_limit_reached",
-  "change_in_flight",
-  "internal_error",
-];
-
 /** A failure that screens translate by its code. */
 export class AppError extends Error {
   constructor(code, details = {}, cause = undefined) {

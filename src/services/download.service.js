@@ -27,14 +27,13 @@ export function createDownloadService({ api, database, random, photoService }) {
       state: "conflict",
     }));
     await writeChanges(transaction, conflicts);
-    return conflicts;
   }
 
   function storeDownload({ download, etag }) {
     const { teacher, exposure } = download;
     const records = extractRecords(download);
     return database.runTransaction(async (transaction) => {
-      const conflicts = await offerLostRecords(transaction, download, records);
+      await offerLostRecords(transaction, download, records);
       // New exposure settings also change the students of other terms, which then no longer match their ETags.
       if (!isDeepEqual((await readMetadata(transaction)).exposure, exposure)) await clearEtags(transaction);
       await writeMetadata(transaction, { teacher, exposure });
@@ -43,7 +42,6 @@ export function createDownloadService({ api, database, random, photoService }) {
       await updateTombstones(transaction);
       await replaceRecords(transaction, download.termId, records);
       await pruneFlaggedRows(transaction);
-      return conflicts;
     });
   }
 
@@ -55,8 +53,7 @@ export function createDownloadService({ api, database, random, photoService }) {
   async function downloadTerm(session, request, observer) {
     const response = await api.downloadTerm(session, request);
     if (response) {
-      const conflicts = await storeDownload(response);
-      observer.reportResults(conflicts.map((conflict) => conflict.state));
+      await storeDownload(response);
       await observer.reloadSnapshot();
     }
     // This also runs after a 304, to complete a deletion that a termination of the app interrupted.

@@ -1,7 +1,7 @@
 /**
  * @typedef {object} SyncObserver
  * @property {(step: string, completedCount: number, totalCount: number) => void} reportProgress
- * @property {(statuses: string[]) => void} reportResults Called with the outcomes that the summary counts.
+ * @property {(changeCount: number) => void} reportApplied Called with the number of applied changes of each batch.
  * @property {() => Promise<void>} reloadChanges Called after a commit that only changed the queue.
  * @property {() => Promise<void>} reloadSnapshot Called after any other commit.
  */

@@ -47,7 +47,6 @@ export function createUploadService({ api, database }) {
       await writeRecords(transaction, settlement.records);
       await updateChanges(transaction, changes, settlement.changes);
       await pruneFlaggedRows(transaction);
-      return settlement.statuses;
     });
   }
 
@@ -82,7 +81,8 @@ export function createUploadService({ api, database }) {
       observer.reportProgress("upload", completedCount, completedCount + batch.length);
       await observer.reloadChanges();
       const results = await sendBatch(session, batch, observer);
-      observer.reportResults(await storeResults(batch, results));
+      await storeResults(batch, results);
+      observer.reportApplied(results.filter((result) => result.status === "applied").length);
       await observer.reloadSnapshot();
       completedCount += batch.length;
     }

@@ -14,16 +14,12 @@ export function createSyncStore({ syncService, wipeService, network, dataStore }
   // The password is kept, outside the store's state, only from a sync's start until its one retry is over.
   let retryCredentials = null;
   // The summary covers the interrupted attempts too, such as the one before a second sign-in.
-  let statuses = [];
+  let appliedCount = 0;
 
   function createSummary(photoCounts) {
-    const countStatus = (expectedStatus) => statuses.filter((status) => status === expectedStatus).length;
-    const { serverState, lateConflicts } = dataStore.getState().view;
-    const { courses, termsById } = serverState.roster;
+    const { courses, termsById } = dataStore.getState().view.serverState.roster;
     return {
-      appliedCount: countStatus("applied"),
-      conflictCount: countStatus("conflict") + lateConflicts.length,
-      rejectedCount: countStatus("rejected"),
+      appliedCount,
       courseCount: courses.filter((course) => !course.isFlagged && termsById[course.termId].isCurrent).length,
       ...photoCounts,
     };
@@ -39,12 +35,12 @@ export function createSyncStore({ syncService, wipeService, network, dataStore }
         const photoCounts = await syncService.runSync(credentials, {
           reportProgress: (step, completedCount, totalCount) =>
             setUnlessWiped({ step, progress: { completedCount, totalCount } }),
-          reportResults: (batchStatuses) => statuses.push(...batchStatuses),
+          reportApplied: (changeCount) => (appliedCount += changeCount),
           reloadChanges,
           reloadSnapshot,
         });
         setUnlessWiped({ ...IDLE_STATE, summary: createSummary(photoCounts) });
-        statuses = [];
+        appliedCount = 0;
       } catch (error) {
         const canRetry = retryCredentials !== null && error.details?.status >= 500;
         setUnlessWiped({ ...IDLE_STATE, error: convertToAppError(error), canRetry });
@@ -54,7 +50,7 @@ export function createSyncStore({ syncService, wipeService, network, dataStore }
 
     function clearState() {
       retryCredentials = null;
-      statuses = [];
+      appliedCount = 0;
       set(IDLE_STATE);
     }
 

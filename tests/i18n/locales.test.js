@@ -1,6 +1,28 @@
 import openApi from "../../server/openapi.json";
-import { APP_ERROR_CODES } from "../../src/domain/errors";
 import { TRANSLATIONS } from "../../src/i18n/translator";
+
+/** Codes that the app raises itself. */
+const APP_ERROR_CODES = [
+  "address_required",
+  "address_invalid",
+  "address_not_https",
+  "pairing_code_required",
+  "offline",
+  "timeout",
+  "certificate_invalid",
+  "server_unreachable",
+  "unexpected_response",
+  "storage_full",
+  "storage_failed",
+  "invalid_grade",
+  "invalid_value",
+  "term_locked",
+  "out_of_scope",
+  "warning_read_only",
+  "plan_limit_reached",
+  "change_in_flight",
+  "internal_error",
+];
 
 function listTexts(node, path = []) {
   if (typeof node === "string") return [{ key: path.join("."), text: node }];

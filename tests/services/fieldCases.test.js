@@ -17,7 +17,8 @@ test("editing a cell again after a sync does not conflict with the own write", a
 
   const { summary } = await device.runSync();
 
-  expect(summary).toMatchObject({ appliedCount: 1, conflictCount: 0 });
+  expect(summary.appliedCount).toBe(1);
+  expect(device.getQueue().refusedChanges).toEqual([]);
   expect(readServerGrade(device)).toBe("3");
 });
 
@@ -52,9 +53,8 @@ test("a colleague's unseen grade conflicts with the correction made after a lost
   await syncWithFault(device, "lostResponse");
   await device.setPartialGrade("3");
 
-  const { summary } = await device.runSync();
+  await device.runSync();
 
-  expect(summary.conflictCount).toBe(1);
   expect(device.getQueue().refusedChanges).toMatchObject([
     { state: "conflict", payload: { value: "3" }, serverPayload: { value: "4" }, author: "David Okafor" },
   ]);
@@ -136,7 +136,7 @@ test("one invalid change is rejected with a reason while the others are applied"
 
   const { summary } = await device.runSync();
 
-  expect(summary).toMatchObject({ appliedCount: 1, rejectedCount: 1 });
+  expect(summary.appliedCount).toBe(1);
   expect(device.getQueue().refusedChanges).toMatchObject([{ code: "out_of_scope", payload: { value: "2-" } }]);
 });
 

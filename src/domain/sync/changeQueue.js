@@ -81,15 +81,11 @@ function createSettledRecord({ entity, recordId, termId, payload }, result, teac
   };
 }
 
-/**
- * Applies the server's results, one for each change of batch. Returns the next changes, the records to store, and the
- * statuses for the summary, which leave out refused changes that had a successor.
- */
+/** Applies the server's results, one for each change of batch. Returns the next changes and the records to store. */
 export function settleBatch(changes, { batch, results, recordsByKey, teacherName }) {
   const successors = indexChangesInState(changes, "pending");
   const replacements = [];
   const records = [];
-  const statuses = [];
 
   batch.forEach((change, index) => {
     const result = results[index];
@@ -107,8 +103,7 @@ export function settleBatch(changes, { batch, results, recordsByKey, teacherName
       const refusedChange = { ...change, state: result.status, code: result.code, baseVersion };
       replacements.push(...listUnappliedReplacements(refusedChange, successor, record));
     }
-    if (result.status === "applied" || !successor) statuses.push(result.status);
   });
 
-  return { changes: replaceChanges(changes, new Map(replacements)), records, statuses };
+  return { changes: replaceChanges(changes, new Map(replacements)), records };
 }
