@@ -8,6 +8,13 @@ export function groupByKey(items, getKey) {
   return groups;
 }
 
+/** The items that are in only one of the two arrays, compared by identity. */
+export function listSymmetricDifference(firstItems, secondItems) {
+  const firstSet = new Set(firstItems);
+  const secondSet = new Set(secondItems);
+  return [...firstItems.filter((item) => !secondSet.has(item)), ...secondItems.filter((item) => !firstSet.has(item))];
+}
+
 function isContainer(value) {
   return typeof value === "object" && value !== null;
 }

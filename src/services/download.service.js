@@ -14,7 +14,7 @@ export function createDownloadService({ api, database, random, photoService }) {
   /** After the server was restored from a backup, keeps each stored value that it lacks as a conflict. */
   async function offerLostRecords(transaction, download, downloadedRecords) {
     const termIds = selectRestoredTerms(await listTerms(transaction), download).map((term) => term.id);
-    if (termIds.length === 0) return [];
+    if (termIds.length === 0) return;
     const roster = buildRoster(await readRosterRows(transaction));
     const storedRecords = [...(await listTombstones(transaction)), ...(await listRecords(transaction))];
     const termRecords = storedRecords.filter((record) => termIds.includes(record.termId));

@@ -47,12 +47,13 @@ export function createDataStore({ changeService, snapshotService, wipeService })
         unsavedEditGroups.add(edits);
         publishView();
         try {
+          // The view already shows these edits, so storing them needs no new view.
           await applyUnlessWiped(changeService.saveEdits(edits), () => {
             storedChanges = addEdits(storedChanges, edits);
+            unsavedEditGroups.delete(edits);
           });
         } finally {
-          unsavedEditGroups.delete(edits);
-          publishView();
+          if (unsavedEditGroups.delete(edits)) publishView();
         }
       },
 

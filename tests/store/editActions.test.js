@@ -13,6 +13,16 @@ test("an edit shows before it is stored", async () => {
   await storedEdit;
 });
 
+test("a stored edit publishes one view", async () => {
+  const device = await createSyncedDevice();
+  const listener = jest.fn();
+  device.stores.dataStore.subscribe(listener);
+
+  await device.setPartialGrade("2");
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test("30 edits that do not wait for each other are all stored", async () => {
   const students = buildStudents(30);
   const device = await createSyncedDevice({ school: { students } });

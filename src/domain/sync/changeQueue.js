@@ -27,9 +27,12 @@ function hasPayload(recordOrChange, payload) {
 /** Adds edits. Each supersedes its record's changes, except a sent one, whose outcome is unknown. */
 export function queueEdits(changes, edits, recordsByKey) {
   const editsByKey = indexRecords(edits);
-  const pendingChanges = indexChangesInState(changes, "pending");
-  const sentChanges = indexChangesInState(changes, "sent");
-  const nextChanges = changes.filter((change) => change.state === "sent" || !editsByKey.has(getRecordKey(change)));
+  const recordIds = new Set(edits.map((edit) => edit.recordId));
+  const isEdited = (change) => recordIds.has(change.recordId) && editsByKey.has(getRecordKey(change));
+  const editedChanges = changes.filter(isEdited);
+  const pendingChanges = indexChangesInState(editedChanges, "pending");
+  const sentChanges = indexChangesInState(editedChanges, "sent");
+  const nextChanges = changes.filter((change) => change.state === "sent" || !isEdited(change));
 
   for (const [key, { seenPayload, seenVersion, ...edit }] of editsByKey) {
     const record = recordsByKey.get(key);

@@ -1,12 +1,35 @@
-import { indexOverlay } from "../sync/changeQueue";
-import { parseGradeRecordId } from "../sync/records";
+// The cells are { partialGrade: { courseId: { studentId: { columnId: cell } } }, reportGrade: { courseId: { studentId:
+// cell } } }. A grade without a record, an open change and a conflict has no cell.
+import { groupByKey } from "../collections";
+import { isOpenChange } from "../sync/changeQueue";
+import { getRecordKey, parseGradeRecordId } from "../sync/records";
+
+export const EMPTY_CELLS = { partialGrade: {}, reportGrade: {} };
+
+function buildCell({ record, changes = [], course, isTransferable }) {
+  const openChange = changes.findLast(isOpenChange);
+  const hasConflict = changes.some((change) => change.state === "conflict");
+  if (!record && !openChange && !hasConflict) return undefined;
+  return {
+    value: (openChange ?? record)?.payload?.value ?? null,
+    version: record?.version ?? course.serverVersion,
+    dirty: openChange !== undefined,
+    hasConflict,
+    isTransferable,
+  };
+}
 
 /**
- * Merges updates [{ entity, recordId, fields }] into the cells of
- * { partialGrade: { courseId: { studentId: { columnId: cell } } }, reportGrade: { courseId: { studentId: cell } } }.
- * Only the objects on the path to an updated cell are copied.
+ * Builds the cells of `targets`, each { entity, recordId }, from the server's records and `changes`. All other cells are
+ * taken from `cells`, and only the objects on the path to a target's cell are copied.
  */
-function updateCells({ roster, untransferableIds }, cells, updates) {
+export function rebuildCells({ roster, untransferableIds, recordsByKey }, cells, targets, changes) {
+  const gradeTargets = targets.filter(({ entity }) => entity in EMPTY_CELLS);
+  const recordIds = new Set(gradeTargets.map((target) => target.recordId));
+  const changesByKey = groupByKey(
+    changes.filter((change) => recordIds.has(change.recordId)),
+    getRecordKey,
+  );
   const nextCells = { ...cells };
   const copies = new Set();
 
@@ -18,39 +41,22 @@ function updateCells({ roster, untransferableIds }, cells, updates) {
     return parent[key];
   }
 
-  for (const { entity, recordId, fields } of updates) {
+  for (const target of gradeTargets) {
+    const { entity, recordId } = target;
     const { parentId, studentId } = parseGradeRecordId(recordId);
     const column = entity === "partialGrade" ? roster.columnsById[parentId] : undefined;
     const course = roster.coursesById[entity === "partialGrade" ? column?.courseId : parentId];
     // A late conflict can outlive its column or course.
     if (!course) continue;
-    const path = column ? [entity, course.id, studentId, column.id] : [entity, course.id, studentId];
-    const cell = path.reduce(copyChild, nextCells);
+
+    const recordKey = getRecordKey(target);
     const isTransferable = column?.isTransferable !== false && !untransferableIds.has(recordId);
-    const blankCell = { value: null, version: course.serverVersion, dirty: false, hasConflict: false, isTransferable };
-    Object.assign(cell, { ...blankCell, ...cell }, fields);
+    const record = recordsByKey.get(recordKey);
+    const cell = buildCell({ record, changes: changesByKey[recordKey], course, isTransferable });
+    const parent = (column ? [entity, course.id, studentId] : [entity, course.id]).reduce(copyChild, nextCells);
+    const cellKey = column?.id ?? studentId;
+    if (cell) parent[cellKey] = cell;
+    else delete parent[cellKey];
   }
   return nextCells;
-}
-
-function listUpdates(items, getFields) {
-  return items
-    .filter(({ entity }) => entity === "partialGrade" || entity === "reportGrade")
-    .map((item) => ({ entity: item.entity, recordId: item.recordId, fields: getFields(item) }));
-}
-
-export function buildServerCells(serverState, records) {
-  const updates = listUpdates(records, ({ payload, version }) => ({ value: payload?.value ?? null, version }));
-  return updateCells(serverState, { partialGrade: {}, reportGrade: {} }, updates);
-}
-
-export function overlayCells(serverState, changes) {
-  const conflicts = changes.filter((change) => change.state === "conflict");
-  return updateCells(serverState, serverState.cells, [
-    ...listUpdates([...indexOverlay(changes).values()], ({ payload }) => ({
-      value: payload?.value ?? null,
-      dirty: true,
-    })),
-    ...listUpdates(conflicts, () => ({ hasConflict: true })),
-  ]);
 }

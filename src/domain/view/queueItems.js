@@ -59,6 +59,6 @@ export function describeQueue(view) {
 }
 
 export function describePlanOffers(view, planId) {
-  const offers = (view.changesByEntity.planOffer ?? []).filter((offer) => offer.payload.planId === planId);
+  const offers = view.changes.filter(({ entity, payload }) => entity === "planOffer" && payload.planId === planId);
   return offers.map((offer) => describeChange(view, offer));
 }

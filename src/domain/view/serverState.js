@@ -1,7 +1,7 @@
 import { groupByKey, reuseUnchanged } from "../collections";
 import { compareNames } from "../names";
 import { indexRecords } from "../sync/records";
-import { buildServerCells } from "./gradeCells";
+import { EMPTY_CELLS, rebuildCells } from "./gradeCells";
 import { buildRoster } from "./roster";
 
 const DEFAULT_METADATA = {
@@ -27,12 +27,14 @@ export function buildServerState(snapshot, previousState) {
   );
   const roster = reuseUnchanged(previousState?.roster, buildRoster(snapshot.rosterRows));
   const untransferableIds = new Set(roster.terms.flatMap((term) => term.untransferableRecordIds));
+  const recordsByKey = indexRecords(snapshot.records);
+  const cells = rebuildCells({ roster, untransferableIds, recordsByKey }, EMPTY_CELLS, snapshot.records, []);
   return {
     metadata: reuseUnchanged(previousState?.metadata, metadata),
     roster,
     untransferableIds,
-    cells: reuseUnchanged(previousState?.cells, buildServerCells({ roster, untransferableIds }, snapshot.records)),
-    recordsByKey: indexRecords(snapshot.records),
+    cells: reuseUnchanged(previousState?.cells, cells),
+    recordsByKey,
     recordsByEntity: groupByKey(snapshot.records, (record) => record.entity),
   };
 }

@@ -1,6 +1,6 @@
-import { groupByKey, reuseUnchanged } from "../collections";
+import { groupByKey, listSymmetricDifference, reuseUnchanged } from "../collections";
 import { indexOverlay } from "../sync/changeQueue";
-import { overlayCells } from "./gradeCells";
+import { rebuildCells } from "./gradeCells";
 import { listAbsences, listIncomingShares, listLateConflicts, listPlans, listWarnings } from "./recordLists";
 
 function buildGradebooks({ roster }, cells, overlay) {
@@ -24,30 +24,34 @@ function buildGradebooks({ roster }, cells, overlay) {
   });
 }
 
-/** What screens show: the server's state overlaid with the changes. Whatever equals previousView keeps its identity. */
+/**
+ * What screens show: the server's state overlaid with the changes. Whatever equals previousView keeps its identity.
+ * While serverState stays the same, only the cells and lists of the changes that were added or removed are rebuilt.
+ */
 export function buildView(serverState, changes, previousView = {}) {
-  const changesByEntity = reuseUnchanged(
-    previousView.changesByEntity,
-    groupByKey(changes, (change) => change.entity),
-  );
+  const hasSameServerState = previousView.serverState === serverState;
+  const baseView = hasSameServerState ? previousView : { changes: [], lateConflicts: [], cells: serverState.cells };
+  const differingChanges = listSymmetricDifference(baseView.changes, changes);
 
-  // A keypad tap must not pay for rebuilding thousands of absences.
   function updateList(name, entity, buildList) {
-    const isCurrent =
-      previousView.serverState === serverState && previousView.changesByEntity[entity] === changesByEntity[entity];
-    if (isCurrent) return previousView[name];
-    return reuseUnchanged(previousView[name], buildList(serverState, changesByEntity[entity] ?? []));
+    const isOfEntity = (change) => change.entity === entity;
+    if (hasSameServerState && !differingChanges.some(isOfEntity)) return previousView[name];
+    return reuseUnchanged(previousView[name], buildList(serverState, changes.filter(isOfEntity)));
   }
 
   const overlay = indexOverlay(changes);
   const lateConflicts = updateList("lateConflicts", "lateConflict", listLateConflicts);
-  const cells = overlayCells(serverState, [...changes, ...lateConflicts]);
+  const staleTargets = [...differingChanges, ...listSymmetricDifference(baseView.lateConflicts, lateConflicts)];
+  const cells = reuseUnchanged(
+    previousView.cells,
+    rebuildCells(serverState, baseView.cells, staleTargets, [...changes, ...lateConflicts]),
+  );
   return {
     serverState,
     changes,
-    changesByEntity,
     overlay,
     lateConflicts,
+    cells,
     gradebooks: reuseUnchanged(previousView.gradebooks, buildGradebooks(serverState, cells, overlay)),
     absences: updateList("absences", "absence", listAbsences),
     warnings: updateList("warnings", "warning", listWarnings),
