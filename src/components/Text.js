@@ -1,16 +1,17 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 
-import { fonts, typography, useTheme } from "../theme";
+import { createThemedStyles, fonts, typography } from "../theme";
 
 /** variant is a key of typography, color a key of theme.colors, and weight a key of fonts. */
 export function Text({ variant = "body", color = "text", weight, align, isTabular = false, style, ...textProps }) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        alignStyles[align],
+        weightStyles[weight],
         isTabular && styles.tabular,
         style,
       ]}
@@ -28,6 +29,20 @@ export function Subtitle({ text, ...textProps }) {
     </Text>
   );
 }
+
+function mapValues(object, mapValue) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
+}
+
+// Every combination is built from static styles, because a list renders hundreds of texts.
+const variantStyles = StyleSheet.create(typography);
+const weightStyles = StyleSheet.create(mapValues(fonts, (fontFamily) => ({ fontFamily })));
+const useColorStyles = createThemedStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+const alignStyles = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ["tabular-nums"] },

@@ -12,7 +12,7 @@ const DEFAULT_RETRY_AFTER_SECONDS = 60;
 /** The texts and formatters of a language. Hermes has no Intl.RelativeTimeFormat or Intl.PluralRules. */
 export function createTranslator(locale) {
   const i18n = new I18n(TRANSLATIONS, { locale });
-  const t = (key, values) => i18n.t(key, values);
+  const textsByKey = new Map();
   const formatLocale = FORMAT_LOCALES[locale];
   const timeFormat = new Intl.DateTimeFormat(formatLocale, { hour: "numeric", minute: "2-digit" });
   const dateFormats = {
@@ -20,6 +20,13 @@ export function createTranslator(locale) {
     medium: new Intl.DateTimeFormat(formatLocale, { day: "numeric", month: "short", year: "numeric" }),
     weekday: new Intl.DateTimeFormat(formatLocale, { weekday: "short", day: "numeric", month: "short" }),
   };
+
+  function t(key, values) {
+    if (values) return i18n.t(key, values);
+    // A lookup in i18n-js is too slow for every cell of a grid.
+    if (!textsByKey.has(key)) textsByKey.set(key, i18n.t(key));
+    return textsByKey.get(key);
+  }
 
   function formatDate(calendarDate, dateStyle = "medium") {
     return dateFormats[dateStyle].format(parseCalendarDate(calendarDate));
