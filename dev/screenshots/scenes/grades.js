@@ -10,6 +10,35 @@ async function createConflict({ actions, server, runSync }) {
   await runSync();
 }
 
+/** A pending grade keeps a student who left the course, and a column that was hidden, on the device. */
+async function removeStudentAndColumn({ actions, server, runSync }) {
+  await actions.setPartialGrade({ columnId: "maths-9b-2", studentId: "tim", value: "3" });
+  server.setEnrollment({ courseId: "maths-9b", studentId: "tim", isEnrolled: false });
+  server.setColumnHidden("maths-9b-2", true);
+  await runSync();
+}
+
+async function renameColumns({ server, runSync }) {
+  const titles = ["Klassenarbeit 1", "Sonstige Mitarbeit 1", "Klassenarbeit 2", "Lernerfolgskontrolle"];
+  const columns = server.school.columns.filter(({ courseId }) => courseId === "physics-10a");
+  titles.forEach((title, index) => (columns[index].title = title));
+  await runSync();
+}
+
+async function fillReportGrades({ actions, server }, missingCount) {
+  const { studentIds } = server.school.courses.find(({ id }) => id === "computing-7a");
+  await actions.setReportGrades(
+    "computing-7a",
+    studentIds.slice(missingCount).map((studentId, index) => ({ studentId, value: `${(index % 4) + 1}` })),
+  );
+}
+
+async function removeAllStudents({ server, runSync }) {
+  const { studentIds } = server.school.courses.find(({ id }) => id === "maths-9b");
+  for (const studentId of [...studentIds]) server.setEnrollment({ courseId: "maths-9b", studentId, isEnrolled: false });
+  await runSync();
+}
+
 /** Every edit draws an ID before it is stored, which makes that adapter the simplest point to inject a failure. */
 function failNextEdits({ adapters }) {
   adapters.random.createUuid = () => {
@@ -40,10 +69,42 @@ scene("points and long names", async ({ app, page }) => {
 
 scene("large grid", async ({ app, page, viewport }) => {
   await app.openApp({ route: "/courses/physics-10a" });
-  await page.getByRole("button", { name: ", Week 9:" }).nth(20).click();
+  await page.getByTestId("grid-rows").evaluate((element) => element.scrollTo({ top: 700 }));
+  await page.getByTestId("grid-columns").evaluate((element) => element.scrollTo({ left: 400 }));
+  await pressButtons(page, /^Moritz Müller, Week 9:/);
   await app.captureScreen("scrolled");
   await page.setViewportSize({ width: viewport.height, height: viewport.width });
   await app.captureScreen("rotated");
+});
+
+scene("long column titles", async ({ app }) => {
+  await app.openApp({ prepare: renameColumns, route: "/courses/physics-10a" });
+  await app.captureScreen("long-titles");
+});
+
+scene("removed student and column", async ({ app }) => {
+  await app.openApp({ prepare: removeStudentAndColumn, route: "/courses/maths-9b" });
+  await app.captureScreen("removed");
+});
+
+scene("no students", async ({ app }) => {
+  await app.openApp({ prepare: removeAllStudents, route: "/courses/maths-9b" });
+  await app.captureScreen("no-students");
+});
+
+scene("last report grade, offline", async ({ app, page }) => {
+  await app.openApp({ prepare: fillReportGrades, argument: 1, route: "/courses/computing-7a?segment=reportGrades" });
+  await app.setOffline(true);
+  await app.captureScreen("report-offline");
+  await page.getByRole("checkbox").click();
+  await page.getByRole("button", { name: `${app.t("grades.report.title")}:` }).click();
+  await pressButtons(page, "2");
+  await app.captureScreen("report-end-of-list");
+});
+
+scene("complete report grades", async ({ app }) => {
+  await app.openApp({ prepare: fillReportGrades, argument: 0, route: "/courses/computing-7a?segment=reportGrades" });
+  await app.captureScreen("report-complete");
 });
 
 scene("report grades", async ({ app, page }) => {
@@ -59,6 +120,9 @@ scene("report grades", async ({ app, page }) => {
     .first()
     .click();
   await app.captureScreen("report-keypad");
+  await app.evaluateInPreview(failNextEdits);
+  await pressButtons(page, "2");
+  await app.captureScreen("report-save-failed");
 });
 
 scene("locked report grades", async ({ app }) => {

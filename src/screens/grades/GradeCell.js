@@ -11,7 +11,7 @@ import { MAX_TABLE_FONT_SCALE } from "./TableText";
 
 /**
  * A grade with its status marks. `cell` is undefined for an untouched blank, and isBoxed draws it as a field. It is not
- * a Touchable, which would dim a read-only grade. A grid has hundreds of cells, so all of its styles are static.
+ * a Touchable, which would dim a read-only grade. `style` gives its size.
  */
 export const GradeCell = memo(function GradeCell({
   student,
@@ -22,6 +22,7 @@ export const GradeCell = memo(function GradeCell({
   isSelected,
   isReadOnly,
   onSelect,
+  style,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -41,13 +42,13 @@ export const GradeCell = memo(function GradeCell({
       aria-expanded={isSelected}
       disabled={isReadOnly}
       onPress={() => onSelect(student.id, column.id)}
-      style={({ pressed }) => (pressed ? [styles.cell, styles.pressed] : styles.cell)}
+      style={({ pressed }) => [styles.cell, style, pressed && styles.pressed]}
     >
       {isField && <View style={[styles.box, value === null ? styles.emptyBox : styles.filledBox]} />}
       {isSelected && <View style={[styles.box, styles.selectedBox]} />}
       {value === null && !isField && !isSelected && <View style={styles.blank} />}
       {value !== null && (
-        <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} style={valueStyle}>
+        <Text maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} style={valueStyle}>
           {formatGrade(value)}
         </Text>
       )}
@@ -62,7 +63,7 @@ export const GradeCell = memo(function GradeCell({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { flex: 1, alignItems: "center", justifyContent: "center" },
+  cell: { alignItems: "center", justifyContent: "center" },
   pressed: { borderRadius: radii.control, backgroundColor: colors.pressed },
   box: { position: "absolute", top: 2, right: 2, bottom: 3, left: 2, borderRadius: radii.control },
   emptyBox: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.borderStrong },
@@ -83,6 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.pendingDot,
   },
-  conflict: { position: "absolute", top: 6, right: "50%", marginRight: 10 },
+  conflict: { position: "absolute", top: 5, right: "50%", marginRight: 12 },
   notTransferable: { position: "absolute", bottom: 5, left: "50%", marginLeft: 10 },
 }));

@@ -15,7 +15,8 @@ import { StatusLegend } from "./StatusLegend";
 // Below this window height, at normal text size, the actions would leave too few rows beside an open keypad.
 const MIN_HEIGHT_FOR_ACTIONS = 700;
 
-export function ReportGradesSegment({ gradebook, width }) {
+/** With initialFilter "missing", it starts with only the students who have no report grade. */
+export function ReportGradesSegment({ gradebook, width, initialFilter }) {
   const { t } = useTranslation();
   const { height, fontScale, isTablet } = useLayout();
   const { course, students, reportGrades } = gradebook;
@@ -23,11 +24,13 @@ export function ReportGradesSegment({ gradebook, width }) {
   const isReadOnly = course.isFlagged || !course.gradeEntryOpen;
   const column = useMemo(() => ({ id: "reportGrade", title: t("grades.report.title"), isTransferable: true }), [t]);
 
+  const missingIds = listStudentsWithoutReportGrade(gradebook).map((student) => student.id);
   // The filter keeps the students from when it was switched on, so that no row disappears during entry.
-  const [filteredIds, setFilteredIds] = useState(null);
+  const [filteredIds, setFilteredIds] = useState(
+    initialFilter === "missing" && missingIds.length > 0 ? missingIds : null,
+  );
   const isFiltered = filteredIds !== null && !isReadOnly;
   const visibleStudents = isFiltered ? students.filter((student) => filteredIds.includes(student.id)) : students;
-  const missingIds = listStudentsWithoutReportGrade(gradebook).map((student) => student.id);
 
   const entry = useGradeEntry({
     students: visibleStudents,

@@ -23,7 +23,7 @@ export function SummaryCell({ student, summary, style, children }) {
     >
       {hasAverage ? children : <TableText color="textSecondary">–</TableText>}
       {caveatTexts.map((caveatText) => (
-        <TableText key={caveatText} variant="label" weight="medium" color="textSecondary" style={styles.caveat}>
+        <TableText key={caveatText} variant="label" weight="regular" color="textSecondary" style={styles.caveat}>
           {caveatText}
         </TableText>
       ))}

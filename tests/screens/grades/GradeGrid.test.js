@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 
 import { runSync } from "../../support/runSync";
@@ -84,4 +84,14 @@ test("the selected row scrolls into view when the keypad shortens the grid", asy
   fireEvent(screen.getByTestId("grid-rows"), "layout", { nativeEvent: { layout: { height: 100 } } });
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 4 * 48 - 100, animated: false });
+});
+
+test("the grid returns to its offset when it is laid out again after being hidden", async () => {
+  await renderGrid();
+  const rowScrollView = screen.getByTestId("grid-rows");
+  await act(async () => fireEvent.scroll(rowScrollView, { nativeEvent: { contentOffset: { y: 70 } } }));
+
+  fireEvent(rowScrollView, "layout", { nativeEvent: { layout: { height: 100 } } });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 70, animated: false });
 });

@@ -60,6 +60,22 @@ test("suggestions that cannot be stored give an error", async () => {
   expect(getButton("Lena Albrecht, Report grade: no grade")).toBeOnTheScreen();
 });
 
+test("Use suggestions is not offered when only borderline averages remain", async () => {
+  await renderSegment("reportGrades", { course: { ...COURSE, reportGrades: { lena: "1", mia: "3" } } });
+
+  expect(screen.getByRole("checkbox", { name: "Missing · 1" })).toBeOnTheScreen();
+  expect(screen.queryByText("Use suggestions")).toBeNull();
+});
+
+test("a confirmation replaces the actions after the last missing grade", async () => {
+  await renderReportGrades();
+
+  await enterGrades("Lena Albrecht, Report grade", "1", "2");
+
+  expect(screen.getByText("All report grades entered")).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox")).toBeNull();
+});
+
 test("the missing filter hides graded students, and keeps a row that is filled in", async () => {
   await renderReportGrades();
 

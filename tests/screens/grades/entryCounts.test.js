@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { formatGrade, listGradeValues } from "../../../src/domain/grades";
 import { runSync } from "../../support/runSync";
 import { pressButton } from "../../support/screenActions";
-import { enterGrades, renderSegment } from "../courses/courseSteps";
+import { buildColumns, enterGrades, renderSegment } from "../courses/courseSteps";
 
 const STUDENTS = Array.from({ length: 30 }, (_, index) => ({
   id: `student-${index + 1}`,
@@ -11,6 +11,8 @@ const STUDENTS = Array.from({ length: 30 }, (_, index) => ({
   lastName: `${index + 1}`,
 }));
 const VALUES = STUDENTS.map((_, index) => listGradeValues("grades1to6")[index % 16]);
+
+const LARGE_GRID = { school: { students: STUDENTS }, course: { columns: buildColumns(...Array(20).fill({})) } };
 
 function getKey(value) {
   return within(screen.getByLabelText("Keypad")).getByText(formatGrade(value));
@@ -65,4 +67,36 @@ test.each([
     .filter((props) => !previousProps.includes(props))
     .map((props) => props.accessibilityLabel ?? props["aria-label"]);
   expect(new Set(renderedLabels.map((label) => label.split(",")[0]))).toEqual(new Set(["Student 5", "Student 6"]));
+});
+
+test("a tap does not render the covered course list or tab bar", async () => {
+  await renderSegment("partialGrades", { route: "/" });
+  await pressButton(/^Maths 9b/);
+  await enterGrades("Lena Albrecht, Test 1");
+  const listCoveredProps = () =>
+    screen.getAllByLabelText(/^(Maths 9b, |Sync)/, { includeHiddenElements: true }).map((element) => element.props);
+  const [cardProps, tabProps] = listCoveredProps();
+
+  await act(async () => fireEvent.press(getKey("2-")));
+
+  expect(listCoveredProps()[0]).toBe(cardProps);
+  expect(listCoveredProps()[1]).toBe(tabProps);
+});
+
+test("a grid of 600 cells renders the 100 in and near the viewport", async () => {
+  await renderSegment("partialGrades", LARGE_GRID);
+
+  expect(screen.getAllByLabelText(/, Test \d+:/)).toHaveLength(100);
+});
+
+test("scrolling renders the last cell of a large grid and removes the first", async () => {
+  await renderSegment("partialGrades", LARGE_GRID);
+
+  await act(async () => {
+    fireEvent.scroll(screen.getByTestId("grid-rows"), { nativeEvent: { contentOffset: { y: 800 } } });
+    fireEvent.scroll(screen.getByTestId("grid-columns"), { nativeEvent: { contentOffset: { x: 1100 } } });
+  });
+
+  expect(await screen.findByLabelText("Student 30, Test 20: no grade")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Student 1, Test 1: no grade")).toBeNull();
 });

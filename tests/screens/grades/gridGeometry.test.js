@@ -1,6 +1,8 @@
 import * as fc from "fast-check";
 
+import { splitColumnTitle } from "../../../src/screens/grades/grid/columnTitles";
 import { calculateGridMetrics } from "../../../src/screens/grades/grid/gridMetrics";
+import { calculateRenderRange } from "../../../src/screens/grades/grid/useGridAxis";
 import { calculateRevealOffset } from "../../../src/screens/grades/useScrollIntoView";
 
 const PROPERTY_OPTIONS = { seed: 1 };
@@ -29,6 +31,7 @@ test("at every width and text size, whole columns of at least 44 points fill the
   const grids = fc.record({
     width: fc.integer({ min: 276, max: 1400 }),
     columnCount: fc.integer({ min: 1, max: 50 }),
+    hasLongTitles: fc.boolean(),
     scale: fc.constantFrom(1, 1.25, 1.5),
   });
   const property = fc.property(grids, (grid) => {
@@ -40,4 +43,25 @@ test("at every width and text size, whole columns of at least 44 points fill the
   });
 
   fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test.each([
+  { offset: 0, expectedRange: { start: 0, end: 12 } },
+  { offset: 480, expectedRange: { start: 8, end: 22 } },
+  { offset: -200, expectedRange: { start: 0, end: 12 } },
+  { offset: 5000, expectedRange: { start: 23, end: 35 } },
+])("at offset $offset, the rendered rows are $expectedRange", ({ offset, expectedRange }) => {
+  expect(calculateRenderRange({ offset, itemSize: 48, itemCount: 35, visibleCount: 10, overscanCount: 2 })).toEqual(
+    expectedRange,
+  );
+});
+
+test.each([
+  ["Test 2", { lines: ["Test 2"] }],
+  ["Klassenarbeit 2", { lines: ["Klassenarbeit"], number: "2" }],
+  ["Sonstige Mitarbeit 12", { lines: ["Sonstige", "Mitarbeit"], number: "12" }],
+  ["Vokabel-Test", { lines: ["Vokabel-", "Test"] }],
+  ["Presentation of the research portfolio", { lines: ["Presentation of the", "research portfolio"] }],
+])("the column title %j is split into %j", (title, expectedParts) => {
+  expect(splitColumnTitle(title)).toEqual(expectedParts);
 });

@@ -11,7 +11,7 @@ const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 2;
 
 /** `values` holds one value or null per student of the column that is being entered. */
-export function ColumnDistribution({ title, values, gradeScale }) {
+export function ColumnDistribution({ title, values, gradeScale, style }) {
   const { t, locale } = useTranslation();
   const { gradeColors } = useTheme();
   const { bandCounts, missingCount, mean } = summarizeValues(values, gradeScale);
@@ -39,7 +39,7 @@ export function ColumnDistribution({ title, values, gradeScale }) {
   }
 
   return (
-    <Card>
+    <Card style={style}>
       <View>
         <Text variant="rowTitle">{t("grades.distribution.title", { title })}</Text>
         <Text variant="metadata" color="textSubtle">

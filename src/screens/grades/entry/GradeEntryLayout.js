@@ -6,21 +6,22 @@ import { ColumnDistribution } from "./ColumnDistribution";
 import { Keypad } from "./Keypad";
 import { SaveFailureBanner } from "./SaveFailureBanner";
 
-const MIN_WIDTH_FOR_PANEL = 720;
+const MIN_WIDTH_FOR_DISTRIBUTION = 680;
 const MIN_WIDTH_FOR_AVATAR = 375;
 // With its hit slop, each key is at least 44 points wide.
 const KEYPAD_WIDTH_BY_SCALE = { grades1to6: 316, points0to15: 364 };
 const PANEL_PADDING = spacing.md;
 
 /**
- * A table with its keypad, which never overlaps it: in a permanent panel on a tablet, beside the table on a phone in
- * landscape, and otherwise below it. renderTable(tableWidth) draws the table.
+ * A table with its keypad, which never overlaps it. In landscape the keypad is beside the table, on a tablet in a
+ * permanent panel. Otherwise it is below. A tablet adds the column's distribution. renderTable(tableWidth) draws the table.
  */
 export function GradeEntryLayout({ entry, gradebook, width, isReadOnly, renderTable }) {
   const { isTablet, isLandscape, fontScale } = useLayout();
   const styles = useStyles();
   const { gradeScale } = gradebook.course;
-  const hasPanel = isTablet && width >= MIN_WIDTH_FOR_PANEL;
+  const hasDistribution = isTablet && width >= MIN_WIDTH_FOR_DISTRIBUTION;
+  const hasPanel = hasDistribution && isLandscape;
   const hasKeypad = !isReadOnly && (hasPanel || entry.selection !== null);
   const isBeside = hasKeypad && (hasPanel || (!isTablet && isLandscape));
   const sideWidth = isBeside ? KEYPAD_WIDTH_BY_SCALE[gradeScale] + (hasPanel ? 2 * PANEL_PADDING : 0) : 0;
@@ -30,6 +31,15 @@ export function GradeEntryLayout({ entry, gradebook, width, isReadOnly, renderTa
       .filter((student) => !student.isFlagged)
       .map((student) => entry.getCell({ studentId: student.id, columnId: entry.column.id })?.value ?? null);
   }
+
+  const distribution = hasKeypad && hasDistribution && entry.column && (
+    <ColumnDistribution
+      title={entry.column.title}
+      values={listColumnValues()}
+      gradeScale={gradeScale}
+      style={!hasPanel && styles.dockedDistribution}
+    />
+  );
 
   const keypad = (
     <Keypad
@@ -46,14 +56,17 @@ export function GradeEntryLayout({ entry, gradebook, width, isReadOnly, renderTa
       <View style={styles.table}>
         <SaveFailureBanner failures={entry.failures} students={gradebook.students} onRetry={entry.retryFailures} />
         {renderTable(width - sideWidth)}
-        {hasKeypad && !isBeside && <View style={styles.dock}>{keypad}</View>}
+        {hasKeypad && !isBeside && (
+          <View style={styles.dock}>
+            {distribution}
+            {keypad}
+          </View>
+        )}
       </View>
       {isBeside && (
         <View style={[styles.side, { width: sideWidth }]}>
           <ScrollView bounces={false} contentContainerStyle={[styles.sideContent, hasPanel && styles.panel]}>
-            {hasPanel && entry.column && (
-              <ColumnDistribution title={entry.column.title} values={listColumnValues()} gradeScale={gradeScale} />
-            )}
+            {distribution}
             {keypad}
           </ScrollView>
         </View>
@@ -66,12 +79,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   layout: { flex: 1, flexDirection: "row" },
   table: { flex: 1 },
   dock: {
+    flexDirection: "row",
+    justifyContent: "center",
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 -10px 16px -12px ${colors.shadow}`,
   },
-  dockedKeypad: { width: "100%", maxWidth: MAX_FORM_WIDTH, alignSelf: "center" },
+  dockedKeypad: { flex: 3, maxWidth: MAX_FORM_WIDTH },
+  dockedDistribution: { flex: 2, justifyContent: "space-between", margin: PANEL_PADDING, marginRight: spacing.xs },
   side: { borderLeftWidth: 1, borderColor: colors.border },
   sideContent: { flexGrow: 1, justifyContent: "flex-end" },
   panel: { gap: spacing.md, padding: PANEL_PADDING, backgroundColor: colors.page },

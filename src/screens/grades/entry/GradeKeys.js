@@ -1,11 +1,10 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 
-import { Icon } from "../../../components";
+import { Icon, Touchable } from "../../../components";
 import { formatGrade, listGradeValues } from "../../../domain/grades";
 import { useTranslation } from "../../../i18n";
-import { createThemedStyles, fonts, MIN_TOUCH_SIZE, radii, spacing, useTheme } from "../../../theme";
+import { createThemedStyles, fonts, MIN_TOUCH_SIZE, radii, spacing } from "../../../theme";
 import { TableText } from "../TableText";
 
 const KEY_MARGIN = 3;
@@ -23,22 +22,9 @@ const KEY_ROWS_BY_SCALE = {
 };
 
 /** The hit slop fills the gap between keys, so that no tap falls between two of them. */
-function Key({ faceStyle, disabled, children, ...touchableProps }) {
-  const { colors } = useTheme();
+function Key({ faceStyle, ...touchableProps }) {
   const styles = useStyles();
-  return (
-    <TouchableRipple
-      role="button"
-      borderless
-      disabled={disabled}
-      hitSlop={KEY_MARGIN}
-      rippleColor={colors.pressed}
-      style={[styles.face, faceStyle, disabled && styles.disabled]}
-      {...touchableProps}
-    >
-      <View style={styles.content}>{children}</View>
-    </TouchableRipple>
-  );
+  return <Touchable hitSlop={KEY_MARGIN} style={[styles.face, faceStyle]} {...touchableProps} />;
 }
 
 export const GradeKeys = memo(function GradeKeys({ gradeScale, canEnter, canUndo, onEnter, onUndo }) {
@@ -90,12 +76,13 @@ export const GradeKeys = memo(function GradeKeys({ gradeScale, canEnter, canUndo
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row" },
-  content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm },
-  disabled: { opacity: 0.4 },
   face: {
     minHeight: MIN_TOUCH_SIZE,
     flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
     justifyContent: "center",
+    gap: spacing.sm,
     margin: KEY_MARGIN,
     borderWidth: 1,
     borderColor: "transparent",

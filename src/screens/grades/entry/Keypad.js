@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar, IconButton, IconSquare, Touchable } from "../../../components";
@@ -10,19 +11,45 @@ import { BackButtonHandler } from "../../courses/BackButtonHandler";
 import { TableText } from "../TableText";
 import { GradeKeys } from "./GradeKeys";
 
+const SelectionButtons = memo(function SelectionButtons({ hasPrevious, hasNext, onMove, onDone }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon="chevron-up"
+        label={t("grades.keypad.previous")}
+        disabled={!hasPrevious}
+        onPress={() => onMove(-1)}
+      />
+      <IconButton icon="chevron-down" label={t("grades.keypad.next")} disabled={!hasNext} onPress={() => onMove(1)} />
+      {onDone && (
+        <Touchable onPress={onDone} style={styles.doneButton}>
+          <TableText variant="rowTitle" color="primary">
+            {t("common.done")}
+          </TableText>
+        </Touchable>
+      )}
+    </>
+  );
+});
+
 function SelectionHeader({ entry, hasAvatar, hasDoneButton }) {
   const { t } = useTranslation();
   const { student, column, selection, studentIndex, studentCount } = entry;
   const positionText = selection.isAtEnd
     ? t("grades.keypad.endOfList")
     : t("grades.keypad.position", { position: studentIndex + 1, studentCount });
+  const moveSelection = useStableCallback(entry.moveSelection);
+  const closeKeypad = useStableCallback(entry.closeKeypad);
   useAnnouncement(selection.isAtEnd ? positionText : formatFullName(student));
 
   return (
     <View style={styles.header}>
       {hasAvatar && <Avatar student={student} />}
       <View style={styles.titles}>
-        <TableText variant="rowTitle">{formatFullName(student)}</TableText>
+        <TableText variant="rowTitle" ellipsizeMode="middle">
+          {formatFullName(student)}
+        </TableText>
         <View style={styles.subtitle}>
           <TableText variant="metadata" color="textSubtle" style={styles.columnTitle}>
             {column.title}
@@ -32,25 +59,12 @@ function SelectionHeader({ entry, hasAvatar, hasDoneButton }) {
           </TableText>
         </View>
       </View>
-      <IconButton
-        icon="chevron-up"
-        label={t("grades.keypad.previous")}
-        disabled={studentIndex === 0}
-        onPress={() => entry.moveSelection(-1)}
+      <SelectionButtons
+        hasPrevious={studentIndex > 0}
+        hasNext={studentIndex < studentCount - 1}
+        onMove={moveSelection}
+        onDone={hasDoneButton ? closeKeypad : undefined}
       />
-      <IconButton
-        icon="chevron-down"
-        label={t("grades.keypad.next")}
-        disabled={studentIndex === studentCount - 1}
-        onPress={() => entry.moveSelection(1)}
-      />
-      {hasDoneButton && (
-        <Touchable onPress={entry.closeKeypad} style={styles.doneButton}>
-          <TableText variant="rowTitle" color="primary">
-            {t("common.done")}
-          </TableText>
-        </Touchable>
-      )}
     </View>
   );
 }

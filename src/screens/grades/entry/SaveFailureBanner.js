@@ -15,7 +15,7 @@ export function SaveFailureBanner({ failures, students, onRetry }) {
   return (
     <Banner
       tone="error"
-      message={`${t("grades.notSaved", { names })} ${formatError(failures[0].error)}`}
+      message={`${t("grades.notSaved", { names })}\n${formatError(failures[0].error)}`}
       actionLabel={t("grades.retrySave")}
       onAction={onRetry}
       style={styles.banner}

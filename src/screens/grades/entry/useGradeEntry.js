@@ -57,7 +57,8 @@ export function useGradeEntry({ students, columns, getCell, storeEdit }) {
     ...edits,
     selection: column ? selection : null,
     student: column && editableStudents[studentIndex],
-    column,
+    // The only column of a table is also its column before a cell is selected.
+    column: columns.length === 1 ? columns[0] : column,
     studentIndex,
     studentCount: editableStudents.length,
     getCell,

@@ -1,117 +1,125 @@
-import { useDeferredValue, useMemo, useRef } from "react";
+import { useMemo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { useLayout } from "../../../hooks/useLayout";
 import { getTableScale } from "../TableText";
-import { useScrollIntoView } from "../useScrollIntoView";
-import { GridColumn } from "./GridColumn";
+import { isLongTitle } from "./columnTitles";
+import { GridBackground } from "./GridBackground";
 import { GridHeader } from "./GridHeader";
 import { calculateGridMetrics } from "./gridMetrics";
 import { GridRow } from "./GridRow";
+import { GridRowCells } from "./GridRowCells";
+import { useGridAxis } from "./useGridAxis";
 
 // The course title, the tabs and the column titles above the first row.
 const HEADERS_HEIGHT = 148;
+const OVERSCAN_ROW_COUNT = 5;
+const OVERSCAN_COLUMN_COUNT = 2;
 
 /**
- * Names and averages are outside the horizontal list, and the header is outside the vertical one, so the pinned parts
- * never move. The columns are a FlatList, whose getItemLayout gives the exact offsets that the header relies on;
- * FlashList estimates the offsets of items that it has not measured.
+ * Names and averages are outside the horizontal ScrollView, and the header is outside the vertical one, so the pinned
+ * parts never move. Only the rows and columns near the viewport are rendered. FlatList and FlashList do that for one
+ * axis only.
  */
 export function GradeGrid({ gradebook, width, selection, onSelect }) {
   const { course, students, columns, partialGrades } = gradebook;
   const { height, fontScale } = useLayout();
-  const metrics = useMemo(
-    () => calculateGridMetrics({ width, columnCount: columns.length, scale: getTableScale(fontScale) }),
-    [width, columns.length, fontScale],
-  );
+  const metrics = useMemo(() => {
+    const hasLongTitles = columns.some(({ title }) => isLongTitle(title));
+    return calculateGridMetrics({ width, columnCount: columns.length, hasLongTitles, scale: getTableScale(fontScale) });
+  }, [width, columns, fontScale]);
+  const { rowHeight, columnWidth } = metrics;
 
-  // The first frame has only the rows that can be on screen. The others follow in a background render.
-  const rowLimit = useDeferredValue(Infinity, Math.ceil((height - HEADERS_HEIGHT) / metrics.rowHeight));
-  const renderedStudents = useMemo(() => students.slice(0, rowLimit), [students, rowLimit]);
-
-  const rowListRef = useRef(null);
-  const scrollY = useRef(0);
-  const handleRowListLayout = useScrollIntoView({
+  const selectedRowIndex = students.findIndex((student) => student.id === selection?.studentId);
+  const rowScrollRef = useRef(null);
+  const rowAxis = useGridAxis({
     selection,
-    index: students.findIndex((student) => student.id === selection?.studentId),
-    itemSize: metrics.rowHeight,
-    lookaheadSize: metrics.rowHeight,
-    getOffset: () => scrollY.current,
-    scrollToOffset: (y) => rowListRef.current.scrollTo({ y, animated: false }),
+    index: selectedRowIndex,
+    itemCount: students.length,
+    itemSize: rowHeight,
+    lookaheadSize: rowHeight,
+    visibleCount: Math.ceil((height - HEADERS_HEIGHT) / rowHeight),
+    overscanCount: OVERSCAN_ROW_COUNT,
+    scrollToOffset: (y) => rowScrollRef.current?.scrollTo({ y, animated: false }),
   });
 
-  const columnListRef = useRef(null);
-  const scrollX = useSharedValue(0);
-  const handleColumnScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
-  const scrollColumnsTo = (offset) => columnListRef.current?.scrollToOffset({ offset, animated: false });
-  const measureColumnList = useScrollIntoView({
+  const columnScrollRef = useRef(null);
+  const columnAxis = useGridAxis({
     selection,
     index: columns.findIndex((column) => column.id === selection?.columnId),
-    itemSize: metrics.columnWidth,
+    itemCount: columns.length,
+    itemSize: columnWidth,
     dimension: "width",
-    getOffset: () => scrollX.get(),
-    scrollToOffset: scrollColumnsTo,
+    visibleCount: metrics.visibleColumnCount,
+    overscanCount: OVERSCAN_COLUMN_COUNT,
+    scrollToOffset: (x) =>
+      columnScrollRef.current?.scrollTo({ x: Math.round(x / columnWidth) * columnWidth, animated: false }),
   });
 
-  function handleColumnListLayout(event) {
-    measureColumnList(event);
-    // A list that was hidden can lose its offset without a scroll event, which would put grades under the wrong title.
-    scrollColumnsTo(Math.round(scrollX.get() / metrics.columnWidth) * metrics.columnWidth);
-  }
+  const scrollX = useSharedValue(0);
+  const reportColumnOffset = columnAxis.handleScroll;
+  const handleColumnScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollX.set(contentOffset.x);
+    scheduleOnRN(reportColumnOffset, contentOffset.x);
+  });
+
+  const renderedStudents = students.slice(rowAxis.start, rowAxis.end);
+  const columnProps = { columns, columnStart: columnAxis.start, columnEnd: columnAxis.end, metrics };
 
   return (
     <View style={styles.grid}>
-      <GridHeader columns={columns} selectedColumnId={selection?.columnId} metrics={metrics} scrollX={scrollX} />
+      <GridHeader {...columnProps} selectedColumnId={selection?.columnId} scrollX={scrollX} />
       <ScrollView
-        ref={rowListRef}
+        ref={rowScrollRef}
         testID="grid-rows"
+        contentContainerStyle={{ height: students.length * rowHeight }}
         scrollEventThrottle={16}
-        onScroll={(event) => (scrollY.current = event.nativeEvent.contentOffset.y)}
-        onLayout={handleRowListLayout}
+        onScroll={(event) => rowAxis.handleScroll(event.nativeEvent.contentOffset.y)}
+        onLayout={rowAxis.handleLayout}
       >
-        {renderedStudents.map((student) => (
+        <GridBackground selectedRowIndex={selectedRowIndex} metrics={metrics} />
+        {renderedStudents.map((student, index) => (
           <GridRow
             key={student.id}
+            top={(rowAxis.start + index) * rowHeight}
             courseId={course.id}
             gradeScale={course.gradeScale}
             student={student}
             columns={columns}
             cells={partialGrades[student.id]}
-            isSelected={student.id === selection?.studentId}
             metrics={metrics}
           />
         ))}
-        <View style={[styles.columns, { left: metrics.nameWidth, right: metrics.averageWidth }]}>
-          <Animated.FlatList
-            ref={columnListRef}
-            horizontal
-            data={columns}
-            renderItem={({ item }) => (
-              <GridColumn
-                students={renderedStudents}
-                column={item}
-                gradeScale={course.gradeScale}
-                selectedStudentId={item.id === selection?.columnId ? selection.studentId : null}
-                isReadOnly={course.isFlagged || item.isFlagged}
-                metrics={metrics}
-                onSelect={onSelect}
-              />
-            )}
-            getItemLayout={(_, index) => ({ index, length: metrics.columnWidth, offset: index * metrics.columnWidth })}
-            initialNumToRender={metrics.visibleColumnCount}
-            maxToRenderPerBatch={1}
-            updateCellsBatchingPeriod={16}
-            windowSize={7}
-            snapToInterval={metrics.columnWidth}
-            decelerationRate="fast"
-            bounces={false}
-            overScrollMode="never"
-            showsHorizontalScrollIndicator={false}
-            onScroll={handleColumnScroll}
-            onLayout={handleColumnListLayout}
-          />
-        </View>
+        <Animated.ScrollView
+          ref={columnScrollRef}
+          testID="grid-columns"
+          horizontal
+          style={[styles.columns, { left: metrics.nameWidth, right: metrics.averageWidth }]}
+          contentContainerStyle={{ width: columns.length * columnWidth }}
+          snapToInterval={columnWidth}
+          decelerationRate="fast"
+          bounces={false}
+          overScrollMode="never"
+          showsHorizontalScrollIndicator={false}
+          onScroll={handleColumnScroll}
+          onLayout={columnAxis.handleLayout}
+        >
+          {renderedStudents.map((student, index) => (
+            <GridRowCells
+              key={student.id}
+              {...columnProps}
+              top={(rowAxis.start + index) * rowHeight}
+              gradeScale={course.gradeScale}
+              student={student}
+              cells={partialGrades[student.id]}
+              selectedColumnId={student.id === selection?.studentId ? selection.columnId : null}
+              isReadOnly={course.isFlagged || student.isFlagged}
+              onSelect={onSelect}
+            />
+          ))}
+        </Animated.ScrollView>
       </ScrollView>
     </View>
   );

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from "react";
+import { memo, useMemo } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -7,42 +7,30 @@ import { useTranslation } from "../../../i18n";
 import { createThemedStyles, spacing } from "../../../theme";
 import { STATUS_ICONS } from "../../courses/StatusBadge";
 import { TableText } from "../TableText";
+import { splitColumnTitle } from "./columnTitles";
 import { ScrollIndicator } from "./ScrollIndicator";
 
-const MAX_SINGLE_LINE_TITLE_LENGTH = 7;
 const TWO_LINE_HEIGHT_RATIO = 1.25;
 
-/** "Klassenarbeit 2" becomes ["Klassenarbeit", " 2"], so that truncation keeps what tells similar columns apart. */
-function splitTrailingNumber(title) {
-  return title.match(/^(.{6,})(\s\d{1,2})$/)?.slice(1) ?? [title];
-}
-
-/** A long title wraps at a space or hyphen. A single word is truncated instead of broken. */
-function hasTwoTitleLines(column) {
-  const [text] = splitTrailingNumber(column.title);
-  return text.length > MAX_SINGLE_LINE_TITLE_LENGTH && /[\s-]/.test(text);
-}
-
-const ColumnHeader = memo(function ColumnHeader({ column, width, isSelected }) {
+const ColumnHeader = memo(function ColumnHeader({ column, isSelected, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? "primary" : "text";
+  const { lines, number } = splitColumnTitle(column.title);
   return (
-    <View accessible style={[styles.column, { width }]}>
-      <View style={styles.line}>
-        {splitTrailingNumber(column.title).map((text, index) => (
-          <TableText
-            key={index}
-            variant="label"
-            color={color}
-            align="center"
-            numberOfLines={hasTwoTitleLines(column) ? 2 : 1}
-            style={index === 0 ? styles.title : styles.number}
-          >
-            {text.trim()}
+    <View accessible style={[styles.column, style]}>
+      {lines.map((line, index) => (
+        <View key={index} style={styles.line}>
+          <TableText variant="label" color={color} style={styles.title}>
+            {line}
           </TableText>
-        ))}
-      </View>
+          {number && index === lines.length - 1 && (
+            <TableText variant="label" color={color} style={styles.number}>
+              {number}
+            </TableText>
+          )}
+        </View>
+      ))}
       <View style={styles.line}>
         {!column.isTransferable && <Icon name={STATUS_ICONS.notTransferable} size={12} color="textSubtle" />}
         <TableText variant="label" weight="regular" color={column.isFlagged ? "failing" : "textSubtle"}>
@@ -54,13 +42,22 @@ const ColumnHeader = memo(function ColumnHeader({ column, width, isSelected }) {
 });
 
 /** The pinned header row. Its column titles follow `scrollX`, the columns' scroll offset, on the UI thread. */
-export const GridHeader = memo(function GridHeader({ columns, selectedColumnId, metrics, scrollX }) {
+export const GridHeader = memo(function GridHeader({
+  columns,
+  columnStart,
+  columnEnd,
+  selectedColumnId,
+  metrics,
+  scrollX,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const visibleRatio = metrics.visibleColumnCount / columns.length;
-  const height = metrics.rowHeight * (columns.some(hasTwoTitleLines) ? TWO_LINE_HEIGHT_RATIO : 1);
-  // The first frame has only the titles that are on screen.
-  const columnLimit = useDeferredValue(Infinity, metrics.visibleColumnCount);
+  const hasTwoTitleLines = useMemo(
+    () => columns.some(({ title }) => splitColumnTitle(title).lines.length > 1),
+    [columns],
+  );
+  const height = metrics.rowHeight * (hasTwoTitleLines ? TWO_LINE_HEIGHT_RATIO : 1);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   return (
     <View style={[styles.header, { height }]}>
@@ -71,12 +68,12 @@ export const GridHeader = memo(function GridHeader({ columns, selectedColumnId, 
       </View>
       <View style={styles.viewport}>
         <Animated.View style={[styles.columns, { width: columns.length * metrics.columnWidth }, scrollStyle]}>
-          {columns.slice(0, columnLimit).map((column) => (
+          {columns.slice(columnStart, columnEnd).map((column, index) => (
             <ColumnHeader
               key={column.id}
               column={column}
-              width={metrics.columnWidth}
               isSelected={column.id === selectedColumnId}
+              style={metrics.columnStyles[columnStart + index]}
             />
           ))}
         </Animated.View>
@@ -96,8 +93,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: "row", borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
   name: { justifyContent: "center", paddingLeft: spacing.lg },
   viewport: { flex: 1, overflow: "hidden" },
-  columns: { flex: 1, flexDirection: "row" },
-  column: { alignItems: "center", justifyContent: "center", paddingHorizontal: 2 },
+  columns: { flex: 1 },
+  column: { alignItems: "center", justifyContent: "center", paddingHorizontal: 3 },
   line: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 3 },
   title: { flexShrink: 1 },
   number: { flexShrink: 0 },

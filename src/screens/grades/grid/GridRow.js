@@ -11,41 +11,49 @@ import { openStudent } from "../../courses/navigation";
 import { SummaryCell } from "../SummaryCell";
 import { TableText } from "../TableText";
 
-/** The pinned parts of a student's row: name, average and background. The columns scroll above its middle. */
-export const GridRow = memo(function GridRow({ courseId, gradeScale, student, columns, cells, isSelected, metrics }) {
-  const { t, locale } = useTranslation();
+const FIGURE_SPACE = "\u2007";
+
+const StudentCell = memo(function StudentCell({ courseId, student, metrics }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const fullName = formatFullName(student);
+  return (
+    <Touchable
+      aria-label={student.isFlagged ? `${fullName}, ${t("students.leftCourse")}` : fullName}
+      onPress={() => openStudent(courseId, student.id)}
+      style={[styles.student, { width: metrics.nameWidth }]}
+    >
+      {metrics.hasAvatars && <Avatar student={student} size={32} />}
+      <View style={styles.names}>
+        <TableText variant="rowTitle" style={styles.lastName}>
+          {student.lastName}
+        </TableText>
+        <TableText variant="metadata" color={student.isFlagged ? "failing" : "textSecondary"}>
+          {student.isFlagged ? t("students.leftCourse") : student.firstName}
+        </TableText>
+      </View>
+    </Touchable>
+  );
+});
+
+/** The pinned parts of a student's row: name and average. GridRowCells scrolls between them. */
+export const GridRow = memo(function GridRow({ top, courseId, gradeScale, student, columns, cells, metrics }) {
+  const { locale } = useTranslation();
   const styles = useStyles();
   const summary = summarizeGrades(columns, cells, gradeScale);
-  const fullName = formatFullName(student);
+  // Points have one or two digits. Padding aligns the decimal separators of all rows.
+  const padding = gradeScale === "points0to15" ? FIGURE_SPACE : "";
 
   return (
-    <View style={[styles.row, isSelected && styles.selected, { height: metrics.rowHeight }]}>
-      <Touchable
-        aria-label={student.isFlagged ? `${fullName}, ${t("students.leftCourse")}` : fullName}
-        onPress={() => openStudent(courseId, student.id)}
-        style={[styles.student, { width: metrics.nameWidth }]}
-      >
-        {metrics.hasAvatars && <Avatar student={student} size={32} />}
-        <View style={styles.names}>
-          <TableText variant="rowTitle" style={styles.lastName}>
-            {student.lastName}
-          </TableText>
-          <TableText variant="metadata" color={student.isFlagged ? "failing" : "textSecondary"}>
-            {student.isFlagged ? t("students.leftCourse") : student.firstName}
-          </TableText>
-        </View>
-      </Touchable>
-      <SummaryCell
-        student={student}
-        summary={summary}
-        style={[styles.average, isSelected && styles.selected, { width: metrics.averageWidth }]}
-      >
+    <View style={[styles.row, { top, height: metrics.rowHeight }]}>
+      <StudentCell courseId={courseId} student={student} metrics={metrics} />
+      <SummaryCell student={student} summary={summary} style={{ width: metrics.averageWidth }}>
         <View style={styles.values}>
           <TableText variant="rowTitle" color={summary.isFailing ? "failing" : "text"} isTabular>
-            {formatAverage(summary.average, locale)}
+            {formatAverage(summary.average, locale).padStart(5, padding)}
           </TableText>
-          <TableText variant="label" color="primary" isTabular>
-            {summary.suggestion}
+          <TableText variant="label" weight="medium" color="textSecondary" isTabular>
+            {summary.suggestion?.padStart(2, padding)}
           </TableText>
         </View>
       </SummaryCell>
@@ -54,11 +62,17 @@ export const GridRow = memo(function GridRow({ courseId, gradeScale, student, co
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: "row", justifyContent: "space-between", borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    flexDirection: "row",
+    justifyContent: "space-between",
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   student: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingLeft: spacing.lg },
   names: { flex: 1 },
   lastName: { fontSize: 14, lineHeight: 18 },
-  average: { borderLeftWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
-  selected: { backgroundColor: colors.primaryTint },
-  values: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  values: { flexDirection: "row", alignItems: "baseline", gap: 6 },
 }));

@@ -25,10 +25,10 @@ export const ReportGradeRow = memo(function ReportGradeRow({
   const styles = useStyles();
   const { student, gradeScale, isSelected } = cellProps;
   const summary = summarizeGrades(partialColumns, partialCells, gradeScale);
-  const facts = t("grades.report.facts", {
-    average: formatAverage(summary.average, locale) || "–",
-    hours: absenceHours,
-  });
+  const facts = [
+    summary.average !== null && t("grades.report.average", { average: formatAverage(summary.average, locale) }),
+    t("grades.report.absenceHours", { hours: absenceHours }),
+  ];
 
   return (
     <View style={[styles.row, isSelected && styles.selectedRow, { height: metrics.rowHeight }]}>
@@ -37,7 +37,7 @@ export const ReportGradeRow = memo(function ReportGradeRow({
         <View style={styles.texts}>
           <TableText variant="rowTitle">{formatFullName(student)}</TableText>
           <TableText variant="metadata" color={student.isFlagged ? "failing" : "textSecondary"} numberOfLines={2}>
-            {student.isFlagged ? t("students.leftCourse") : facts}
+            {student.isFlagged ? t("students.leftCourse") : facts.filter(Boolean).join(" · ")}
           </TableText>
         </View>
       </Touchable>
@@ -46,9 +46,7 @@ export const ReportGradeRow = memo(function ReportGradeRow({
           {summary.suggestion}
         </TableText>
       </SummaryCell>
-      <View style={{ width: metrics.gradeWidth }}>
-        <GradeCell isBoxed {...cellProps} />
-      </View>
+      <GradeCell isBoxed style={{ width: metrics.gradeWidth }} {...cellProps} />
     </View>
   );
 });

@@ -1,0 +1,29 @@
+import { View } from "react-native";
+
+import { createThemedStyles } from "../../../theme";
+
+/** The tints of the average column and the selected row. As one layer behind the rows, a new selection renders no row. */
+export function GridBackground({ selectedRowIndex, metrics: { averageWidth, rowHeight } }) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={[styles.averageColumn, { width: averageWidth }]} />
+      {selectedRowIndex >= 0 && (
+        <View style={[styles.selectedRow, { top: selectedRowIndex * rowHeight, height: rowHeight }]} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  averageColumn: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  selectedRow: { position: "absolute", right: 0, left: 0, backgroundColor: colors.primaryTint },
+}));
