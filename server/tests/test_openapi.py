@@ -34,7 +34,7 @@ def test_openapi_file_is_current(app):
 def test_only_the_admin_pages_are_missing_from_the_document(app):
     paths = {route.path for route in iter_route_contexts(app.routes)}
 
-    assert paths - read_openapi_document()["paths"].keys() == {"/admin"}
+    assert paths - read_openapi_document()["paths"].keys() == {"/", "/admin"}
 
 
 @pytest.fixture

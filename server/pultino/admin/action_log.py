@@ -37,6 +37,12 @@ DESCRIPTION_BY_KIND: dict[ActionKind, str | tuple[str, str]] = {
     "column_archived": mark_message("Column “%(column)s” of %(course)s archived. Its grades are kept."),
     "column_restored": mark_message("Column “%(column)s” of %(course)s restored."),
     "column_deleted": mark_message("Column “%(column)s” of %(course)s deleted."),
+    "shared_column_changed": mark_plural(
+        "Column “%(column)s” changed in %(count)s course.", "Column “%(column)s” changed in %(count)s courses."
+    ),
+    "shared_column_removed": mark_plural(
+        "Column “%(column)s” removed from %(count)s course.", "Column “%(column)s” removed from %(count)s courses."
+    ),
     "scale_changed": mark_message("Scale of %(course)s set to %(label)s."),
     "warning_withdrawn": mark_message("Warning for %(student)s in %(course)s withdrawn."),
     "photo_uploaded": mark_message("Photo of %(student)s uploaded."),

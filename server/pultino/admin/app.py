@@ -23,6 +23,7 @@ from pultino.admin.pages import (
     overview,
     pairing,
     school_system,
+    shared_column,
     student_photo,
     students,
     sync_log,
@@ -42,6 +43,7 @@ PAGE_MODULES = (
     sync_log,
     grade_entry,
     columns,
+    shared_column,
     course,
     warning_notices,
     students,
@@ -76,4 +78,5 @@ def mount_admin(app: FastAPI) -> None:
         Middleware(BaseHTTPMiddleware, dispatch=apply_language),
     ]
     app.routes.append(Mount("/admin", admin_app, middleware=middleware))
-    app.add_route("/admin", lambda request: RedirectResponse(f"{request.url.path}/"), include_in_schema=False)
+    for path in ("/", "/admin"):
+        app.add_route(path, lambda request: RedirectResponse("admin/"), include_in_schema=False)

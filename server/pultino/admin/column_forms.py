@@ -1,8 +1,8 @@
 """The rows of the column editor. A row's fields are named "<field>-<key>"."""
 
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import BaseModel, Field
+from pydantic import BaseModel, BeforeValidator, Field
 from starlette.datastructures import FormData
 
 from pultino.admin.errors import FormError
@@ -10,10 +10,12 @@ from pultino.admin.forms import ShortText, parse_form
 
 NEW_ROW_PREFIX = "new-"
 
+WeightPercent = Annotated[int, Field(ge=0, le=100), BeforeValidator(lambda text: str(text).strip().removesuffix("%"))]
+
 
 class ColumnRow(BaseModel):
     title: ShortText
-    weight_percent: int = Field(ge=0, le=100)
+    weight_percent: WeightPercent
     position: int = Field(ge=0, le=999)
     state: Literal["shown", "hidden", "removed"]
 
@@ -24,7 +26,6 @@ def parse_column_rows(form: FormData) -> dict[str, ColumnRow]:
     message_by_field = {}
     for key in map(str, form.getlist("row")):
         values = {name: str(form.get(f"{name}-{key}", "")).strip() for name in ColumnRow.model_fields}
-        values["weight_percent"] = values["weight_percent"].removesuffix("%")
         if key.startswith(NEW_ROW_PREFIX) and not values["title"] and not values["weight_percent"]:
             continue
         try:

@@ -1,18 +1,20 @@
 """Changes to the columns of one course. After a FormError, the caller rolls back."""
 
 from collections import Counter
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from uuid import uuid4
 
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from pultino.admin.action_log import record_action
 from pultino.admin.column_forms import NEW_ROW_PREFIX, ColumnRow
 from pultino.admin.errors import FormError
 from pultino.admin.i18n import translate_message as _
-from pultino.admin.models import Administrator
-from pultino.admin.queries.columns import count_grades_by_column_id, get_columns_by_course_id
-from pultino.grades.models import PartialColumn
+from pultino.admin.models import ActionKind, Administrator
+from pultino.admin.queries.columns import get_columns_by_course_id
+from pultino.bulk import match_any
+from pultino.grades.models import PartialColumn, PartialGrade
 from pultino.roster.models import Course
 from pultino.sync.records import lock_courses
 
@@ -32,14 +34,22 @@ def check_unique_titles(title_by_key: Mapping[str, str], all_titles: list[str]) 
         raise FormError({f"title-{key}": _("Another column has this title.") for key in duplicate_keys})
 
 
+def remove_columns(session: Session, columns: Sequence[PartialColumn]) -> None:
+    """Archive the columns that have grades, and delete the others."""
+    is_graded = exists().where(PartialGrade.column_id == PartialColumn.id)
+    is_listed = match_any(PartialColumn.id, [column.id for column in columns])
+    graded_ids = set(session.scalars(select(PartialColumn.id).where(is_listed, is_graded)))
+    for column in columns:
+        if column.id in graded_ids:
+            column.is_archived = True
+        else:
+            session.delete(column)
+
+
 def remove_column(session: Session, author: Administrator, course: Course, column: PartialColumn) -> None:
-    """Archive a column that has grades, and delete any other."""
-    if count_grades_by_column_id(session, course.id)[column.id]:
-        column.is_archived = True
-        record_action(session, author, "column_archived", column=column.title, course=course.name)
-    else:
-        session.delete(column)
-        record_action(session, author, "column_deleted", column=column.title, course=course.name)
+    remove_columns(session, [column])
+    kind: ActionKind = "column_archived" if column.is_archived else "column_deleted"
+    record_action(session, author, kind, column=column.title, course=course.name)
 
 
 def save_columns(session: Session, author: Administrator, course: Course, rows_by_key: Mapping[str, ColumnRow]) -> None:

@@ -31,6 +31,8 @@ ActionKind = Literal[
     "column_archived",
     "column_restored",
     "column_deleted",
+    "shared_column_changed",
+    "shared_column_removed",
     "scale_changed",
     "warning_withdrawn",
     "photo_uploaded",

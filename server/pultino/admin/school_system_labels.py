@@ -54,7 +54,6 @@ ABSENCE_MODES: dict[AbsenceMode, str] = {
 }
 
 TRANSFER_REASONS = {
-    "waiting": mark_message("Waiting for the next exchange"),
     "local_column": mark_message("Column only on this server"),
     "missing_field": mark_message("No field in the school system"),
     "past_term": mark_message("Term has ended"),

@@ -45,3 +45,10 @@ def test_courses_are_filtered_by_year_group_or_subject(session, admin_client, te
         create_course(session, term, name=f"{subject} {year_group}a", subject=subject, year_group=year_group)
 
     assert get_texts(admin_client.open_page("/access", **filters), "tbody strong") == expected_names
+
+
+@pytest.mark.usefixtures("course")
+def test_search_finds_the_courses_of_a_teacher(session, admin_client, term, colleague):
+    create_course(session, term, [colleague], name="Art 9b")
+
+    assert get_texts(admin_client.open_page("/access", search="vogel 9b"), "tbody strong") == ["Art 9b"]

@@ -1,4 +1,5 @@
 import re
+from datetime import UTC, datetime, timedelta
 
 import pytest
 import segno
@@ -8,7 +9,7 @@ from pultino.devices.models import PairingCode
 from pultino.encryption import decrypt_text
 from pultino.jobs.models import OutgoingMail
 from tests.support.admin_client import get_row_titles, get_rows, get_text, get_texts
-from tests.support.builders import create_device, create_licence, create_teacher, update_row
+from tests.support.builders import create_device, create_licence, create_teacher, save_row, update_row
 from tests.support.device_client import build_pair_request, get_error
 
 
@@ -29,6 +30,19 @@ def test_pending_devices_are_listed_first_and_counted_in_the_menu(session, admin
 
     assert get_row_titles(response) == ["Jan Vogel VOG", "Anna Berg BER"]
     assert get_text(response, "#pending-device-count .badge") == "1"
+
+
+def test_pending_devices_are_listed_in_order_of_arrival(session, admin_client, teacher, colleague):
+    for owner in (colleague, teacher):
+        create_device(session, owner, status="pending")
+
+    assert get_row_titles(admin_client.open_page("/devices")) == ["Jan Vogel VOG", "Anna Berg BER"]
+
+
+def test_revoked_device_offers_a_code_for_its_replacement(session, admin_client, teacher):
+    create_device(session, teacher, status="revoked")
+
+    assert get_rows(admin_client.open_page("/devices"))[0][-1] == "Issue code Anna Berg"
 
 
 @pytest.mark.usefixtures("device")
@@ -132,3 +146,20 @@ def test_mail_is_refused_without_an_smtp_server(settings, admin_client):
     settings.smtp_host = None
 
     assert "Mail is not set up on this server." in get_text(admin_client.submit_form("/pairing/mail"))
+
+
+@pytest.mark.usefixtures("colleague")
+def test_teachers_without_an_address_are_counted(session, admin_client, teacher):
+    update_row(session, teacher, email="berg@school.example")
+
+    assert "1 teacher has no email address" in get_text(admin_client.open_page("/pairing"))
+
+
+def test_teacher_whose_code_expired_needs_another(session, admin_client, teacher, colleague):
+    for owner, day_count in [(teacher, -1), (colleague, 1)]:
+        expires_at = datetime.now(UTC) + timedelta(days=day_count)
+        save_row(session, PairingCode(code_hash=owner.id, teacher_id=owner.id, expires_at=expires_at))
+
+    rows = get_rows(admin_client.open_page("/pairing", state="without_code"))
+
+    assert [(cells[0], cells[3]) for cells in rows] == [("Anna Berg BER", "Expired")]

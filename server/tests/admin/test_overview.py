@@ -7,7 +7,7 @@ from pultino.jobs.status import record_job_start
 from pultino.school.models import SCHOOL_ID
 from pultino.school_system.models import LastExchange
 from tests.support.admin_client import get_text, get_texts
-from tests.support.builders import create_column, create_course, create_licence, save_row
+from tests.support.builders import create_column, create_course, create_licence, create_term, save_row, update_row
 
 
 def get_open_steps(admin_client):
@@ -38,6 +38,24 @@ def test_administrator_may_leave_courses_without_columns(session, admin_client, 
     create_course(session, term, name="Sport 9b")
 
     assert ("Set up columns" in get_open_steps(admin_client)) is is_open
+
+
+def test_locking_the_term_does_not_bring_its_step_back(admin_client, term):
+    admin_client.submit_form(f"/grade-entry/terms/{term.id}", is_on=False)
+
+    assert "Open grade entry" not in get_open_steps(admin_client)
+
+
+def test_next_term_has_to_be_opened_again(session, admin_client, term):
+    admin_client.submit_form(f"/grade-entry/terms/{term.id}", is_on=False)
+    update_row(session, term, is_current=False)
+    create_term(session, half=2, grade_entry_open=False)
+
+    assert "Open grade entry" in get_open_steps(admin_client)
+
+
+def test_address_of_the_server_leads_to_the_overview(admin_client):
+    assert get_text(admin_client.client.get("/"), "h1") == "Overview"
 
 
 def test_delay_is_reported_until_a_job_runs(session, admin_client):

@@ -35,17 +35,22 @@ def test_switching_photos_off_removes_them_from_the_download(session, admin_clie
 
 
 def test_licence_is_stored_without_surrounding_spaces(session, admin_client):
-    response = admin_client.submit_form("/licence", **LICENCE | {"licence_number": " L-17 "})
+    admin_client.submit_form("/licence", **LICENCE | {"licence_number": " L-17 "})
 
     school = get_school(session)
     assert (school.licence_number, school.licence_valid_until) == ("L-17", date(2999, 7, 31))
-    assert get_text(response, "main .badge") == "Valid"
+    assert get_text(admin_client.open_page("/licence"), "main .badge") == "Valid"
+
+
+def test_first_valid_licence_leads_to_the_next_set_up_step(admin_client):
+    assert admin_client.submit_form("/licence", **LICENCE).url.path == "/admin/school-system"
 
 
 def test_licence_in_the_past_is_marked_as_expired(admin_client):
     response = admin_client.submit_form("/licence", **LICENCE | {"valid_until": "2020-07-31"})
 
     assert get_text(response, "main .badge") == "Expired"
+    assert "expired on 31 Jul 2020, so no device can be paired" in get_text(response)
 
 
 @pytest.mark.parametrize(

@@ -1,13 +1,17 @@
+from datetime import UTC, datetime
 from random import Random
 
 import pytest
 
+from pultino.devices.service import issue_pairing_code
+from pultino.school.models import SCHOOL_ID
 from pultino.school_system.connection import find_connection
+from pultino.school_system.models import LastExchange
 from pultino_dev.demo.roster import create_roster
 from pultino_dev.svws.school import SCHEMA_NAME, TECHNICAL_PASSWORD, TECHNICAL_USERNAME
 from pultino_dev.svws.server import run_svws_stand_in
 from tests.support.admin_client import get_field_errors, get_field_value, get_text
-from tests.support.builders import update_row
+from tests.support.builders import save_row, update_row
 
 
 @pytest.fixture(scope="module")
@@ -41,15 +45,16 @@ def test_password_is_in_neither_the_page_nor_the_row(session, submit_connection)
 
 
 @pytest.mark.parametrize(
-    ("fields", "expected_text"),
+    ("field_name", "value", "expected_text"),
     [
-        ({"password": "wrong"}, "refused the technical user's name or password"),
-        ({"schema_name": "other"}, "has no schema of this name"),
-        ({"certificate_trust": "system"}, "certificate is not trusted"),
+        ("password", "wrong", "refused the technical user's name or password"),
+        ("password", f"{TECHNICAL_PASSWORD} ", "starts or ends with a space"),
+        ("schema_name", "other", "has no schema of this name"),
+        ("certificate_trust", "system", "certificate is not trusted"),
     ],
 )
-def test_failed_test_names_the_cause(submit_connection, job_queue, fields, expected_text):
-    assert expected_text in get_text(submit_connection(**fields))
+def test_failed_test_names_the_cause_at_its_field(submit_connection, job_queue, field_name, value, expected_text):
+    assert expected_text in get_field_errors(submit_connection(**{field_name: value}))[field_name]
     assert job_queue.job_names == []
 
 
@@ -69,6 +74,28 @@ def test_invalid_connection_is_not_saved(session, submit_connection, field_name,
     assert expected_text in get_field_errors(response)[field_name]
     assert get_field_value(response, "username") == TECHNICAL_USERNAME
     assert find_connection(session) is None
+
+
+def test_failed_test_keeps_the_connection(session, submit_connection):
+    submit_connection(schema_name="other")
+
+    assert find_connection(session).schema_name == "other"
+
+
+def test_address_may_be_copied_from_the_web_client(submit_connection, stand_in):
+    assert "Connected to" in get_text(submit_connection(base_url=f" {stand_in.url}/#/school/schueler "))
+
+
+@pytest.mark.usefixtures("student")
+def test_first_import_is_summarized_until_a_pairing_code_exists(session, admin_client, submit_connection, teacher):
+    submit_connection()
+    save_row(session, LastExchange(id=SCHOOL_ID, succeeded_at=datetime.now(UTC)))
+    assert "Import finished. Teachers: 1, students: 1." in get_text(admin_client.open_page("/school-system"))
+
+    issue_pairing_code(session, teacher.id)
+    session.commit()
+
+    assert "Import finished" not in get_text(admin_client.open_page("/school-system"))
 
 
 def test_blank_password_keeps_the_stored_one(submit_connection):

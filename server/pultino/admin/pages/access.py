@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 from pultino.admin.context import AdminContext
 from pultino.admin.forms import SwitchValue
 from pultino.admin.listing import FilterValue, fetch_page
-from pultino.admin.queries.access import get_access_states, list_teachers
+from pultino.admin.queries.access import COURSE_TEACHER_NAMES, get_access_states, list_teachers
 from pultino.admin.queries.courses import CourseFilters, get_course_filter_choices, select_courses
 from pultino.admin.queries.teachers import list_active_teachers
 from pultino.admin.queries.terms import resolve_term_id
@@ -24,7 +24,7 @@ class AccessFilters(CourseFilters):
 @router.get("")
 def show_access(context: AdminContext, filters: Annotated[AccessFilters, Query()]) -> Response:
     filters.term = resolve_term_id(context.session, filters.term)
-    page = fetch_page(context.session, select_courses(filters), filters.page)
+    page = fetch_page(context.session, select_courses(filters, COURSE_TEACHER_NAMES), filters.page)
     states = get_access_states(context.session, [course.id for (course,) in page.rows])
     teachers = list_teachers(context.session, {filters.teacher, *(teacher_id for _, teacher_id in states)})
     return context.render_page(

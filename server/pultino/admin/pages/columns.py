@@ -16,6 +16,7 @@ from pultino.admin.queries.columns import (
     ColumnFilters,
     find_source_courses,
     get_columns_by_course_id,
+    list_column_titles,
     select_subject_courses,
 )
 from pultino.admin.queries.courses import get_course_filter_choices
@@ -66,6 +67,7 @@ def show_columns(context: AdminContext, filters: Filters) -> Response:
         page=page,
         filters=filters,
         choices=get_course_filter_choices(context.session),
+        column_titles=list_column_titles(context.session, filters.term),
         columns_by_course_id=get_columns_by_course_id(context.session, [course.id for (course,) in page.rows]),
         previous_term=find_previous_term(context.session, filters.term),
     )

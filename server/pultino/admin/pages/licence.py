@@ -6,6 +6,7 @@ from pydantic import BaseModel
 from pultino.admin.context import AdminContext
 from pultino.admin.errors import FormError
 from pultino.admin.forms import ShortText, parse_form
+from pultino.school_system.connection import find_connection
 
 router = APIRouter(prefix="/licence")
 
@@ -31,4 +32,6 @@ def save_licence(context: AdminContext) -> Response:
     school.name = licence.school_name
     school.licence_number = licence.licence_number
     school.licence_valid_until = licence.valid_until
-    return context.complete_action("licence_saved", "/licence", number=licence.licence_number)
+    is_first_set_up = context.has_valid_licence and find_connection(context.session) is None
+    next_path = "/school-system" if is_first_set_up else "/licence"
+    return context.complete_action("licence_saved", next_path, number=licence.licence_number)

@@ -2,6 +2,7 @@ from fastapi import APIRouter, Response
 
 from pultino.admin.context import AdminContext
 from pultino.admin.queries.overview import get_set_up_counts
+from pultino.admin.queries.set_up import was_term_opened
 from pultino.admin.queries.sync_log import select_sync_events
 from pultino.admin.queries.terms import resolve_term_id
 from pultino.jobs.status import get_job_status
@@ -17,9 +18,11 @@ router = APIRouter()
 def show_overview(context: AdminContext) -> Response:
     session = context.session
     term_id = resolve_term_id(session, "")
+    term = session.get(Term, term_id)
     return context.render_page(
         "overview",
-        term=session.get(Term, term_id),
+        term=term,
+        was_term_opened=term is not None and was_term_opened(session, term),
         has_valid_licence=context.has_valid_licence,
         counts=get_set_up_counts(session, term_id),
         exchange=get_exchange_status(session),

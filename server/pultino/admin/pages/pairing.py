@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Annotated, Literal, NamedTuple
+from typing import Annotated, NamedTuple
 from urllib.parse import urlencode
 
 import segno
@@ -13,7 +13,7 @@ from pultino.admin.errors import RefusalError
 from pultino.admin.i18n import translate_message as _
 from pultino.admin.listing import ListFilters, fetch_page
 from pultino.admin.mailing import filter_mail_recipients
-from pultino.admin.queries.teachers import select_active_teachers, select_pairing_states
+from pultino.admin.queries.teachers import PairingState, select_active_teachers, select_pairing_states
 from pultino.devices.service import issue_pairing_code
 from pultino.jobs.mail import queue_pairing_code_mail
 from pultino.roster.models import Teacher
@@ -23,7 +23,7 @@ router = APIRouter(prefix="/pairing")
 
 
 class PairingFilters(ListFilters):
-    state: Literal["", "without_device"] = ""
+    state: PairingState = ""
 
 
 Filters = Annotated[PairingFilters, Query()]
@@ -48,12 +48,12 @@ def require_licence(context: RequestContext) -> None:
 
 
 def list_filtered_teachers(context: RequestContext, filters: PairingFilters) -> Sequence[Teacher]:
-    return context.session.scalars(select_pairing_states(filters.search, bool(filters.state))).all()
+    return context.session.scalars(select_pairing_states(filters.search, filters.state)).all()
 
 
 @router.get("")
 def show_pairing(context: AdminContext, filters: Filters) -> Response:
-    page = fetch_page(context.session, select_pairing_states(filters.search, bool(filters.state)), filters.page)
+    page = fetch_page(context.session, select_pairing_states(filters.search, filters.state), filters.page)
     return context.render_page(
         "pairing",
         page=page,

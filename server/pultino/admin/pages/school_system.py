@@ -1,23 +1,26 @@
 """The School system page: the connection, its test, absence totals and linked accounts."""
 
+from dataclasses import replace
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Response
 from pydantic import BaseModel
+from starlette.datastructures import FormData
 
 from pultino.admin.action_log import record_action
-from pultino.admin.connection_form import describe_certificates, parse_connection_form
+from pultino.admin.connection_form import describe_certificates, describe_test_failure, parse_connection_form
 from pultino.admin.context import AdminContext, RequestContext
 from pultino.admin.errors import FormError
 from pultino.admin.forms import ShortText, parse_form
 from pultino.admin.queries.school_system import list_account_mappings
+from pultino.admin.queries.set_up import count_first_import
 from pultino.admin.queries.teachers import list_active_teachers
 from pultino.roster.models import Teacher
 from pultino.schemas import Identifier
 from pultino.school_system.absence_modes import get_absence_modes, save_absence_mode
 from pultino.school_system.accounts import delete_account_mapping, save_account_mapping
 from pultino.school_system.connection import find_connection, save_connection
-from pultino.school_system.errors import SchoolSystemError, SchoolSystemErrorCode
+from pultino.school_system.errors import SchoolSystemError
 from pultino.school_system.models import AbsenceMode
 from pultino.school_system.protocol import ConnectionReport
 from pultino.school_system.status import get_exchange_status
@@ -36,18 +39,14 @@ class AccountMappingForm(BaseModel):
     teacher_id: Identifier
 
 
-def render_school_system(
-    context: RequestContext,
-    report: ConnectionReport | None = None,
-    test_error_code: SchoolSystemErrorCode | None = None,
-) -> Response:
+def render_school_system(context: RequestContext, report: ConnectionReport | None = None) -> Response:
     connection = find_connection(context.session)
     return context.render_page(
         "school_system",
         connection=connection,
         certificates=describe_certificates(connection.certificate_pem if connection else None),
         report=report,
-        test_error_code=test_error_code,
+        first_import=count_first_import(context.session),
         exchange=get_exchange_status(context.session),
         absence_modes=get_absence_modes(context.session),
         mappings=list_account_mappings(context.session),
@@ -75,7 +74,9 @@ def save_and_test_connection(context: AdminContext) -> Response:
     try:
         report = school_system.check_connection()
     except SchoolSystemError as error:
-        return render_school_system(context, test_error_code=error.code)
+        failure = describe_test_failure(error.code, connection_settings.password.get_secret_value())
+        # With an empty form, the fields show the saved values.
+        return render_school_system(replace(context, form=FormData()).with_error(failure))
     context.enqueue_job("reconcile_school_system")
     return render_school_system(context, report)
 

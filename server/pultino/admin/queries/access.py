@@ -1,14 +1,21 @@
 from collections.abc import Collection, Sequence
 from typing import Literal
 
-from sqlalchemy import case, select
+from sqlalchemy import case, func, select
 from sqlalchemy.orm import Session
 
 from pultino.admin.queries.teachers import TEACHER_ORDER
-from pultino.roster.models import CourseAssignment, Teacher
+from pultino.roster.models import Course, CourseAssignment, Teacher
 from pultino.roster.scope import HAS_ACCESS
 
 AccessState = Literal["imported", "added", "removed"]
+
+COURSE_TEACHER_NAMES = (
+    select(func.string_agg(Teacher.display_name + " " + Teacher.short_code, " "))
+    .join_from(CourseAssignment, Teacher)
+    .where(CourseAssignment.course_id == Course.id, CourseAssignment.is_imported | HAS_ACCESS)
+    .scalar_subquery()
+)
 
 
 def get_access_states(session: Session, course_ids: Collection[str]) -> dict[tuple[str, str], AccessState]:

@@ -5,6 +5,7 @@ from typing import Literal
 from sqlalchemy import Select, exists, func, select
 from sqlalchemy.orm import Session
 
+from pultino.admin.listing import FilterValue, sort_naturally
 from pultino.admin.queries.courses import CourseFilters, select_courses
 from pultino.bulk import match_any
 from pultino.grades.models import PartialColumn, PartialGrade
@@ -16,11 +17,26 @@ HAS_COLUMNS = exists().where(PartialColumn.course_id == Course.id, ~PartialColum
 
 class ColumnFilters(CourseFilters):
     state: Literal["", "without_columns"] = ""
+    column: FilterValue = ""
 
 
 def select_subject_courses(filters: ColumnFilters) -> Select[Course]:
     statement = select_courses(filters).where(~IS_CLASS_TEACHER_COURSE)
+    if filters.column:
+        statement = statement.where(HAS_COLUMNS.where(PartialColumn.title == filters.column))
     return statement.where(~HAS_COLUMNS) if filters.state else statement
+
+
+def select_filtered_columns(filters: ColumnFilters) -> Select[PartialColumn]:
+    """Select the column with the title filters.column of each course that matches filters."""
+    courses = select_subject_courses(filters).order_by(None).subquery()
+    statement = select(PartialColumn).filter_by(title=filters.column, is_archived=False)
+    return statement.join(courses, courses.c.id == PartialColumn.course_id)
+
+
+def list_column_titles(session: Session, term_id: str) -> list[str]:
+    titles = select(PartialColumn.title).join(Course).where(Course.term_id == term_id, ~PartialColumn.is_archived)
+    return sort_naturally(session.scalars(titles.distinct()))
 
 
 def get_columns_by_course_id(

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.orm import Session
 
 from pultino.admin.listing import FilterValue, TermFilters, match_search, sort_naturally
@@ -29,11 +29,12 @@ def get_course_filter_choices(session: Session) -> CourseFilterChoices:
     return CourseFilterChoices(list_terms(session), sort_naturally(year_groups), list(filter(None, subjects)))
 
 
-def select_courses(filters: CourseFilters) -> Select[Course]:
+def select_courses(filters: CourseFilters, *searched_texts: SQLColumnExpression[str]) -> Select[Course]:
+    """The search covers the name, the subject and searched_texts."""
     statement = (
         select(Course)
         .where(Course.term_id == filters.term, Course.is_active)
-        .where(match_search(filters.search, Course.name, Course.subject))
+        .where(match_search(filters.search, Course.name, Course.subject, *searched_texts))
         # Padding sorts year group 9 before 10.
         .order_by(func.lpad(Course.year_group, 8, "0"), Course.subject.nulls_first(), Course.name, Course.id)
     )

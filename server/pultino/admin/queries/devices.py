@@ -8,6 +8,8 @@ from pultino.devices.models import Device, DeviceStatus
 from pultino.roster.models import Teacher
 
 STATUS_ORDER = case({"pending": 0, "approved": 1, "revoked": 2}, value=Device.status)
+# A device that arrives in a live update must not move another Approve button under the pointer.
+ARRIVAL_ORDER = case((Device.status == "pending", Device.paired_at))
 
 
 def count_devices_by_status(session: Session) -> Counter[DeviceStatus]:
@@ -27,6 +29,6 @@ def select_devices(search: str, status: str) -> Select[Device, Teacher, bool]:
         select(Device, Teacher, was_paired_before)
         .join_from(Device, Teacher)
         .where(match_search(search, Teacher.display_name, Teacher.short_code, Device.name, Device.id))
-        .order_by(STATUS_ORDER, Teacher.last_name, Device.paired_at.desc(), Device.id)
+        .order_by(STATUS_ORDER, ARRIVAL_ORDER, Teacher.last_name, Device.paired_at.desc(), Device.id)
     )
     return statement.where(Device.status == status) if status else statement

@@ -6,14 +6,19 @@
 }
 
 :root {
+  --brand: #2563eb;
+  --brand-strong: #1d4ed8;
+  --on-solid: #ffffff;
   --primary: #2563eb;
   --primary-strong: #1d4ed8;
   --primary-tint: #eff6ff;
   --page: #f8fafc;
   --surface: #ffffff;
+  --inset: #f8fafc;
   --muted: #f1f5f9;
   --border: #e2e8f0;
-  --field-border: #cbd5e1;
+  --button-border: #cbd5e1;
+  --field-border: #8492a6;
   --control-off: #7c8ba1;
   --text: #0f172a;
   --text-secondary: #475569;
@@ -22,6 +27,7 @@
   --pending-tint: #fef3c7;
   --error: #991b1b;
   --error-solid: #dc2626;
+  --error-solid-strong: #991b1b;
   --error-tint: #fee2e2;
   --success: #166534;
   --success-tint: #dcfce7;
@@ -29,6 +35,7 @@
   --sidebar-hover: #1f2937;
   --sidebar-text: #cbd5e1;
   --sidebar-subtle: #94a3b8;
+  --snackbar: #111827;
   --card-radius: 12px;
   --control-radius: 8px;
   --control-height: 38px;
@@ -48,6 +55,11 @@
 
 [hidden] {
   display: none !important;
+}
+
+html {
+  /* A focused field stays clear of the top bar. */
+  scroll-padding-top: 96px;
 }
 
 body {
@@ -162,6 +174,10 @@ time {
   align-content: start;
 }
 
+.contents {
+  display: contents;
+}
+
 .cluster {
   display: flex;
   flex-wrap: wrap;
@@ -174,8 +190,9 @@ time {
   min-width: 0;
 }
 
-.narrow {
-  max-width: 760px;
+.narrow,
+.content:has(> .narrow) > :is(.banner, .sticky-banner) {
+  max-width: 800px;
 }
 
 .card-grid {

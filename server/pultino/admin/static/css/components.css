@@ -24,8 +24,8 @@
 }
 
 .tone-primary {
-  --tone: var(--surface);
-  --tone-tint: var(--primary);
+  --tone: var(--on-solid);
+  --tone-tint: var(--brand);
 }
 
 .card {
@@ -52,10 +52,6 @@
   flex-basis: 220px;
 }
 
-.card-header > [data-region] {
-  display: contents;
-}
-
 .card-body {
   padding: 16px;
 }
@@ -68,7 +64,7 @@
   gap: 12px;
   padding: 12px 16px;
   border-top: 1px solid var(--border);
-  background: var(--page);
+  background: var(--inset);
 }
 
 .list-row {
@@ -81,6 +77,15 @@
 
 .list-row + .list-row {
   border-top: 1px solid var(--border);
+}
+
+.list-row.done {
+  padding-block: 6px;
+}
+
+.list-row.done strong {
+  color: var(--text-secondary);
+  font-weight: 500;
 }
 
 .divided > :last-child {
@@ -133,6 +138,10 @@
   overflow-wrap: anywhere;
 }
 
+.chip strong {
+  white-space: nowrap;
+}
+
 .banner {
   display: flex;
   align-items: center;
@@ -165,6 +174,7 @@
 
 .empty-state p {
   max-width: 440px;
+  text-wrap: balance;
 }
 
 .empty-state .button {
@@ -244,6 +254,8 @@ a.statistic:hover {
 }
 
 .properties dt {
+  flex: none;
+  max-width: 80%;
   color: var(--text-secondary);
 }
 

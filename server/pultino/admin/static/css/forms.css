@@ -5,7 +5,7 @@
   gap: 8px;
   min-height: var(--control-height);
   padding: 0 15px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--button-border);
   border-radius: var(--control-radius);
   background: var(--surface);
   color: var(--text);
@@ -26,22 +26,22 @@
 
 .button.primary {
   border-color: transparent;
-  background: var(--primary);
-  color: var(--surface);
+  background: var(--brand);
+  color: var(--on-solid);
 }
 
 .button.primary:hover {
-  background: var(--primary-strong);
+  background: var(--brand-strong);
 }
 
 .button.danger {
   border-color: transparent;
   background: var(--error-solid);
-  color: var(--surface);
+  color: var(--on-solid);
 }
 
 .button.danger:hover {
-  background: var(--error);
+  background: var(--error-solid-strong);
 }
 
 .button.quiet {
@@ -66,6 +66,16 @@
 .button:disabled {
   opacity: 0.5;
   pointer-events: none;
+}
+
+.file-button {
+  position: relative;
+  justify-self: start;
+}
+
+.file-button:has(:focus-visible) {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
 }
 
 fieldset {
@@ -109,6 +119,13 @@ fieldset {
   font: inherit;
 }
 
+/* Safari on iOS zooms in on a field with smaller text. */
+@media (pointer: coarse) {
+  .input {
+    font-size: 1rem;
+  }
+}
+
 .input::placeholder {
   color: var(--text-subtle);
 }
@@ -125,7 +142,7 @@ fieldset {
 .input[readonly],
 .input:disabled {
   border-color: var(--border);
-  background: var(--page);
+  background: var(--inset);
 }
 
 textarea.input {
@@ -149,7 +166,7 @@ textarea.input {
   padding: 0 12px;
   border: 0;
   border-right: 1px solid var(--field-border);
-  background: var(--page);
+  background: var(--inset);
   color: var(--text);
   font: inherit;
   font-weight: 600;
@@ -199,14 +216,18 @@ textarea.input {
 }
 
 .filters .select {
-  max-width: 240px;
+  max-width: 210px;
+}
+
+.date-range {
+  display: flex;
+  gap: 12px;
 }
 
 .date-filter {
   display: flex;
   align-items: center;
   gap: 8px;
-  margin-left: 4px;
   color: var(--text-secondary);
 }
 
@@ -239,12 +260,16 @@ textarea.input {
   width: 20px;
   height: 20px;
   border-radius: 50%;
-  background: var(--surface);
+  background: var(--on-solid);
 }
 
 .switch[aria-checked="true"] .switch-track {
   padding-left: 21px;
-  background: var(--primary);
+  background: var(--brand);
+}
+
+.certificate-fields {
+  gap: 10px;
 }
 
 form:has(option[value="system"]:checked) .certificate-fields {

@@ -8,7 +8,7 @@
   display: flex;
   align-items: center;
   gap: 16px;
-  padding: 16px 16px 16px 4px;
+  padding: 12px 16px 12px 12px;
   break-inside: avoid;
 }
 
@@ -20,6 +20,9 @@
   display: block;
   width: 168px;
   height: 168px;
+  border-radius: var(--control-radius);
+  /* Cameras expect dark modules on a light ground, in dark mode too. */
+  background: #ffffff;
 }
 
 .pairing-code {

@@ -7,6 +7,7 @@
   flex-direction: column;
   overflow-y: auto;
   border: 0;
+  border-right: 1px solid var(--sidebar-hover);
   background: var(--sidebar);
   color: var(--sidebar-text);
 }
@@ -21,7 +22,7 @@
 
 .sidebar :focus-visible,
 .top-bar :focus-visible {
-  outline-color: var(--surface);
+  outline-color: var(--on-solid);
   outline-offset: -2px;
 }
 
@@ -37,9 +38,19 @@
 
 .brand strong {
   display: block;
-  color: var(--surface);
+  color: var(--on-solid);
   font-size: 0.9375rem;
   font-weight: 700;
+}
+
+.top-bar .brand {
+  min-width: 0;
+  white-space: nowrap;
+}
+
+.top-bar .brand span {
+  overflow: hidden;
+  text-overflow: ellipsis;
 }
 
 .mark {
@@ -82,13 +93,13 @@
 
 .navigation-item:hover {
   background: var(--sidebar-hover);
-  color: var(--surface);
+  color: var(--on-solid);
   text-decoration: none;
 }
 
 .navigation-item[aria-current] {
-  background: var(--primary);
-  color: var(--surface);
+  background: var(--brand);
+  color: var(--on-solid);
 }
 
 button.navigation-item {
@@ -115,6 +126,7 @@ button.navigation-item {
   align-items: center;
   height: 56px;
   padding: 0 12px;
+  border-bottom: 1px solid var(--sidebar-hover);
   background: var(--sidebar);
 }
 
@@ -142,7 +154,12 @@ button.navigation-item {
 }
 
 .page-header .grow {
-  flex-basis: 260px;
+  flex-basis: 360px;
+  padding-right: 12px;
+}
+
+.page-actions:not(:has(*)) {
+  display: none;
 }
 
 .back-link {
@@ -183,6 +200,7 @@ button.navigation-item {
   justify-items: center;
   gap: 6px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .standalone h1 {
@@ -206,16 +224,16 @@ button.navigation-item {
   padding: 12px 16px;
   translate: -50%;
   border-radius: var(--card-radius);
-  background: var(--sidebar);
+  background: var(--snackbar);
   box-shadow: 0 8px 24px rgb(15 23 42 / 25%);
-  color: var(--surface);
+  color: var(--on-solid);
   font-weight: 500;
   pointer-events: none;
   animation: hide 0s 8s forwards;
 }
 
 .snackbar.refusal {
-  background: var(--error);
+  background: var(--error-solid-strong);
 }
 
 .sticky-banner {
@@ -244,8 +262,23 @@ button.navigation-item {
     padding: 28px 32px 72px;
   }
 
+  .sticky-banner {
+    top: 12px;
+  }
+
   .snackbar {
     left: calc(50% + 120px);
+  }
+}
+
+/* The whole menu fits on a small laptop. */
+@media (max-height: 780px) and (pointer: fine) {
+  .sidebar {
+    --control-height: 32px;
+  }
+
+  .navigation-heading {
+    padding-top: 12px;
   }
 }
 

@@ -19,7 +19,7 @@ table {
 th,
 td {
   height: 48px;
-  padding: 4px 12px;
+  padding: 5px 12px;
   text-align: left;
 }
 
@@ -48,7 +48,7 @@ tbody tr + tr > * {
 }
 
 tbody tr:hover > * {
-  background: var(--page);
+  background: var(--inset);
 }
 
 thead th {
@@ -57,7 +57,7 @@ thead th {
   z-index: 2;
   height: 38px;
   border-bottom: 1px solid var(--border);
-  background: var(--page);
+  background: var(--inset);
   color: var(--text-subtle);
   font-size: 0.75rem;
   font-weight: 600;
@@ -110,41 +110,55 @@ td > .chips,
   font-size: 0.8125rem;
 }
 
-.column-editor td {
-  padding: 8px 6px;
-  vertical-align: top;
-}
+/* phone.css lays out the editor below this width. */
+@media (min-width: 720px) {
+  .column-editor td {
+    padding: 8px 6px;
+    vertical-align: top;
+  }
 
-.column-editor .number-cell {
-  width: 96px;
-  min-width: 76px;
-}
+  .column-editor .position-cell {
+    width: 88px;
+    min-width: 76px;
+  }
 
-.column-editor .title-cell {
-  min-width: 150px;
-}
+  .column-editor .weight-cell {
+    width: 128px;
+    min-width: 96px;
+  }
 
-.column-editor .state-cell {
-  width: 170px;
-  min-width: 150px;
-}
+  .column-editor .title-cell {
+    min-width: 150px;
+  }
 
-.column-editor th {
-  padding-inline: 6px;
-}
+  .column-editor .state-cell {
+    width: 160px;
+    min-width: 150px;
+  }
 
-.column-editor tr > :first-child {
-  padding-left: 16px;
-}
+  .column-editor th {
+    padding-inline: 6px;
+  }
 
-.column-editor tr > :last-child {
-  padding-right: 16px;
+  .column-editor tr > :first-child {
+    padding-left: 16px;
+  }
+
+  .column-editor tr > :last-child {
+    padding-right: 16px;
+  }
 }
 
 .matrix .table-scroller {
   max-height: max(320px, 100vh - 272px);
   overflow: auto;
   scroll-padding: 130px 0 0 220px;
+}
+
+@media (max-width: 1279px) {
+  .matrix .table-scroller {
+    max-height: max(400px, 100vh - 380px);
+  }
 }
 
 .matrix tr > * {
@@ -162,6 +176,28 @@ td > .chips,
   padding: 4px 16px;
   border-right: 1px solid var(--border);
   text-align: left;
+}
+
+/* A last, empty cell takes the spare width, so that a few teachers stay beside their courses. */
+.matrix tr::after {
+  content: "";
+  display: table-cell;
+  width: 100%;
+}
+
+.matrix thead tr::after {
+  position: sticky;
+  top: 0;
+  border-bottom: 1px solid var(--border);
+  background: var(--inset);
+}
+
+.matrix tbody tr + tr::after {
+  border-top: 1px solid var(--border);
+}
+
+.matrix tbody tr:hover::after {
+  background: var(--inset);
 }
 
 .matrix tbody tr:not(:hover) > th {

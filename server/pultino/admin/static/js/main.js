@@ -53,6 +53,15 @@ function limitFileSize(input) {
   });
 }
 
+function copyFileToTextField(input) {
+  input.addEventListener("change", async () => {
+    if (input.files.length > 0) {
+      document.getElementById(input.dataset.textField).value = await input.files[0].text();
+    }
+  });
+}
+
+document.querySelectorAll("input[data-text-field]").forEach(copyFileToTextField);
 document.querySelectorAll("form[data-filters]").forEach(filterWhileTyping);
 document.querySelectorAll("input[data-max-bytes]").forEach(limitFileSize);
 document.addEventListener("input", trackEditedForm);
