@@ -9,7 +9,7 @@ from pultino.grades.models import PartialColumn
 from pultino.roster.models import CourseAssignment, Teacher
 from pultino_dev.environment import DevEnvironment
 from pultino_dev.seed import ADMIN_PASSWORD, ADMIN_USERNAME
-from pultino_dev.svws.school import TEACHER_PASSWORD
+from pultino_dev.svws.school import TEACHER_PASSWORD, TECHNICAL_PASSWORD
 
 DESCRIPTION_FILE_NAME = "server.json"
 
@@ -46,6 +46,7 @@ def describe_server(environment: DevEnvironment, proxy_url: str) -> JsonObject:
         "proxyUrl": proxy_url,
         "adminUrl": f"{proxy_url}/admin/",
         "svwsUrl": environment.stand_in.url,
+        "svwsPassword": TECHNICAL_PASSWORD,
         "caCertificatePath": str(environment.certificates.ca_certificate_path.resolve()),
         "pairingCode": pairing_code,
         "admin": {"username": ADMIN_USERNAME, "password": ADMIN_PASSWORD},

@@ -25,6 +25,7 @@ export function listSubpages({ courseId, studentId }) {
     { name: "pairing-sheet", path: "/pairing", trigger: "[action$='/sheet'] button" },
     { name: "sync-event", path: "/sync-log", trigger: "a[id^='event-']" },
     { name: "columns-apply", path: "/columns/apply?state=without_columns" },
+    { name: "columns-edit", path: "/columns/edit?column=Oral" },
     { name: "columns-copy", path: "/columns/copy" },
     { name: "course", path: `/columns/courses/${courseId}` },
     { name: "warning-withdraw", path: "/warnings", trigger: "a[href$='/withdraw']" },

@@ -39,3 +39,15 @@ export async function simulateSchoolDay(server) {
   await pairDevice(server, server.teachers[3]);
   return uploadChanges(server);
 }
+
+/** The office changes an absence total while the import of a teacher's hours is delayed. */
+export async function createUnknownOutcome(server) {
+  const { courseId, studentId } = await uploadChanges(server);
+  await server.postJson("/office/faults", { delayedImportCount: 1 });
+  await server.reconcile();
+  await server.postJson(`/office/courses/${courseId}/students/${studentId}/term-hours`, {
+    hours: 5,
+    unexcusedHours: 0,
+  });
+  await server.reconcile();
+}

@@ -3,14 +3,10 @@ import { signInAsAdministrator } from "./adminSession";
 
 export { expect };
 
-const MIN_TABLET_WIDTH = 768;
 const DESKTOP_VIEWPORT = { width: 1366, height: 820 };
 
-export const test = serverTest.extend({
-  /** The pages are made for tablets and desktops, so a desktop replaces a phone's viewport. */
-  viewport: ({ viewport }, provideFixture) =>
-    provideFixture(viewport.width < MIN_TABLET_WIDTH ? DESKTOP_VIEWPORT : viewport),
-
+/** Keeps the viewport of the Playwright project. */
+export const adminTest = serverTest.extend({
   /** Signs the test's page in, and fails the test on a script error or a violation of the content security policy. */
   async admin({ page, server }, provideFixture) {
     const pageErrors = [];
@@ -40,3 +36,5 @@ export const test = serverTest.extend({
     expect(pageErrors).toEqual([]);
   },
 });
+
+export const test = adminTest.extend({ viewport: DESKTOP_VIEWPORT });

@@ -32,6 +32,17 @@ test("a set of columns is applied to the courses without columns", async ({ admi
   await expect(admin.rows.filter({ hasText: "Sport 5a" })).toContainText("Athletics 50%");
 });
 
+test("the weight of a column is changed in the courses that have it", async ({ admin, page }) => {
+  await admin.openPage("/columns?subject=Maths");
+  await page.getByLabel("Column", { exact: true }).selectOption("Oral");
+  await admin.followLink(/Edit column in \d+ courses/);
+
+  await admin.fillField("Weight %", "45");
+  await admin.pressButton("Apply to");
+
+  await expect(admin.rows.filter({ hasText: "Maths 5a" })).toContainText("Oral 45%");
+});
+
 test("the columns of the previous term are copied after a preview", async ({ admin }) => {
   await admin.openPage("/columns?search=maths+9b");
 

@@ -114,3 +114,12 @@ test("a password change keeps this browser signed in", async ({ admin, server })
 
   await expect(admin.confirmation).toContainText("Password changed.");
 });
+
+test("a certificate is loaded from its file", async ({ admin, page, server }) => {
+  await admin.openPage("/school-system");
+  await admin.fillField("Certificate", "");
+
+  await page.getByLabel("Load from a file").setInputFiles(server.caCertificatePath);
+
+  await expect(page.getByLabel("Certificate", { exact: true })).toHaveValue(/^-----BEGIN CERTIFICATE-----/);
+});

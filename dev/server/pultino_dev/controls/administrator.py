@@ -3,13 +3,13 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Request
-from sqlalchemy import Text, cast, select, update
+from sqlalchemy import Text, cast, delete, select, update
 
 from pultino.database import Base, JsonObject
 from pultino.devices.service import approve_device, issue_pairing_code, revoke_device
 from pultino.roster.models import CourseAssignment, Term
 from pultino.schemas import ApiModel
-from pultino.school.models import School
+from pultino.school.models import SCHOOL_ID, School
 from pultino.school_system.unknown_outcomes import resolve_unknown_outcome
 from pultino.sync.restore import finish_restore
 from pultino_dev.controls.dependencies import ControlSession
@@ -76,6 +76,15 @@ def set_access(change: AccessChange, session: ControlSession) -> None:
 @router.post("/unknown-outcomes/{outcome_id}")
 def resolve_outcome(outcome_id: UUID, resolution: OutcomeResolution, session: ControlSession) -> None:
     resolve_unknown_outcome(session, outcome_id, resolution.is_included)
+
+
+@router.post("/empty-school")
+def empty_school(session: ControlSession) -> None:
+    """Leave the database as a new installation has it, with its administrator and its running scheduler."""
+    for table in reversed(Base.metadata.sorted_tables):
+        if table.name not in ("administrators", "admin_sessions", "job_runs"):
+            session.execute(delete(table))
+    session.add(School(id=SCHOOL_ID))
 
 
 @router.post("/finish-restore")
