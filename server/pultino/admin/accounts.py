@@ -10,7 +10,10 @@ from pultino.auth.throttle import reset_attempts
 MIN_PASSWORD_LENGTH = 12
 MAX_PASSWORD_LENGTH = 200
 
-password_context = CryptContext(schemes=["argon2"])
+# OWASP's minimum for Argon2id with 12 MiB is 3 rounds. The default of 64 MiB would be a third of a process's memory.
+password_context = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=12 * 1024, argon2__rounds=6, argon2__parallelism=1
+)
 
 
 class AccountError(ValueError):
@@ -66,7 +69,14 @@ def reset_password(session: Session, username: str, password: str) -> None:
 
 
 def verify_password(administrator: Administrator | None, password: str) -> bool:
-    """Check the password. Without an administrator, passlib checks a dummy hash, so timing reveals no username."""
+    """Check the password, and replace its hash if that has other parameters than password_context.
+
+    Without an administrator, passlib checks a dummy hash, so timing reveals no username.
+    """
     if len(password) > MAX_PASSWORD_LENGTH:
         return False
-    return password_context.verify(password, administrator.password_hash if administrator else None)
+    stored_hash = administrator.password_hash if administrator else None
+    is_valid, new_hash = password_context.verify_and_update(password, stored_hash)
+    if administrator and new_hash:
+        administrator.password_hash = new_hash
+    return is_valid

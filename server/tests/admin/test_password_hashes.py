@@ -1,0 +1,24 @@
+import pytest
+from passlib.hash import argon2
+
+from tests.support.admin_client import ADMIN_PASSWORD
+
+
+@pytest.fixture
+def password_hash():
+    return argon2.using(rounds=3, memory_cost=64 * 1024, parallelism=4).hash(ADMIN_PASSWORD)
+
+
+def test_sign_in_replaces_a_hash_with_other_parameters(session, anonymous_client, administrator):
+    anonymous_client.sign_in()
+
+    session.refresh(administrator)
+    assert administrator.password_hash.startswith("$argon2id$v=19$m=12288,t=6,p=1$")
+    assert argon2.verify(ADMIN_PASSWORD, administrator.password_hash)
+
+
+def test_wrong_password_keeps_the_hash(session, anonymous_client, administrator, password_hash):
+    anonymous_client.sign_in(password="wrong")
+
+    session.refresh(administrator)
+    assert administrator.password_hash == password_hash
