@@ -1,4 +1,4 @@
-"""Set-based SQL: one statement for any number of rows, which travel in one parameter."""
+"""Set-based SQL: one statement for any number of rows, which travel in one parameter per column."""
 
 from collections.abc import Collection, Iterable, Sequence
 from functools import cache
@@ -7,6 +7,7 @@ from typing import Any
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
+    Column,
     ColumnElement,
     Delete,
     Select,
@@ -16,7 +17,6 @@ from sqlalchemy import (
     any_,
     bindparam,
     cast,
-    column,
     delete,
     func,
     literal,
@@ -31,7 +31,7 @@ from pultino.database import Base
 # Every row of one call has the same column names.
 Rows = Sequence[dict[str, Any]]
 
-GIVEN_ROWS = bindparam("given_rows", type_=Text)
+PARAMETER_PREFIX = "given_"
 
 
 def get_table(model: type[Base]) -> Table:
@@ -44,14 +44,21 @@ def match_any(expression: SQLColumnExpression[Any], values: Iterable[object]) ->
 
 
 def bind_rows(rows: Rows) -> dict[str, str]:
-    """Return the parameters for a statement that contains match_given_rows or select_given_rows."""
-    # One JSON text costs a fraction of the CPU time of one array per column, whose items psycopg encodes in Python.
-    return {GIVEN_ROWS.key: to_json(rows).decode()}
+    """Return the parameters for a statement that contains match_given_rows. rows must not be empty."""
+    return bind_columns(**{name: [row[name] for row in rows] for name in rows[0]})
 
 
-def insert_rows(session: Session, model: type[Base], rows: Rows) -> None:
+def bind_columns(**values_by_name: Sequence[object]) -> dict[str, str]:
+    """Like bind_rows, from one sequence per column."""
+    # psycopg encodes the items of an SQL array in Python, and PostgreSQL parses JSON objects slower than JSON arrays.
+    return {PARAMETER_PREFIX + name: to_json(values).decode() for name, values in values_by_name.items()}
+
+
+def insert_rows(session: Session, model: type[Base], rows: Rows, **shared_values: object) -> None:
+    """shared_values are further columns that have the same value in every row."""
     if rows:
-        session.execute(build_insert(get_table(model), tuple(rows[0])), bind_rows(rows))
+        statement = build_insert(get_table(model), tuple(rows[0]), tuple(shared_values))
+        session.execute(statement, bind_rows(rows) | shared_values)
 
 
 def upsert_rows(session: Session, model: type[Base], rows: Rows, update_columns: Collection[str] | None = None) -> None:
@@ -73,8 +80,10 @@ def delete_rows(session: Session, model: type[Base], keys: Rows) -> None:
 
 
 @cache
-def build_insert(table: Table, column_names: tuple[str, ...]) -> Insert:
-    return insert(table).from_select(column_names, select_given_rows(table, column_names))
+def build_insert(table: Table, column_names: tuple[str, ...], shared_names: tuple[str, ...] = ()) -> Insert:
+    shared_values = [bindparam(name, type_=table.c[name].type) for name in shared_names]
+    rows = select_given_rows(table, column_names).add_columns(*shared_values)
+    return insert(table).from_select(column_names + shared_names, rows)
 
 
 @cache
@@ -98,6 +107,10 @@ def match_given_rows(table: Table, column_names: Collection[str]) -> ColumnEleme
 
 
 def select_given_rows(table: Table, column_names: Collection[str]) -> Select[Any]:
-    columns = [column(name, table.c[name].type) for name in column_names]
-    records = func.json_to_recordset(cast(GIVEN_ROWS, JSON)).table_valued(*columns)
-    return select(records.render_derived(with_types=True))
+    # Set-returning functions in a select list advance together, so each row has the items of one index.
+    return select(*(build_given_column(table.c[name]) for name in column_names))
+
+
+def build_given_column(column: Column[Any]) -> ColumnElement[Any]:
+    json_array = cast(bindparam(PARAMETER_PREFIX + column.name, type_=Text), JSON)
+    return cast(func.json_array_elements_text(json_array), column.type).label(column.name)

@@ -2,15 +2,18 @@
 
 from typing import Literal
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 NOTIFICATION_CHANNEL = "admin_pages"
-NOTIFY_CHANNEL = select(func.pg_notify(NOTIFICATION_CHANNEL, bindparam("topic")))
 
 Topic = Literal["devices", "sync-log", "exchange"]
 
 
-def notify_admin_pages(session: Session, topic: Topic) -> None:
+def build_notification(topic: Topic) -> ColumnElement[None]:
     """Send topic as the payload of a PostgreSQL notification, which is delivered when the transaction commits."""
-    session.execute(NOTIFY_CHANNEL, {"topic": topic})
+    return func.pg_notify(NOTIFICATION_CHANNEL, topic)
+
+
+def notify_admin_pages(session: Session, topic: Topic) -> None:
+    session.execute(select(build_notification(topic)))

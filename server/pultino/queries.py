@@ -37,7 +37,7 @@ def select_json_array(statement: AnySelect) -> Select[str]:
     """Select the statement's rows as the text of one JSON array of objects with camelCase keys."""
     fields = [column.label(to_camel(name)) for name, column in statement.selected_columns.items()]
     rows = statement.with_only_columns(*fields).subquery()
-    return select(func.coalesce(cast(func.json_agg(rows.table_valued()), Text), "[]"))
+    return select(func.coalesce(cast(func.array_to_json(func.array_agg(rows.table_valued())), Text), "[]"))
 
 
 def fetch_rows(session: Session, statement: Executable, **parameters: object) -> list[dict[str, Any]]:

@@ -20,6 +20,18 @@ def test_text_is_stored_literally(session, name):
     assert session.execute(select(Student.last_name, Student.contacts)).all() == [(name, [{"value": name}])]
 
 
+def test_null_keeps_the_following_values_in_their_rows(session):
+    insert_rows(session, Student, [build_row("1", photo_version=None), build_row("2", photo_version="null")])
+
+    assert session.scalars(select(Student.photo_version).order_by(Student.id)).all() == [None, "null"]
+
+
+def test_shared_value_is_stored_in_every_row(session):
+    insert_rows(session, Student, [build_row("1"), build_row("2")], photo_version="a")
+
+    assert session.scalars(select(Student.photo_version)).all() == ["a", "a"]
+
+
 def test_upsert_updates_existing_rows_and_inserts_new_ones(session):
     insert_rows(session, Student, [build_row("1")])
 

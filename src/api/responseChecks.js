@@ -6,7 +6,7 @@ const DOWNLOAD_LISTS = [
   "students",
   "enrollments",
   "columns",
-  "partialGrades",
+  "partialGradeGroups",
   "reportGrades",
   "absences",
   "colleagueAbsences",

@@ -22,6 +22,17 @@ function serializeRecords(school, records, getKeyFields) {
   }));
 }
 
+function groupPartialGrades(school, records) {
+  const groups = new Map();
+  for (const { columnId, version, updatedAt, authorId, studentId, payload } of records) {
+    const sharedFields = { columnId, version, updatedAt, author: getTeacherName(school, authorId) };
+    const key = JSON.stringify(sharedFields);
+    if (!groups.has(key)) groups.set(key, { ...sharedFields, valuesByStudentId: {} });
+    groups.get(key).valuesByStudentId[studentId] = payload.value;
+  }
+  return [...groups.values()];
+}
+
 function selectEnrolled(rows, courses) {
   return rows.filter(({ courseId, studentId }) => findById(courses, courseId)?.studentIds.includes(studentId));
 }
@@ -47,11 +58,7 @@ function selectGrades(school, courses) {
     selectEnrolled(listRecords(school, entity), courses).filter(({ recordId }) => hasDownloadedParent(recordId));
   return {
     columns: columns.map(({ isHidden, ...column }) => column),
-    partialGrades: serializeRecords(school, listGrades("partialGrade"), ({ columnId, studentId, updatedAt }) => ({
-      columnId,
-      studentId,
-      updatedAt,
-    })),
+    partialGradeGroups: groupPartialGrades(school, listGrades("partialGrade")),
     reportGrades: serializeRecords(school, listGrades("reportGrade"), ({ courseId, studentId }) => ({
       courseId,
       studentId,

@@ -8,6 +8,7 @@ import httpx2
 
 from pultino.database import JsonObject
 from pultino.devices.service import approve_device, issue_pairing_code
+from pultino_dev.downloads import list_partial_grades
 from pultino_dev.environment import DevEnvironment
 from pultino_dev.server_description import list_teacher_logins
 
@@ -38,10 +39,11 @@ def count_downloaded_records(environment: DevEnvironment) -> dict[str, int]:
     def list_records(list_name: str) -> list[JsonObject]:
         return [record for download in downloads for record in download[list_name]]
 
+    partial_grades = [grade for download in downloads for grade in list_partial_grades(download)]
     return {
         "studentCount": len({student["id"] for student in list_records("students")}),
         "teacherCount": len({download["teacher"]["id"] for download in downloads}),
         "subjectCourseCount": len({course["id"] for course in list_records("courses") if course["subject"]}),
         "reportGradeCount": len({(grade["courseId"], grade["studentId"]) for grade in list_records("reportGrades")}),
-        "partialGradeCount": len({(grade["columnId"], grade["studentId"]) for grade in list_records("partialGrades")}),
+        "partialGradeCount": len({(grade["columnId"], grade["studentId"]) for grade in partial_grades}),
     }

@@ -16,7 +16,7 @@ from pultino.devices.models import Device, DeviceStatus, PairingCode
 from pultino.devices.pairing_codes import generate_pairing_code, hash_pairing_code
 from pultino.devices.schemas import PairRequest
 from pultino.errors import ApiError
-from pultino.live_updates import notify_admin_pages
+from pultino.live_updates import build_notification, notify_admin_pages
 from pultino.roster.models import Teacher
 from pultino.school.service import get_school, is_licence_valid
 
@@ -33,7 +33,12 @@ class Pairing(NamedTuple):
     is_new: bool
 
 
-UPDATE_LAST_SYNC = update(get_table(Device)).where(Device.id == bindparam("device_id")).values(last_sync_at=func.now())
+UPDATE_LAST_SYNC = (
+    update(get_table(Device))
+    .where(Device.id == bindparam("device_id"))
+    .values(last_sync_at=func.now())
+    .returning(build_notification("devices"))
+)
 
 
 def issue_pairing_code(session: Session, teacher_id: str) -> IssuedPairingCode:
@@ -123,4 +128,3 @@ def change_device_status(
 
 def record_last_sync(session: Session, device_id: UUID) -> None:
     session.execute(UPDATE_LAST_SYNC, {"device_id": device_id})
-    notify_admin_pages(session, "devices")

@@ -1,10 +1,11 @@
 """Columns and grades as devices receive them."""
 
-from sqlalchemy import any_, select
+from sqlalchemy import any_, func, select
 
 from pultino.grades.models import PartialColumn, PartialGrade, ReportGrade
-from pultino.grades.schemas import PartialGradeSchema, ReportGradeSchema
+from pultino.grades.schemas import ReportGradeSchema
 from pultino.queries import COURSE_IDS, match_subquery
+from pultino.roster.models import Teacher
 from pultino.roster.scope import match_enrollments
 from pultino.sync.queries import select_versioned_records
 
@@ -17,10 +18,18 @@ SELECT_COLUMNS = (
     .add_columns(PartialColumn.order, (PartialColumn.source == "school_system").label("is_transferable"))
     .order_by(PartialColumn.course_id, PartialColumn.order, PartialColumn.id)
 )
-SELECT_PARTIAL_GRADES = (
-    select_versioned_records(PartialGrade, PartialGradeSchema.model_fields)
+GROUP_KEY = (PartialGrade.column_id, PartialGrade.version, PartialGrade.updated_at, PartialGrade.author_id)
+GRADE_GROUPS = (
+    select(*GROUP_KEY, func.json_object_agg(PartialGrade.student_id, PartialGrade.value).label("values_by_student_id"))
     .where(match_enrollments(PartialGrade), match_subquery(PartialGrade.column_id, SELECT_VISIBLE_COLUMN_IDS))
-    .order_by(PartialGrade.column_id.collate("C"), PartialGrade.student_id.collate("C"))
+    .group_by(*GROUP_KEY)
+    .subquery()
+)
+SELECT_PARTIAL_GRADE_GROUPS = (
+    select(*GRADE_GROUPS.c["column_id", "version", "updated_at", "values_by_student_id"])
+    .add_columns(Teacher.display_name.label("author"))
+    .outerjoin_from(GRADE_GROUPS, Teacher, Teacher.id == GRADE_GROUPS.c.author_id)
+    .order_by(GRADE_GROUPS.c.column_id, GRADE_GROUPS.c.version)
 )
 SELECT_REPORT_GRADES = (
     select_versioned_records(ReportGrade, ReportGradeSchema.model_fields)

@@ -18,11 +18,12 @@ class ColumnSchema(ApiModel):
     is_transferable: bool = Field(description="False for a column that exists only on this server.")
 
 
-class PartialGradeSchema(VersionedRecord):
+class PartialGradeGroupSchema(VersionedRecord):
+    """The grades of one column that one write stored. A download is an eighth of the size of one object per grade."""
+
     column_id: str
-    student_id: str
-    value: str
     updated_at: datetime
+    values_by_student_id: dict[str, str]
 
 
 class ReportGradeSchema(VersionedRecord):

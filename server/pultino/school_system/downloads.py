@@ -7,10 +7,9 @@ from typing import Any
 from sqlalchemy import CompoundSelect, Select, Subquery, any_, case, func, select, union
 from sqlalchemy.orm import Session
 
-from pultino.absences.schemas import ExternalAbsenceTotalSchema
 from pultino.grades.models import PartialColumn
 from pultino.queries import COURSE_IDS
-from pultino.roster.models import Course, Enrollment, Term
+from pultino.roster.models import Course, Enrollment
 from pultino.roster.scope import IS_CLASS_TEACHER_COURSE
 from pultino.school_system.course_states import (
     HAS_MISSING_CELLS,
@@ -21,36 +20,31 @@ from pultino.school_system.course_states import (
 from pultino.school_system.models import AbsenceTotalState
 from pultino.school_system.undelivered_values import select_undelivered_values, select_withdrawn_notices
 
+IS_REQUESTED_COURSE = Course.id == any_(COURSE_IDS)
 
-def list_untransferable_record_ids(session: Session, course_ids: Collection[str]) -> list[str]:
+
+def list_untransferable_record_ids(session: Session, course_ids: Collection[str], is_past_term: bool) -> list[str]:
     """List the records and empty cells that cannot reach the school system, except those of local columns."""
-    return sorted(session.scalars(select_untransferable_record_ids(), {"course_ids": course_ids}))
-
-
-def list_external_absence_totals(session: Session, course_ids: Collection[str]) -> list[ExternalAbsenceTotalSchema]:
-    """List the hours entered in the school system. A class teacher's course has those of the term's total."""
-    rows = session.execute(select_external_absence_totals(), {"course_ids": course_ids})
-    return [ExternalAbsenceTotalSchema.model_validate(row) for row in rows.mappings()]
+    return sorted(session.scalars(select_untransferable_record_ids(is_past_term), {"course_ids": course_ids}))
 
 
 @cache
-def select_untransferable_record_ids() -> CompoundSelect[str]:
-    is_requested = Course.id == any_(COURSE_IDS)
-    is_in_past_term = Course.term_id.in_(select(Term.id).where(~Term.is_current))
-    past_values = select_undelivered_values(
-        build_course_filter(is_requested, is_in_past_term, MAY_HAVE_UNDELIVERED_VALUES)
-    )
-    withdrawn_notices = select_withdrawn_notices(build_course_filter(is_requested)).subquery()
+def select_untransferable_record_ids(is_past_term: bool) -> CompoundSelect[str]:
+    withdrawn_notices = select_withdrawn_notices(build_course_filter(IS_REQUESTED_COURSE)).subquery()
+    missing_cells = select_missing_cells(build_course_filter(IS_REQUESTED_COURSE, HAS_MISSING_CELLS))
+    statements = [missing_cells.where(~PartialColumn.is_hidden), select_enrolled_record_ids(withdrawn_notices)]
+    if is_past_term:
+        statements.append(select_past_term_record_ids())
+    return union(*statements)
+
+
+def select_past_term_record_ids() -> Select[str]:
+    values = select_undelivered_values(build_course_filter(IS_REQUESTED_COURSE, MAY_HAVE_UNDELIVERED_VALUES))
     hidden_column_ids = select(PartialColumn.id).where(
         PartialColumn.course_id == any_(COURSE_IDS), PartialColumn.is_hidden | PartialColumn.is_archived
     )
-    return union(
-        select_missing_cells(build_course_filter(is_requested, HAS_MISSING_CELLS)).where(~PartialColumn.is_hidden),
-        select_enrolled_record_ids(withdrawn_notices),
-        select_enrolled_record_ids(past_values).where(
-            past_values.c.reason == "past_term",
-            past_values.c.column_id.is_(None) | past_values.c.column_id.not_in(hidden_column_ids),
-        ),
+    return select_enrolled_record_ids(values).where(
+        values.c.reason == "past_term", values.c.column_id.is_(None) | values.c.column_id.not_in(hidden_column_ids)
     )
 
 
@@ -59,8 +53,8 @@ def select_enrolled_record_ids(values: Subquery) -> Select[str]:
     return select(values.c.record_id).join_from(values, Enrollment, is_enrollment).where(Enrollment.is_active)
 
 
-@cache
 def select_external_absence_totals() -> Select[*tuple[Any, ...]]:
+    """Select the hours entered in the school system. A class teacher's course has those of the term's total."""
     external_hours = func.sum(AbsenceTotalState.total_hours - AbsenceTotalState.transferred_hours)
     hours = func.coalesce(external_hours.filter(AbsenceTotalState.measure == "hours"), 0)
     unexcused_hours = func.coalesce(external_hours.filter(AbsenceTotalState.measure == "unexcused_hours"), 0)
@@ -74,7 +68,7 @@ def select_external_absence_totals() -> Select[*tuple[Any, ...]]:
         )
         .join_from(Enrollment, Course, Course.id == Enrollment.course_id)
         .join(AbsenceTotalState, AbsenceTotalState.student_id == Enrollment.student_id)
-        .where(Course.id == any_(COURSE_IDS), Enrollment.course_id == any_(COURSE_IDS))
+        .where(IS_REQUESTED_COURSE, Enrollment.course_id == any_(COURSE_IDS))
         .where(Enrollment.is_active, AbsenceTotalState.scope_id == scope_id)
         .group_by(Enrollment.course_id, Enrollment.student_id)
         .having(hours > 0)

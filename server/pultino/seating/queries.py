@@ -1,12 +1,13 @@
 """Plans and offered shares as devices receive them."""
 
-from collections.abc import Collection, Container, Mapping
+from collections.abc import Collection
 
 from sqlalchemy import any_, func, select
 from sqlalchemy.orm import Session
 
 from pultino.queries import COURSE_IDS, TEACHER_ID, fetch_rows, select_columns
 from pultino.roster.models import Course, Teacher
+from pultino.roster.queries import get_student_ids_by_course
 from pultino.roster.scope import SELECT_VISIBLE_STUDENT_IDS
 from pultino.seating.models import PlanShare, SeatingPlan
 from pultino.seating.rooms import unseat_other_students
@@ -32,13 +33,12 @@ def count_plans(session: Session, teacher_id: str, course_ids: Collection[str]) 
     return session.execute(COUNT_PLANS, {"teacher_id": teacher_id, "course_ids": course_ids}).scalar_one()
 
 
-def list_plans(
-    session: Session, teacher_id: str, student_ids_by_course: Mapping[str, Container[str]]
-) -> list[PlanSchema]:
-    return [
-        PlanSchema.model_validate(unseat_other_students(plan, student_ids_by_course[plan["course_id"]]))
-        for plan in fetch_rows(session, SELECT_PLANS, teacher_id=teacher_id, course_ids=list(student_ids_by_course))
-    ]
+def list_plans(session: Session, teacher_id: str, course_ids: Collection[str]) -> list[PlanSchema]:
+    plans = fetch_rows(session, SELECT_PLANS, teacher_id=teacher_id, course_ids=course_ids)
+    if not plans:
+        return []
+    student_ids = get_student_ids_by_course(session, course_ids)
+    return [PlanSchema.model_validate(unseat_other_students(plan, student_ids[plan["course_id"]])) for plan in plans]
 
 
 def list_offered_shares(session: Session, teacher_id: str) -> list[OfferedShareSchema]:

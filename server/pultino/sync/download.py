@@ -1,4 +1,4 @@
-"""Builds the download: everything of one term that the teacher may see, in a deterministic order."""
+"""Builds the download: everything of one term that the teacher may see."""
 
 import hashlib
 from typing import NamedTuple
@@ -9,11 +9,10 @@ from sqlalchemy.orm import Session
 
 from pultino.absences.queries import SELECT_ABSENCES, SELECT_COLLEAGUE_ABSENCES
 from pultino.errors import ApiError
-from pultino.grades.queries import SELECT_COLUMNS, SELECT_PARTIAL_GRADES, SELECT_REPORT_GRADES
+from pultino.grades.queries import SELECT_COLUMNS, SELECT_PARTIAL_GRADE_GROUPS, SELECT_REPORT_GRADES
 from pultino.queries import fetch_rows, select_json_array
 from pultino.roster.models import Enrollment, Teacher
 from pultino.roster.queries import (
-    get_student_ids_by_course,
     get_teacher,
     list_courses,
     list_offered_terms,
@@ -22,7 +21,7 @@ from pultino.roster.queries import (
 from pultino.roster.schemas import TermSchema
 from pultino.roster.scope import SELECT_ENROLLMENTS
 from pultino.school.service import get_exposure, get_school
-from pultino.school_system.downloads import list_external_absence_totals, list_untransferable_record_ids
+from pultino.school_system.downloads import list_untransferable_record_ids, select_external_absence_totals
 from pultino.seating.queries import list_offered_shares, list_plans
 from pultino.sync.queries import SELECT_LATE_CONFLICTS
 from pultino.sync.schemas import DownloadHead
@@ -38,10 +37,11 @@ SELECT_JSON_LISTS = select(
     select_json_array(SELECT_REPORT_GRADES).label("reportGrades"),
     select_json_array(SELECT_ABSENCES).label("absences"),
     select_json_array(SELECT_COLLEAGUE_ABSENCES).label("colleagueAbsences"),
+    select_json_array(select_external_absence_totals()).label("externalAbsenceTotals"),
     select_json_array(SELECT_WARNINGS).label("warnings"),
     select_json_array(SELECT_LATE_CONFLICTS).label("lateConflicts"),
 )
-SELECT_JSON_PARTIAL_GRADES = select(select_json_array(SELECT_PARTIAL_GRADES).label("partialGrades"))
+SELECT_JSON_PARTIAL_GRADES = select(select_json_array(SELECT_PARTIAL_GRADE_GROUPS).label("partialGradeGroups"))
 
 
 class ConditionalDownload(NamedTuple):
@@ -89,7 +89,7 @@ def read_download_head(session: Session, teacher_id: str, requested_term_id: str
     term_id = resolve_term_id(terms, requested_term_id)
     courses = list_courses(session, teacher_id, term_id)
     course_ids = [course.id for course in courses]
-    student_ids_by_course = get_student_ids_by_course(session, course_ids)
+    is_past_term = any(term.id == term_id and not term.is_current for term in terms)
     return DownloadHead(
         server_epoch=school.server_epoch,
         term_id=term_id,
@@ -98,10 +98,9 @@ def read_download_head(session: Session, teacher_id: str, requested_term_id: str
         exposure=exposure,
         courses=courses,
         students=list_students(session, course_ids, exposure),
-        external_absence_totals=list_external_absence_totals(session, course_ids),
-        plans=list_plans(session, teacher_id, student_ids_by_course),
+        plans=list_plans(session, teacher_id, course_ids),
         offered_shares=list_offered_shares(session, teacher_id),
-        untransferable_record_ids=list_untransferable_record_ids(session, course_ids),
+        untransferable_record_ids=list_untransferable_record_ids(session, course_ids, is_past_term),
     )
 
 

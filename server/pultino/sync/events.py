@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from pultino.auth.tokens import Caller
 from pultino.bulk import get_table, upsert_rows
 from pultino.errors import ErrorCode
-from pultino.live_updates import notify_admin_pages
+from pultino.live_updates import build_notification, notify_admin_pages
 from pultino.sync.models import ChangeStatus, SyncEvent
 
 ADD_CHANGE_COUNTS = (
@@ -20,6 +20,7 @@ ADD_CHANGE_COUNTS = (
         conflict_count=SyncEvent.conflict_count + bindparam("conflict"),
         rejected_count=SyncEvent.rejected_count + bindparam("rejected"),
     )
+    .returning(build_notification("sync-log"))
 )
 
 
@@ -33,4 +34,3 @@ def record_sync_event(session: Session, caller: Caller, error_code: ErrorCode | 
 def add_change_counts(session: Session, caller: Caller, statuses: Sequence[ChangeStatus]) -> None:
     counts = {status: statuses.count(status) for status in get_args(ChangeStatus)}
     session.execute(ADD_CHANGE_COUNTS, {"sync_event_id": caller.sync_event_id, **counts})
-    notify_admin_pages(session, "sync-log")

@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Header, Query, Response, status
+from sqlalchemy import text
 
 from pultino.auth.dependencies import CALLER_ERROR_CODES, AuthorizedCaller
 from pultino.dependencies import AppIntegrations, DatabaseSession
@@ -13,6 +14,7 @@ from pultino.sync.schemas import Download, UploadRequest, UploadResponse
 from pultino.sync.upload.service import process_upload
 
 EXCHANGED_ENTITIES: tuple[Entity, ...] = ("partialGrade", "reportGrade", "absence", "warning")
+COMMIT_ASYNCHRONOUSLY = text("SET LOCAL synchronous_commit = off")
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
@@ -65,6 +67,8 @@ def download_term(
     """Returns one consistent snapshot of the caller's scope in a term."""
     # A device downloads after its uploads, so this time tells the administrator that none was left unsent.
     record_last_sync(session, caller.device_id)
+    # A crash of PostgreSQL can then lose only that time, and the download does not wait for the disk.
+    session.execute(COMMIT_ASYNCHRONOUSLY)
     session.commit()
     etag, body = read_download(session, caller.teacher_id, term_id, known_etags)
     if body is None:

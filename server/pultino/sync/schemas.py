@@ -7,7 +7,7 @@ from pydantic.dataclasses import dataclass
 from typing_extensions import TypedDict
 
 from pultino.absences.schemas import AbsenceSchema, ColleagueAbsenceSchema, ExternalAbsenceTotalSchema
-from pultino.grades.schemas import ColumnSchema, PartialGradeSchema, ReportGradeSchema
+from pultino.grades.schemas import ColumnSchema, PartialGradeGroupSchema, ReportGradeSchema
 from pultino.roster.models import GradeScale
 from pultino.roster.schemas import CourseSchema, EnrollmentSchema, StudentSchema, TeacherSchema, TermSchema
 from pultino.schemas import ApiModel, StorableText, VersionNumber
@@ -76,7 +76,6 @@ class DownloadHead(ApiModel):
     exposure: ExposureSchema
     courses: list[CourseSchema]
     students: list[StudentSchema]
-    external_absence_totals: list[ExternalAbsenceTotalSchema]
     plans: list[PlanSchema]
     offered_shares: list[OfferedShareSchema]
     untransferable_record_ids: list[str] = Field(
@@ -87,9 +86,10 @@ class DownloadHead(ApiModel):
 class Download(DownloadHead):
     enrollments: list[EnrollmentSchema]
     columns: list[ColumnSchema]
-    partial_grades: list[PartialGradeSchema]
+    partial_grade_groups: list[PartialGradeGroupSchema]
     report_grades: list[ReportGradeSchema]
     absences: list[AbsenceSchema]
     colleague_absences: list[ColleagueAbsenceSchema]
+    external_absence_totals: list[ExternalAbsenceTotalSchema]
     warnings: list[WarningSchema]
     late_conflicts: list[LateConflictSchema]

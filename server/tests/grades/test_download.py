@@ -1,6 +1,22 @@
 import pytest
 
-from tests.support.builders import create_column, create_partial_grade, create_report_grade, update_row
+from pultino.roster.models import Enrollment
+from tests.support.builders import (
+    create_column,
+    create_partial_grade,
+    create_report_grade,
+    create_student,
+    save_row,
+    update_row,
+)
+from tests.support.changes import build_grade_change
+
+
+@pytest.fixture
+def classmate(session, course):
+    student = create_student(session)
+    save_row(session, Enrollment(course_id=course.id, student_id=student.id))
+    return student
 
 
 def test_grade_has_its_version_and_author(device_client, session, course, student, colleague):
@@ -14,7 +30,30 @@ def test_grade_has_its_version_and_author(device_client, session, course, studen
 def test_grade_from_the_school_has_no_author(device_client, session, column, student):
     create_partial_grade(session, column, student, "3")
 
-    assert device_client.download_term()["partialGrades"][0]["author"] is None
+    assert device_client.download_term()["partialGradeGroups"][0]["author"] is None
+
+
+def test_partial_grades_of_one_write_form_a_group(device_client, column, student, classmate):
+    [result, _] = device_client.upload_changes(
+        build_grade_change(column, student, "2"), build_grade_change(column, classmate, "5")
+    )
+
+    [group] = device_client.download_term()["partialGradeGroups"]
+    assert (group["version"], group["valuesByStudentId"]) == (result["version"], {student.id: "2", classmate.id: "5"})
+
+
+def test_partial_grades_of_different_writes_keep_their_version_and_author(
+    device_client, session, column, student, classmate, colleague
+):
+    imported_grade = create_partial_grade(session, column, student, "2")
+    entered_grade = create_partial_grade(session, column, classmate, "5", colleague)
+
+    groups = device_client.download_term()["partialGradeGroups"]
+
+    assert [(group["version"], group["author"], group["valuesByStudentId"]) for group in groups] == [
+        (imported_grade.version, None, {student.id: "2"}),
+        (entered_grade.version, "Jan Vogel", {classmate.id: "5"}),
+    ]
 
 
 @pytest.mark.parametrize("flag", ["is_hidden", "is_archived"])

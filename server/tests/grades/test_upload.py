@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from pultino.grades.models import PartialGrade, ReportGrade
+from pultino_dev.downloads import list_partial_grades
 from tests.support.builders import create_class_teacher_course, create_column, create_partial_grade, update_row
 from tests.support.changes import build_grade_change, build_report_grade_change
 
@@ -54,7 +55,7 @@ def test_special_codes_are_unchanged_after_a_sync(device_client, session, course
 
     device_client.upload_change(build_grade_change(column, student, "2"))
 
-    assert [grade["value"] for grade in device_client.download_term()["partialGrades"]] == ["2", "NT", "AT"]
+    assert [grade["value"] for grade in list_partial_grades(device_client.download_term())] == ["2", "NT", "AT"]
 
 
 def test_grade_entered_on_the_courses_former_scale_is_rejected(device_client, column, student):

@@ -12,6 +12,7 @@ from pultino.school_system.connection_settings import ConnectionSettings
 from pultino.school_system.reconciliation import reconcile_school_system
 from pultino.school_system.svws.connector import SvwsConnector
 from pultino_dev.certificates import issue_certificates
+from pultino_dev.downloads import list_partial_grades
 from pultino_dev.server_thread import open_listener, run_server_thread
 from pultino_dev.svws.app import SvwsBackend, create_svws_app
 from pultino_dev.svws.school import SCHEMA_NAME, TECHNICAL_PASSWORD, TECHNICAL_USERNAME, SchoolStore
@@ -118,6 +119,8 @@ def download_values(device_client):
     """Return one field of each element of one list in the teacher's download."""
 
     def list_values(list_name, field="value", **parameters):
-        return [record.get(field) for record in device_client.download_term(**parameters)[list_name]]
+        download = device_client.download_term(**parameters)
+        records = list_partial_grades(download) if list_name == "partialGrades" else download[list_name]
+        return [record.get(field) for record in records]
 
     return list_values

@@ -3,6 +3,7 @@ import copy
 import pytest
 
 from pultino.school_system.errors import SchoolSystemError
+from pultino_dev.downloads import list_partial_grades
 from pultino_dev.svws.school import set_office_value
 from tests.support.builders import create_report_grade
 
@@ -25,11 +26,11 @@ def test_report_grade_reaches_the_school_system(session, course, student, teache
 
 def test_transfer_keeps_the_version_and_author_of_a_grade(enter_grade, run_exchange, device_client):
     enter_grade("2")
-    grades = device_client.download_term()["partialGrades"]
+    grades = list_partial_grades(device_client.download_term())
 
     run_exchange()
 
-    assert device_client.download_term()["partialGrades"] == grades
+    assert list_partial_grades(device_client.download_term()) == grades
 
 
 @pytest.mark.parametrize(("office_value", "expected_values"), [("4", ["4"]), (None, []), ("", [])])

@@ -2,6 +2,7 @@ from sqlalchemy import select
 
 from pultino.grades.models import PartialGrade
 from pultino.roster.models import CourseAssignment, Term
+from pultino_dev.downloads import list_partial_grades
 from tests.support.builders import save_row, update_row
 
 
@@ -75,7 +76,7 @@ def test_student_who_changes_class_takes_transferred_grades_along(enter_grade, o
 
     run_exchange()
 
-    assert [grade["value"] for grade in colleague_client.download_term()["partialGrades"]] == ["2"]
+    assert [grade["value"] for grade in list_partial_grades(colleague_client.download_term())] == ["2"]
 
 
 def test_empty_export_deactivates_the_roster_and_deletes_no_grade(

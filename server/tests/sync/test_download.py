@@ -1,8 +1,10 @@
 import pytest
 from sqlalchemy import text
 
+from pultino.school_system.models import AbsenceTotalState
 from pultino.sync.download import SELECT_JSON_LISTS
 from pultino.sync.schemas import Download
+from pultino_dev.downloads import list_partial_grades
 from tests.support import builders
 from tests.support.changes import build_grade_change
 from tests.support.database import listen_to_engine
@@ -22,11 +24,13 @@ def test_lists_that_postgresql_encodes_have_exactly_the_declared_fields(
 ):
     builders.create_student_records(session, course, column, student, teacher)
     builders.create_absence(session, builders.create_course(session, term, [colleague], [student]), student, colleague)
+    total_key = {"term_id": term.id, "scope_id": course.id, "student_id": student.id, "measure": "hours"}
+    builders.save_row(session, AbsenceTotalState(**total_key, field_id="1", total_hours=4, transferred_hours=0))
 
     download = device_client.download_term()
 
     expected_download = Download.model_validate(download).model_dump()
-    for name in [*SELECT_JSON_LISTS.selected_columns.keys(), "partialGrades"]:
+    for name in [*SELECT_JSON_LISTS.selected_columns.keys(), "partialGradeGroups"]:
         assert list_field_names(download[name]) == list_field_names(expected_download[name]) != []
 
 
@@ -87,7 +91,7 @@ def test_write_during_a_download_is_not_in_its_snapshot(app, device_client, sess
     with listen_to_engine(app.state.session_factory, "before_cursor_execute", write_before_grades_are_read):
         download = device_client.download_term()
 
-    assert download["partialGrades"][0]["value"] == "3"
+    assert list_partial_grades(download)[0]["value"] == "3"
     assert session.scalar(text("SELECT value FROM partial_grades")) == "5"
 
 

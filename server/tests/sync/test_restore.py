@@ -3,6 +3,7 @@ from sqlalchemy import select, update
 from pultino.roster.models import Course
 from pultino.schemas import MAX_SAFE_JAVASCRIPT_INTEGER
 from pultino.sync.restore import finish_restore
+from pultino_dev.downloads import list_partial_grades
 from tests.support.builders import create_partial_grade
 from tests.support.changes import build_grade_change
 
@@ -34,7 +35,7 @@ def test_change_based_on_a_version_after_the_backup_conflicts(device_client, ses
 def test_change_based_on_a_download_after_the_restore_is_applied(device_client, session, column, student):
     create_partial_grade(session, column, student, "3")
     commit_restore(session)
-    version = device_client.download_term()["partialGrades"][0]["version"]
+    version = list_partial_grades(device_client.download_term())[0]["version"]
 
     assert device_client.upload_change(build_grade_change(column, student, "2", version))["status"] == "applied"
 

@@ -37,7 +37,7 @@ def count_upload_statements(app, device_client):
 def test_grade_upload_has_a_constant_statement_count(count_upload_statements, cells):
     changes = [build_grade_change(column, student, "2") for _, column, student in cells]
 
-    assert count_upload_statements(changes) == 17
+    assert count_upload_statements(changes) == 16
 
 
 def test_replay_only_reads_the_stored_results(count_upload_statements, device_client, cells):
@@ -67,7 +67,7 @@ def test_upload_of_every_entity_has_a_constant_statement_count(
             build_change("lateConflict", builders.create_late_conflict(session, column, student, teacher).id, None),
         ]
 
-    assert count_upload_statements(changes) == 38
+    assert count_upload_statements(changes) == 37
 
 
 def test_download_has_a_constant_statement_count(app, device_client, session, teacher, cells):
@@ -77,4 +77,4 @@ def test_download_has_a_constant_statement_count(app, device_client, session, te
     with record_statements(app.state.session_factory) as statements:
         device_client.download_term()
 
-    assert len(statements) == 17
+    assert len(statements) == 16

@@ -46,8 +46,10 @@ export function extractRecords(download) {
   }
 
   return [
-    ...download.partialGrades.map(({ columnId, studentId, ...grade }) =>
-      createRecord("partialGrade", { ...grade, id: formatGradeRecordId(columnId, studentId) }),
+    ...download.partialGradeGroups.flatMap(({ columnId, valuesByStudentId, ...sharedFields }) =>
+      Object.entries(valuesByStudentId).map(([studentId, value]) =>
+        createRecord("partialGrade", { ...sharedFields, value, id: formatGradeRecordId(columnId, studentId) }),
+      ),
     ),
     ...download.reportGrades.map(({ courseId, studentId, ...grade }) =>
       createRecord("reportGrade", { ...grade, id: formatGradeRecordId(courseId, studentId) }),

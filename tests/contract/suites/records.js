@@ -4,12 +4,18 @@ import { selectCourse } from "../../support/createApiDevice";
 
 export const RECORD_DATE = "2020-03-02";
 
+function listPartialGrades(download) {
+  return download.partialGradeGroups.flatMap(({ valuesByStudentId, ...sharedFields }) =>
+    Object.entries(valuesByStudentId).map(([studentId, value]) => ({ ...sharedFields, studentId, value })),
+  );
+}
+
 function describeRecordTypes({ course: { id: courseId }, columns, students: [{ id: studentId }] }) {
   const id = randomUUID();
   const columnId = columns[0]?.id;
   const entry = { courseId, studentId, date: RECORD_DATE };
   return {
-    partialGrade: { listName: "partialGrades", key: { columnId, studentId }, payload: { value: "6" } },
+    partialGrade: { key: { columnId, studentId }, payload: { value: "6" } },
     reportGrade: { listName: "reportGrades", key: { courseId, studentId }, payload: { value: "6" } },
     absence: { listName: "absences", key: { id }, payload: { ...entry, hours: 2, excused: false, note: "Migräne 🤕" } },
     warning: { listName: "warnings", key: { id }, payload: { ...entry, grade: "5", reason: "<b>No</b> homework" } },
@@ -42,7 +48,8 @@ export function describeRecord(device, entity, courseName = "Maths 9b") {
     /** Resolves to the record in a fresh download of reader, or to undefined. */
     async fetchRecord(reader = device) {
       const download = await reader.fetchDownload();
-      return download[listName].find((row) => Object.entries(key).every(([name, value]) => row[name] === value));
+      const rows = entity === "partialGrade" ? listPartialGrades(download) : download[listName];
+      return rows.find((row) => Object.entries(key).every(([name, value]) => row[name] === value));
     },
   };
 }

@@ -1,14 +1,14 @@
 """The stored result of each change: the answer to a replay, and the audit record."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, fields
 from uuid import UUID
 
-from pydantic_core import to_jsonable_python
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from pultino.auth.tokens import Caller
-from pultino.bulk import bind_rows, get_table, insert_rows, match_given_rows
+from pultino.bulk import bind_columns, get_table, insert_rows, match_given_rows
 from pultino.database import JsonObject
 from pultino.queries import fetch_rows, select_columns
 from pultino.sync.models import ChangeResult, ChangeStatus, Entity, RejectionCode
@@ -50,15 +50,14 @@ class Outcome:
 
 
 SELECT_OUTCOMES = select_columns(ChangeResult, [field.name for field in fields(Outcome)]).where(
-    match_given_rows(get_table(ChangeResult), ("device_id", "change_id"))
+    ChangeResult.device_id == bindparam("device_id"), match_given_rows(get_table(ChangeResult), ["change_id"])
 )
 
 
-def load_outcomes(session: Session, device_id: UUID, change_ids: Iterable[UUID]) -> dict[UUID, Outcome]:
-    keys = [{"device_id": device_id, "change_id": change_id} for change_id in change_ids]
-    return {row["change_id"]: Outcome(**row) for row in fetch_rows(session, SELECT_OUTCOMES, **bind_rows(keys))}
+def load_outcomes(session: Session, device_id: UUID, change_ids: Sequence[UUID]) -> dict[UUID, Outcome]:
+    rows = fetch_rows(session, SELECT_OUTCOMES, device_id=device_id, **bind_columns(change_id=change_ids))
+    return {row["change_id"]: Outcome(**row) for row in rows}
 
 
 def save_outcomes(session: Session, caller: Caller, outcomes: Iterable[Outcome]) -> None:
-    caller_columns = to_jsonable_python(caller._asdict())
-    insert_rows(session, ChangeResult, [vars(outcome) | caller_columns for outcome in outcomes])
+    insert_rows(session, ChangeResult, [vars(outcome) for outcome in outcomes], **caller._asdict())

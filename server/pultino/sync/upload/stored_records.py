@@ -8,7 +8,7 @@ from typing import NamedTuple
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from pultino.bulk import bind_rows, delete_rows, get_table, match_any, match_given_rows
+from pultino.bulk import bind_columns, bind_rows, delete_rows, get_table, match_any, match_given_rows
 from pultino.database import JsonObject
 from pultino.queries import AnySelect, fetch_rows
 from pultino.seating.models import PlanShare
@@ -92,8 +92,9 @@ def read_versioned_records(session: Session, entity: Entity, record_ids: list[st
 
 
 def read_tombstones(session: Session, entity: Entity, record_ids: list[str]) -> RecordsWithIds:
-    keys = [{"entity": entity, "record_id": record_id} for record_id in record_ids]
-    for row in session.execute(SELECT_TOMBSTONES, bind_rows(keys)):
+    for row in session.execute(
+        SELECT_TOMBSTONES, bind_columns(entity=[entity] * len(record_ids), record_id=record_ids)
+    ):
         yield row.record_id, StoredRecord(row.course_id, None, None, None, row.version, row.author)
 
 

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from pultino.grades.models import PartialGrade
+from pultino_dev.downloads import list_partial_grades
 from tests.support.builders import create_column, create_partial_grade, save_record
 from tests.support.changes import build_change, build_grade_change
 from tests.support.payloads import build_absence_payload, build_plan_payload
@@ -130,4 +131,4 @@ def test_applied_version_is_the_downloaded_version(device_client, column, studen
 
     download = device_client.download_term()
 
-    assert result["version"] == download["partialGrades"][0]["version"] == download["courses"][0]["serverVersion"]
+    assert result["version"] == list_partial_grades(download)[0]["version"] == download["courses"][0]["serverVersion"]

@@ -1,5 +1,6 @@
 import pytest
 
+from pultino_dev.downloads import list_partial_grades
 from tests.support.builders import create_report_grade, create_term, update_row
 from tests.support.changes import (
     build_grade_change,
@@ -35,7 +36,7 @@ def test_applied_changes_of_a_423_response_are_committed(device_client, course, 
 
     download = device_client.download_term()
 
-    assert [grade["value"] for grade in download["partialGrades"] + download["reportGrades"]] == ["3"]
+    assert [grade["value"] for grade in list_partial_grades(download) + download["reportGrades"]] == ["3"]
 
 
 def test_locked_term_rejects_clearing_a_report_grade(device_client, session, course, student):
