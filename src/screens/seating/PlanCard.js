@@ -1,8 +1,10 @@
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card, IconButton, IconSquare, Text, Touchable } from "../../components";
-import { useCourse } from "../../hooks/useCourse";
-import { useCourseStudents } from "../../hooks/useCourseStudents";
+import { Badge, Card, IconButton, Text, Touchable } from "../../components";
+import { selectGradebook } from "../../domain/view/selectors";
+import { useLayout } from "../../hooks/useLayout";
+import { useView } from "../../hooks/useView";
 import { useTranslation } from "../../i18n";
 import { MIN_TOUCH_SIZE, spacing, useTheme } from "../../theme";
 import { getSubjectAppearance } from "../courses/subjectAppearance";
@@ -10,13 +12,14 @@ import { openPlan } from "./navigation";
 import { formatSeatedCount } from "./planTexts";
 import { RoomThumbnail } from "./RoomThumbnail";
 
-const THUMBNAIL_HEIGHT = 116;
+const THUMBNAIL_HEIGHT = { phone: 116, tablet: 168 };
 
-export function PlanCard({ plan, onOpenMenu }) {
+const PlanSummary = memo(function PlanSummary({ plan, gradebook, onOpenMenu }) {
   const { t, formatCourseName } = useTranslation();
-  const course = useCourse(plan.courseId);
+  const { course } = gradebook;
+  const thumbnailHeight = THUMBNAIL_HEIGHT[useLayout().isTablet ? "tablet" : "phone"];
   const { accent } = getSubjectAppearance(useTheme(), course.subject);
-  const students = useCourseStudents(plan.courseId).filter((student) => !student.isFlagged);
+  const students = gradebook.students.filter((student) => !student.isFlagged);
   const details = [
     formatCourseName(course),
     formatSeatedCount(plan, students, t),
@@ -31,7 +34,7 @@ export function PlanCard({ plan, onOpenMenu }) {
         onPress={() => openPlan(plan.id)}
         style={styles.link}
       >
-        <RoomThumbnail room={plan} accent={accent} style={styles.thumbnail} />
+        <RoomThumbnail room={plan} accent={accent} style={[styles.thumbnail, { height: thumbnailHeight }]} />
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
             {plan.name}
@@ -41,12 +44,10 @@ export function PlanCard({ plan, onOpenMenu }) {
               {detail}
             </Text>
           ))}
+          {pendingLabel && (
+            <Badge tone="pending" icon="cloud-upload-outline" label={pendingLabel} style={styles.badge} />
+          )}
         </View>
-        {plan.dirty && (
-          <View style={styles.pendingMark}>
-            <IconSquare icon="cloud-upload-outline" tone="pending" size={26} />
-          </View>
-        )}
       </Touchable>
       {!course.isFlagged && (
         <IconButton
@@ -55,19 +56,30 @@ export function PlanCard({ plan, onOpenMenu }) {
           color="textSecondary"
           label={t("seating.menu.open", { name: plan.name })}
           onPress={() => onOpenMenu(plan)}
-          style={styles.menuButton}
+          style={[styles.menuButton, { top: thumbnailHeight }]}
         />
       )}
     </Card>
   );
+});
+
+function selectPlanWithGradebook(view, planId) {
+  const plan = view.plans.find(({ id }) => id === planId);
+  return { plan, gradebook: plan && selectGradebook(view, plan.courseId) };
+}
+
+/** The list stays mounted below the editor. An edit there renders only its course's cards, at low priority. */
+export function PlanCard({ planId, onOpenMenu }) {
+  const { plan, gradebook } = useDeferredValue(useView((view) => selectPlanWithGradebook(view, planId)));
+  return plan ? <PlanSummary plan={plan} gradebook={gradebook} onOpenMenu={onOpenMenu} /> : null;
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0 },
   link: { flexGrow: 1 },
-  thumbnail: { height: THUMBNAIL_HEIGHT, padding: spacing.lg },
+  thumbnail: { padding: spacing.lg },
   texts: { padding: spacing.md },
   name: { marginRight: MIN_TOUCH_SIZE - spacing.lg, marginBottom: 2 },
-  pendingMark: { position: "absolute", top: spacing.sm, right: spacing.sm },
-  menuButton: { position: "absolute", top: THUMBNAIL_HEIGHT, right: 0 },
+  badge: { alignSelf: "flex-start", marginTop: spacing.sm },
+  menuButton: { position: "absolute", right: 0 },
 });

@@ -1,20 +1,23 @@
 import { StyleSheet, View } from "react-native";
 
 import { formatFullName } from "../../domain/names";
+import { useLayout } from "../../hooks/useLayout";
 import { useViewSize } from "../../hooks/useViewSize";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
 import { FrontMarker } from "./FrontMarker";
-import { getSeatOrigin } from "./roomCoordinates";
+import { getSeatOrigin, getSeatShape } from "./roomCoordinates";
 import { calculateRoomLayout, listAisleCols } from "./roomLayout";
 import { SeatFace } from "./SeatFace";
 
-const ROW_HEIGHT = 72;
-const MAX_HEIGHT = 440;
+const COMPACT_HEIGHTS = { row: 72, max: 440 };
+const TALL_HEIGHTS = { row: 96, max: 760 };
 
 /** The whole room, read-only. The seat of anyone who is not in `students` is drawn free. */
 export function RoomPreview({ room, students }) {
   const { t } = useTranslation();
+  const { isTablet, isLandscape } = useLayout();
+  const heights = isTablet && !isLandscape ? TALL_HEIGHTS : COMPACT_HEIGHTS;
   const [viewport, handleLayout] = useViewSize();
   const occupants = room.seats.map((seat) => students.find((student) => student.id === seat.studentId));
   const names = occupants.filter(Boolean).map(formatFullName).join(", ");
@@ -29,7 +32,7 @@ export function RoomPreview({ room, students }) {
         key={seatIndex}
         appearance={student ? "occupied" : "free"}
         student={student}
-        layout={layout}
+        shape={getSeatShape(layout)}
         style={[styles.seat, { left: x, top: y }]}
       />
     );
@@ -38,7 +41,7 @@ export function RoomPreview({ room, students }) {
   return (
     <View accessible role="figure" aria-label={t("seating.room.preview", { names })} style={styles.preview}>
       <FrontMarker />
-      <View onLayout={handleLayout} style={{ height: Math.min(room.rows * ROW_HEIGHT + spacing.lg, MAX_HEIGHT) }}>
+      <View onLayout={handleLayout} style={{ height: Math.min(room.rows * heights.row + spacing.lg, heights.max) }}>
         {layout && room.seats.map(renderSeat)}
       </View>
     </View>

@@ -47,14 +47,13 @@ function Occupant({ student, width, height }) {
   );
 }
 
-/** Draws one seat. appearance is "occupied", "free", "off", "selected" or "absent". */
-export function SeatFace({ appearance, student, layout, style }) {
+/** Draws one seat. appearance is "occupied", "free", "off", "selected" or "absent"; shape is from getSeatShape. */
+export function SeatFace({ appearance, student, shape, style }) {
   const styles = useStyles();
-  const { seatWidth: width, seatHeight: height, seatRadius: borderRadius } = layout;
   return (
-    <View style={[styles.seat, styles[appearance], { width, height, borderRadius }, style]}>
-      {student && <Occupant student={student} width={width} height={height} />}
-      {appearance === "off" && <Icon name="add" size={16} color="textSubtle" />}
+    <View style={[styles.seat, styles[appearance], shape, style]}>
+      {student && <Occupant student={student} width={shape.width} height={shape.height} />}
+      {appearance === "off" && <Icon name="add" size={20} color="textSubtle" />}
       {appearance === "absent" && (
         <View style={styles.absentMark}>
           <Icon name="close" size={12} color="onSolid" />
@@ -68,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   seat: { alignItems: "center", justifyContent: "center", gap: 4, borderWidth: 1 },
   occupied: { borderColor: colors.border, backgroundColor: colors.surface },
   free: { borderStyle: "dashed", borderColor: colors.borderStrong },
-  off: { borderWidth: 0 },
+  off: { borderWidth: 0, backgroundColor: colors.surfaceMuted },
   selected: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
   absent: { borderColor: colors.failing, backgroundColor: colors.errorTint },
   absentMark: {

@@ -10,6 +10,10 @@ function applyFlip(layout, index) {
   return layout.isFlipped ? layout.rows * layout.cols - 1 - index : index;
 }
 
+export function getSeatShape({ seatWidth, seatHeight, seatRadius }) {
+  return { width: seatWidth, height: seatHeight, borderRadius: seatRadius };
+}
+
 /** The top left corner of a seat in content coordinates. */
 export function getSeatOrigin(layout, seatIndex) {
   "worklet";

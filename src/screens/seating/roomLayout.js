@@ -5,8 +5,9 @@ const ROOM_PADDING = { x: 16, y: 8 };
 const MIN_SEAT_WIDTH = 46;
 const PREFERRED_SEAT_WIDTH = 56;
 const MAX_SEAT_WIDTH = 124;
-const MIN_SEAT_HEIGHT = 62;
-const MAX_SEAT_HEIGHT = 124;
+const MIN_SEAT_HEIGHT = 54;
+const SCROLLING_SEAT_HEIGHT = 62;
+const MAX_SEAT_HEIGHT = 156;
 const MAX_SEAT_RADIUS = 16;
 const SEAT_ASPECT_RATIO = 1.4;
 const MIN_AISLE_WEIGHT = 0.15;
@@ -34,7 +35,9 @@ function calculateReadableSize({ fittingSize, fittingSeatCount, viewport, gap, s
   const fitsWidth = fittingSize.width >= MIN_SEAT_WIDTH * seatScale;
   const seatWidth = fitsWidth ? Math.min(fittingSize.width, MAX_SEAT_WIDTH) : scrollingWidth;
   const preferredHeight = Math.min(seatWidth * SEAT_ASPECT_RATIO, fittingSize.height, MAX_SEAT_HEIGHT);
-  return { seatWidth, seatHeight: Math.round(Math.max(preferredHeight, MIN_SEAT_HEIGHT * seatScale)) };
+  const fitsHeight = fittingSize.height >= MIN_SEAT_HEIGHT * seatScale;
+  const minHeight = (fitsHeight ? MIN_SEAT_HEIGHT : SCROLLING_SEAT_HEIGHT) * seatScale;
+  return { seatWidth, seatHeight: Math.round(Math.max(preferredHeight, minHeight)) };
 }
 
 function calculateOverviewSize({ width, height }) {

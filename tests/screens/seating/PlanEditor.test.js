@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { State } from "react-native-gesture-handler";
 
@@ -139,6 +139,16 @@ test("undo reverts each step", async () => {
 
   expect(listSeatLabels()).toEqual(INITIAL_LABELS);
   expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
+});
+
+test("a second tap on Undo before the next render changes nothing", async () => {
+  await renderEditor();
+  await dragStudent("lena", getSeatCenter(2));
+  const undoButton = screen.getByRole("button", { name: "Undo" });
+
+  await act(async () => [undoButton, undoButton].forEach((button) => fireEvent.press(button)));
+
+  expect(listSeatLabels()).toEqual(INITIAL_LABELS);
 });
 
 test("a move that cannot be stored is reverted and reported", async () => {

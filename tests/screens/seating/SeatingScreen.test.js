@@ -81,5 +81,5 @@ test("Undo restores a deleted plan without a pending change", async () => {
 test.each(["/plans/unknown", "/shares/unknown"])("%s says that the plan is missing", async (route) => {
   await renderApp({ route });
 
-  expect(screen.getByText("This plan is not here")).toBeOnTheScreen();
+  expect(screen.getByText("This plan is no longer here")).toBeOnTheScreen();
 });

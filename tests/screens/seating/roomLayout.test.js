@@ -52,6 +52,10 @@ test("narrow aisles let three pairs of seats fit a small phone", () => {
   expect(calculateRoomLayout({ rows: 4, cols: 8 }, options).maxScrollX).toBe(0);
 });
 
+test("five rows shrink to fit above the roll call's panel on a small phone", () => {
+  expect(calculateRoomLayout({ rows: 5, cols: 6 }, { viewport: { width: 360, height: 305 } }).maxScrollY).toBe(0);
+});
+
 test("the teacher's view has the first seat at the bottom right", () => {
   const layout = calculateRoomLayout({ rows: 2, cols: 2 }, { viewport: { width: 390, height: 500 }, isFlipped: true });
   const [firstSeat, lastSeat] = [getSeatOrigin(layout, 0), getSeatOrigin(layout, 3)];

@@ -21,9 +21,13 @@ export function buildCourseWithPlan(layout = DEFAULT_LAYOUT) {
   return { ...DEFAULT_COURSE, plans: [{ id: PLAN_ID, name: "Room 204", layout }] };
 }
 
+export function setViewportSize(layout) {
+  fireEvent(screen.getByTestId("room-viewport"), "layout", { nativeEvent: { layout } });
+}
+
 export async function renderEditor(options) {
   const app = await renderApp({ school: { courses: [buildCourseWithPlan()] }, route: `/plans/${PLAN_ID}`, ...options });
-  fireEvent(screen.getByTestId("room-viewport"), "layout", { nativeEvent: { layout: VIEWPORT } });
+  setViewportSize(VIEWPORT);
   return app;
 }
 

@@ -1,32 +1,38 @@
+import { memo } from "react";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { useStore } from "zustand";
 
 import { createThemedStyles } from "../../../theme";
-import { getSeatOrigin } from "../roomCoordinates";
+import { getSeatOrigin, getSeatShape } from "../roomCoordinates";
 import { SeatFace } from "../SeatFace";
 
 const MIN_LIFTED_SIZE = { width: 56, height: 66 };
 const LIFT_TIMING = { duration: 120 };
 
-/** Highlights the seat under the finger. It is a child of the room's scrolled content. */
-export function DropTarget({ layout, targetIndex }) {
+/** Outlines the seat under the finger, so that its occupant stays visible. It is a child of the room's scrolled content. */
+export const DropTarget = memo(function DropTarget({ layout, targetIndex }) {
   const styles = useStyles();
   const animatedStyle = useAnimatedStyle(() => {
     const seatIndex = targetIndex.get();
     const { x, y } = getSeatOrigin(layout, seatIndex ?? 0);
     return {
-      opacity: seatIndex === null ? 0 : 0.85,
+      opacity: seatIndex === null ? 0 : 1,
       transform: [{ translateX: x }, { translateY: y }, { scale: 1.06 }],
     };
   });
-  return (
-    <Animated.View testID="drop-target" style={[styles.overlay, animatedStyle]}>
-      <SeatFace appearance="selected" layout={layout} />
-    </Animated.View>
-  );
+  const shape = getSeatShape(layout);
+  return <Animated.View testID="drop-target" style={[styles.overlay, styles.target, shape, animatedStyle]} />;
+});
+
+function DraggedStudentFace({ students, dragStore, shape }) {
+  const styles = useStyles();
+  const student = useStore(dragStore, (state) => students.find(({ id }) => id === state.draggedStudentId));
+  if (!student) return null;
+  return <SeatFace appearance="occupied" student={student} shape={shape} style={styles.lifted} />;
 }
 
 /** The tile under the finger. It is a child of the viewport, so that no scroll view clips it. */
-export function LiftedTile({ student, layout, touch, tileCenter, viewportOrigin }) {
+export const LiftedTile = memo(function LiftedTile({ students, dragStore, layout, touch, tileCenter, viewportOrigin }) {
   const styles = useStyles();
   const seatWidth = Math.max(layout.seatWidth, MIN_LIFTED_SIZE.width);
   const seatHeight = Math.max(layout.seatHeight, MIN_LIFTED_SIZE.height);
@@ -50,20 +56,18 @@ export function LiftedTile({ student, layout, touch, tileCenter, viewportOrigin 
   return (
     <Animated.View aria-hidden style={[styles.overlay, positionStyle]}>
       <Animated.View testID="lifted-tile" style={liftStyle}>
-        {student && (
-          <SeatFace
-            appearance="occupied"
-            student={student}
-            layout={{ ...layout, seatWidth, seatHeight }}
-            style={styles.lifted}
-          />
-        )}
+        <DraggedStudentFace
+          students={students}
+          dragStore={dragStore}
+          shape={getSeatShape({ ...layout, seatWidth, seatHeight })}
+        />
       </Animated.View>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { position: "absolute", top: 0, left: 0, pointerEvents: "none" },
+  target: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.pressed },
   lifted: { borderColor: colors.borderStrong, boxShadow: `0 10px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}` },
 }));

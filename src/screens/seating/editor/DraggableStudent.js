@@ -1,6 +1,9 @@
 import { useMemo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useStore } from "zustand";
+
+import { createThemedStyles } from "../../../theme";
 
 const LONG_PRESS_MS = 220;
 // Less than the distance at which either platform's scroll view takes the touch.
@@ -8,9 +11,21 @@ const AXIS_THRESHOLD = [-6, 6];
 
 /**
  * Starts a drag without taking a scroll from the scroll views around it: a short hold always lifts the student, and so
- * does a movement along an axis that does not scroll. A null studentId disables the drag.
+ * does a movement along an axis that does not scroll. A null studentId disables the drag. While the
+ * student is dragged, an outline with borderRadius stands in for children, which stay mounted.
  */
-export function DraggableStudent({ studentId, createDragCallbacks, scrollsHorizontally, scrollsVertically, children }) {
+export function DraggableStudent({
+  studentId,
+  dragSource,
+  scrollsHorizontally,
+  scrollsVertically,
+  borderRadius,
+  style,
+  children,
+}) {
+  const styles = useStyles();
+  const { dragStore, createDragCallbacks } = dragSource;
+  const isDragged = useStore(dragStore, (state) => studentId !== null && state.draggedStudentId === studentId);
   const gesture = useMemo(() => {
     const { onStart, onUpdate, onEnd } = createDragCallbacks(studentId);
     const createPan = () =>
@@ -32,8 +47,18 @@ export function DraggableStudent({ studentId, createDragCallbacks, scrollsHorizo
   }, [createDragCallbacks, scrollsHorizontally, scrollsVertically, studentId]);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false}>{children}</View>
-    </GestureDetector>
+    <View style={style}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={isDragged && styles.hidden}>
+          {children}
+        </View>
+      </GestureDetector>
+      {isDragged && <View style={[StyleSheet.absoluteFill, styles.outline, { borderRadius }]} />}
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  hidden: { opacity: 0 },
+  outline: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.borderStrong, pointerEvents: "none" },
+}));

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 
 import { IconButton, navigateBack, SegmentedControl, StackHeader } from "../../../components";
@@ -11,6 +11,40 @@ import { PlanMenu } from "../PlanMenu";
 const MODES = ["students", "seats", "rollCall"];
 const INLINE_MODES_WIDTH = 320;
 const MIN_SINGLE_ROW_WIDTH = 720;
+// On a narrower screen the subtitle needs the space, and the menu also offers Share.
+const MIN_WIDTH_WITH_SHARE_BUTTON = 380;
+
+const ModeControl = memo(function ModeControl({ mode, onChange, isInline }) {
+  const { t } = useTranslation();
+  const { fontScale } = useLayout();
+  const styles = useStyles();
+  return (
+    <SegmentedControl
+      label={t("seating.mode.label")}
+      options={MODES.map((value) => ({ value, label: t(`seating.mode.${value}`) }))}
+      value={mode}
+      onChange={onChange}
+      style={isInline ? [styles.inlineModes, { width: INLINE_MODES_WIDTH * fontScale }] : styles.modes}
+    />
+  );
+});
+
+const PlanActions = memo(function PlanActions({ planId, planName, setIsMenuOpen }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useLayout();
+  return (
+    <>
+      {width >= MIN_WIDTH_WITH_SHARE_BUTTON * fontScale && (
+        <IconButton icon="share-outline" label={t("seating.menu.share")} onPress={() => openShareForm(planId)} />
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t("seating.menu.open", { name: planName })}
+        onPress={() => setIsMenuOpen(true)}
+      />
+    </>
+  );
+});
 
 export function EditorHeader({ plan, subtitle, mode, onChangeMode, canUndo, onUndo }) {
   const { t } = useTranslation();
@@ -18,15 +52,7 @@ export function EditorHeader({ plan, subtitle, mode, onChangeMode, canUndo, onUn
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
-  const modeControl = (
-    <SegmentedControl
-      label={t("seating.mode.label")}
-      options={MODES.map((value) => ({ value, label: t(`seating.mode.${value}`) }))}
-      value={mode}
-      onChange={onChangeMode}
-      style={isSingleRow ? [styles.inlineModes, { width: INLINE_MODES_WIDTH * fontScale }] : styles.modes}
-    />
-  );
+  const modeControl = <ModeControl mode={mode} onChange={onChangeMode} isInline={isSingleRow} />;
 
   return (
     <View style={styles.header}>
@@ -34,12 +60,7 @@ export function EditorHeader({ plan, subtitle, mode, onChangeMode, canUndo, onUn
         {isSingleRow && modeControl}
         <View style={styles.actions}>
           <IconButton icon="arrow-undo-outline" label={t("common.undo")} disabled={!canUndo} onPress={onUndo} />
-          <IconButton icon="share-outline" label={t("seating.menu.share")} onPress={() => openShareForm(plan.id)} />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t("seating.menu.open", { name: plan.name })}
-            onPress={() => setIsMenuOpen(true)}
-          />
+          <PlanActions planId={plan.id} planName={plan.name} setIsMenuOpen={setIsMenuOpen} />
         </View>
       </StackHeader>
       {!isSingleRow && modeControl}

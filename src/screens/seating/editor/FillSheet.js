@@ -19,11 +19,16 @@ export function FillSheet({ room, students, onChangeRoom, onClose }) {
   const studentIds = students.map((student) => student.id);
   const seatedCount = listSeatedStudentIds(room).length;
   const isPartlyFilled = seatedCount > 0 && seatedCount < students.length && countFreeSeats(room) > 0;
-  const baseRoom = isPartlyFilled && keepsSeated ? room : clearSeats(room);
 
-  function applyRoom(nextRoom) {
-    onChangeRoom(nextRoom);
+  function applyChange(transformRoom) {
+    onChangeRoom(transformRoom);
     onClose();
+  }
+
+  function fillInOrder(orderedIds) {
+    applyChange((latestRoom) =>
+      fillSeats(isPartlyFilled && keepsSeated ? latestRoom : clearSeats(latestRoom), orderedIds),
+    );
   }
 
   return (
@@ -47,20 +52,20 @@ export function FillSheet({ room, students, onChangeRoom, onClose }) {
         icon="text-outline"
         title={t("seating.fill.alphabetical")}
         subtitle={t("seating.fill.alphabeticalHint")}
-        onPress={() => applyRoom(fillSeats(baseRoom, studentIds))}
+        onPress={() => fillInOrder(studentIds)}
       />
       <MenuRow
         icon="shuffle-outline"
         title={t("seating.fill.random")}
         subtitle={t("seating.fill.randomHint")}
-        onPress={() => applyRoom(fillSeats(baseRoom, shuffleStudentIds(studentIds, Math.random)))}
+        onPress={() => fillInOrder(shuffleStudentIds(studentIds, Math.random))}
       />
       {seatedCount > 0 && (
         <MenuRow
           icon="remove-circle-outline"
           title={t("seating.fill.clear")}
           subtitle={t("seating.fill.clearHint")}
-          onPress={() => applyRoom(clearSeats(room))}
+          onPress={() => applyChange(clearSeats)}
         />
       )}
     </BottomSheet>

@@ -9,7 +9,7 @@ const MAX_FONT_SCALE = 1.3;
 /** children are the panel's actions. */
 export function PanelHeader({ title, hint, children }) {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !children && styles.withoutActions]}>
       <View style={styles.texts}>
         <Text role="heading" aria-level={2} variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
@@ -33,4 +33,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   texts: { flex: 1, minWidth: "45%" },
+  withoutActions: { paddingRight: spacing.lg },
 });

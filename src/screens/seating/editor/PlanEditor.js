@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 
 import { playLightHaptic, Screen } from "../../../components";
@@ -8,6 +8,7 @@ import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
 import { createThemedStyles, spacing } from "../../../theme";
 import { formatSeatedCount } from "../planTexts";
+import { getSeatOrigin } from "../roomCoordinates";
 import { EditorHeader } from "./EditorHeader";
 import { RollCallPanel } from "./RollCallPanel";
 import { RoomView } from "./RoomView";
@@ -15,22 +16,20 @@ import { SeatButton } from "./SeatButton";
 import { SeatsPanel } from "./SeatsPanel";
 import { StudentsPanel } from "./StudentsPanel";
 import { useRollCall } from "./useRollCall";
-import { useRoomHistory } from "./useRoomHistory";
 import { useRoomLayout } from "./useRoomLayout";
 import { useSeatAssignment } from "./useSeatAssignment";
 import { useSeatDrag } from "./useSeatDrag";
 
 const NO_BREAK_SPACE = "\u00a0";
 
-export function PlanEditor({ plan, course, students }) {
-  const { t, formatCourseName } = useTranslation();
+export const PlanEditor = memo(function PlanEditor({ plan, courseName, students, canUndo, changeRoom, undoChange }) {
+  const { t } = useTranslation();
   const { isLandscape } = useLayout();
   const styles = useStyles();
   const [mode, setMode] = useState("students");
   const studentsById = new Map(students.map((student) => [student.id, student]));
-  const { changeRoom, undoChange, canUndo } = useRoomHistory(plan, students);
   const assignment = useSeatAssignment({ room: plan, changeRoom, studentsById });
-  const rollCall = useRollCall(course.id);
+  const rollCall = useRollCall(plan.courseId);
   const view = useRoomLayout(plan, mode);
   const drag = useSeatDrag({
     room: plan,
@@ -41,19 +40,19 @@ export function PlanEditor({ plan, course, students }) {
   });
 
   const handleSeatPress = useStableCallback((seatIndex) => {
-    if (drag.draggedStudentId !== null) return;
+    if (drag.isDragging()) return;
     if (mode === "students") assignment.selectSeat(seatIndex);
     if (mode === "rollCall") rollCall.toggleStudent(plan.seats[seatIndex].studentId);
     if (mode === "seats") {
       playLightHaptic();
-      changeRoom(toggleSeat(plan, seatIndex));
+      changeRoom((room) => toggleSeat(room, seatIndex));
     }
   });
 
-  function handleModeChange(nextMode) {
+  const handleModeChange = useStableCallback((nextMode) => {
     assignment.clearSelection();
     setMode(nextMode);
-  }
+  });
 
   function handleUndo() {
     assignment.clearSelection();
@@ -72,11 +71,13 @@ export function PlanEditor({ plan, course, students }) {
         active={active}
         student={studentsById.get(studentId)}
         mode={mode}
-        layout={view.layout}
+        {...getSeatOrigin(view.layout, seatIndex)}
+        shape={view.seatShape}
+        scrollsHorizontally={view.layout.maxScrollX > 0}
+        scrollsVertically={view.layout.maxScrollY > 0}
         isMarked={mode === "rollCall" ? rollCall.absentIds.includes(studentId) : isSelected}
-        isDragged={studentId !== null && studentId === drag.draggedStudentId}
         recordedHours={mode === "rollCall" ? rollCall.recordedHoursById.get(studentId) : undefined}
-        createDragCallbacks={drag.createDragCallbacks}
+        dragSource={drag.source}
         onPress={handleSeatPress}
       />
     );
@@ -86,14 +87,14 @@ export function PlanEditor({ plan, course, students }) {
     <Screen background="surface">
       <EditorHeader
         plan={plan}
-        subtitle={`${formatCourseName(course)} · ${formatSeatedCount(plan, students, t).replaceAll(" ", NO_BREAK_SPACE)}`}
+        subtitle={`${courseName} · ${formatSeatedCount(plan, students, t).replaceAll(" ", NO_BREAK_SPACE)}`}
         mode={mode}
         onChangeMode={handleModeChange}
         canUndo={canUndo}
         onUndo={handleUndo}
       />
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <RoomView view={view} drag={drag} draggedStudent={studentsById.get(drag.draggedStudentId)}>
+        <RoomView view={view} drag={drag} students={students}>
           {plan.seats.map(renderSeat)}
         </RoomView>
         <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}>
@@ -112,12 +113,12 @@ export function PlanEditor({ plan, course, students }) {
       </View>
     </Screen>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1, overflow: "hidden" },
   landscapeBody: { flexDirection: "row" },
   panel: { paddingBottom: spacing.md, borderColor: colors.border },
   bottomPanel: { maxHeight: "50%", borderTopWidth: 1 },
-  sidePanel: { width: 320, maxWidth: "40%", borderLeftWidth: 1 },
+  sidePanel: { width: 340, maxWidth: "40%", paddingTop: spacing.xs, borderLeftWidth: 1 },
 }));

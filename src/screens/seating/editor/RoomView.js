@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -8,7 +9,7 @@ import { FrontMarker } from "../FrontMarker";
 import { FRONT_BAR_HEIGHT } from "../roomLayout";
 import { DropTarget, LiftedTile } from "./DragFeedback";
 
-function FrontBar({ layout, canZoom, toggleFlip, toggleZoom }) {
+const FrontBar = memo(function FrontBar({ layout, canZoom, toggleFlip, toggleZoom }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -34,17 +35,17 @@ function FrontBar({ layout, canZoom, toggleFlip, toggleZoom }) {
       </View>
     </View>
   );
-}
+});
 
 /** The scrolling room around the seats in `children`. view comes from useRoomLayout, drag from useSeatDrag. */
-export function RoomView({ view, drag, draggedStudent, children }) {
+export function RoomView({ view, drag, students, children }) {
   const styles = useStyles();
-  const { layout, isMeasured, onViewportLayout } = view;
+  const { layout, canZoom, toggleFlip, toggleZoom, isMeasured, onViewportLayout } = view;
   const { viewportRef, targetIndex, touch, tileCenter, viewportOrigin } = drag;
   const scrollProps = { bounces: false, overScrollMode: "never", persistentScrollbar: true };
   return (
     <View style={[styles.room, layout.isFlipped && styles.flipped]}>
-      <FrontBar {...view} />
+      <FrontBar layout={layout} canZoom={canZoom} toggleFlip={toggleFlip} toggleZoom={toggleZoom} />
       <View
         ref={viewportRef}
         testID="room-viewport"
@@ -60,7 +61,8 @@ export function RoomView({ view, drag, draggedStudent, children }) {
           </Animated.ScrollView>
         </Animated.ScrollView>
         <LiftedTile
-          student={draggedStudent}
+          students={students}
+          dragStore={drag.source.dragStore}
           layout={layout}
           touch={touch}
           tileCenter={tileCenter}

@@ -1,48 +1,45 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Touchable } from "../../../components";
 import { useTranslation } from "../../../i18n";
-import { getSeatOrigin } from "../roomCoordinates";
 import { SeatFace } from "../SeatFace";
 import { describeSeat } from "./describeSeat";
 import { DraggableStudent } from "./DraggableStudent";
 import { appendRecordedHours, RecordedHours } from "./RecordedHours";
 
-function getAppearance({ mode, active, student, isMarked, isDragged }) {
+function getAppearance({ mode, active, student, isMarked }) {
   if (!active) return "off";
-  if (isDragged) return "free";
   if (isMarked) return mode === "rollCall" ? "absent" : "selected";
   return student ? "occupied" : "free";
 }
 
 function Seat(props) {
-  const { seatIndex, row, col, active, student, mode, layout, isMarked, isDragged, recordedHours } = props;
+  const { seatIndex, row, col, active, student, mode, x, y, shape, isMarked, recordedHours } = props;
   const { t } = useTranslation();
   if (!active && mode !== "seats") return null;
 
-  const { x, y } = getSeatOrigin(layout, seatIndex);
   const description = describeSeat({ row, col, active }, student, t);
   return (
-    <View style={[styles.seat, { left: x, top: y }]}>
-      <DraggableStudent
-        studentId={mode === "students" && student ? student.id : null}
-        createDragCallbacks={props.createDragCallbacks}
-        scrollsHorizontally={layout.maxScrollX > 0}
-        scrollsVertically={layout.maxScrollY > 0}
+    <DraggableStudent
+      studentId={mode === "students" && student ? student.id : null}
+      dragSource={props.dragSource}
+      scrollsHorizontally={props.scrollsHorizontally}
+      scrollsVertically={props.scrollsVertically}
+      borderRadius={shape.borderRadius}
+      style={[styles.seat, { left: x, top: y }]}
+    >
+      <Touchable
+        role={mode === "seats" ? "switch" : "checkbox"}
+        aria-checked={mode === "seats" ? active : isMarked}
+        aria-label={appendRecordedHours(description, recordedHours, t)}
+        disabled={mode === "rollCall" && !student}
+        onPress={() => props.onPress(seatIndex)}
       >
-        <Touchable
-          role={mode === "seats" ? "switch" : "checkbox"}
-          aria-checked={mode === "seats" ? active : isMarked}
-          aria-label={appendRecordedHours(description, recordedHours, t)}
-          disabled={mode === "rollCall" && !student}
-          onPress={() => props.onPress(seatIndex)}
-        >
-          <SeatFace appearance={getAppearance(props)} student={isDragged ? null : student} layout={layout} />
-          <RecordedHours hourCount={recordedHours} style={styles.recordedHours} />
-        </Touchable>
-      </DraggableStudent>
-    </View>
+        <SeatFace appearance={getAppearance(props)} student={student} shape={shape} />
+        <RecordedHours hourCount={recordedHours} style={styles.recordedHours} />
+      </Touchable>
+    </DraggableStudent>
   );
 }
 

@@ -13,7 +13,10 @@ export function SeatsPanel({ room, students, onChangeRoom }) {
     <>
       <PanelHeader title={formatCapacity(countActiveSeats(room), students.length, t)} hint={t("seating.seats.hint")} />
       <ScrollView contentContainerStyle={styles.fields}>
-        <RoomSizeFields size={room} onChange={({ rows, cols }) => onChangeRoom(resizeRoom(room, rows, cols))} />
+        <RoomSizeFields
+          size={room}
+          onChange={({ rows, cols }) => onChangeRoom((latestRoom) => resizeRoom(latestRoom, rows, cols))}
+        />
       </ScrollView>
     </>
   );

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Avatar, Icon, Text, Touchable } from "../../../components";
-import { compareNames } from "../../../domain/names";
+import { compareNames, formatFullName } from "../../../domain/names";
 import { useLayout } from "../../../hooks/useLayout";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
@@ -19,10 +19,10 @@ const StudentChip = memo(function StudentChip({
   student,
   isRollCall,
   isMarked,
-  isDragged,
   recordedHours,
   scrollsHorizontally,
-  createDragCallbacks,
+  showsFullName,
+  dragSource,
   onPress,
 }) {
   const { t } = useTranslation();
@@ -31,47 +31,49 @@ const StudentChip = memo(function StudentChip({
   return (
     <DraggableStudent
       studentId={isRollCall ? null : student.id}
-      createDragCallbacks={createDragCallbacks}
+      dragSource={dragSource}
       scrollsHorizontally={scrollsHorizontally}
       scrollsVertically={!scrollsHorizontally}
+      borderRadius={radii.round}
+      style={styles.chipFrame}
     >
       <Touchable
         role="checkbox"
         aria-checked={isMarked}
         aria-label={appendRecordedHours(description, recordedHours, t)}
         onPress={() => onPress(student.id)}
-        style={[styles.chip, isMarked && (isRollCall ? styles.absent : styles.selected), isDragged && styles.dragged]}
+        style={[styles.chip, isMarked && (isRollCall ? styles.absent : styles.selected)]}
       >
-        <View style={[styles.chipContent, isDragged && styles.hidden]}>
-          <Avatar student={student} size={32} />
-          <Text
-            variant="metadata"
-            weight="semibold"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_SEAT_FONT_SCALE}
-            style={styles.name}
-          >
-            {student.seatName}
-          </Text>
-          <RecordedHours hourCount={recordedHours} />
-          {isMarked && isRollCall && <Icon name="close-circle" size={18} color="failing" />}
-        </View>
+        <Avatar student={student} size={32} />
+        <Text
+          variant="metadata"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_SEAT_FONT_SCALE}
+          style={[styles.name, !showsFullName && styles.shortName]}
+        >
+          {showsFullName ? formatFullName(student) : student.seatName}
+        </Text>
+        <RecordedHours hourCount={recordedHours} />
+        {isMarked && isRollCall && <Icon name="close-circle" size={18} color="failing" />}
       </Touchable>
     </DraggableStudent>
   );
 });
 
-/** The unseated students: in rows that scroll sideways on an upright phone, and in wrapping rows elsewhere. */
+function getArrangement({ height, isLandscape, isTablet }, studentCount) {
+  if (isLandscape && isTablet) return "column";
+  if (isLandscape || isTablet) return "wrappedRows";
+  return height >= MIN_HEIGHT_FOR_TWO_ROWS && studentCount > MAX_SINGLE_ROW_COUNT ? "twoRows" : "row";
+}
+
 export function UnseatedStudents({ students, markedIds, isRollCall = false, recordedHoursById, drag, onPress }) {
-  const { height, isLandscape, isTablet } = useLayout();
+  const layout = useLayout();
   const styles = useStyles();
-  const handlePress = useStableCallback((studentId) => drag.draggedStudentId === null && onPress(studentId));
-  const scrollsHorizontally = !isLandscape && !isTablet;
-  const hasTwoRows = scrollsHorizontally && height >= MIN_HEIGHT_FOR_TWO_ROWS && students.length > MAX_SINGLE_ROW_COUNT;
+  const handlePress = useStableCallback((studentId) => !drag.isDragging() && onPress(studentId));
+  const scrollsHorizontally = !layout.isLandscape && !layout.isTablet;
   const sortedStudents = [...students].sort((first, second) => compareNames(first.seatName, second.seatName));
-  const rows = hasTwoRows
-    ? [0, 1].map((row) => sortedStudents.filter((_, index) => index % 2 === row))
-    : [sortedStudents];
+  const arrangement = getArrangement(layout, students.length);
 
   const renderChip = (student) => (
     <StudentChip
@@ -79,34 +81,34 @@ export function UnseatedStudents({ students, markedIds, isRollCall = false, reco
       student={student}
       isRollCall={isRollCall}
       isMarked={markedIds.includes(student.id)}
-      isDragged={student.id === drag.draggedStudentId}
       recordedHours={recordedHoursById?.get(student.id)}
       scrollsHorizontally={scrollsHorizontally}
-      createDragCallbacks={drag.createDragCallbacks}
+      showsFullName={layout.isTablet}
+      dragSource={drag.source}
       onPress={handlePress}
     />
   );
 
   return (
     <ScrollView horizontal={scrollsHorizontally} showsHorizontalScrollIndicator={false}>
-      <View style={styles.rows}>
-        {rows.map((rowStudents, rowIndex) => (
-          <View key={rowIndex} style={[styles.row, !scrollsHorizontally && styles.wrapped]}>
-            {rowStudents.map(renderChip)}
-          </View>
-        ))}
-      </View>
+      <View style={[styles.chips, styles[arrangement]]}>{sortedStudents.map(renderChip)}</View>
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  rows: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  row: { flexDirection: "row", gap: spacing.sm },
-  wrapped: { flexWrap: "wrap" },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: "row" },
+  // Wrapped columns give all chips one parent, so that seating a student mounts none of the others again.
+  twoRows: { height: 2 * MIN_TOUCH_SIZE + spacing.sm, flexWrap: "wrap" },
+  wrappedRows: { flexDirection: "row", flexWrap: "wrap" },
+  column: { flexDirection: "column" },
+  chipFrame: { maxWidth: "100%" },
   chip: {
     minHeight: MIN_TOUCH_SIZE,
-    justifyContent: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
     paddingLeft: 5,
     paddingRight: spacing.md,
     borderWidth: 1,
@@ -114,14 +116,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  chipContent: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  name: { maxWidth: 180 },
+  name: { flexShrink: 1 },
+  shortName: { maxWidth: 180 },
   selected: {
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
     boxShadow: `inset 0 0 0 1px ${colors.primary}`,
   },
   absent: { borderColor: colors.failing, backgroundColor: colors.errorTint },
-  dragged: { borderStyle: "dashed", borderColor: colors.borderStrong },
-  hidden: { opacity: 0 },
 }));

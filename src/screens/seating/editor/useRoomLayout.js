@@ -3,7 +3,9 @@ import { useMemo, useState } from "react";
 import { useSnackbar } from "../../../components";
 import { useLayout } from "../../../hooks/useLayout";
 import { useSettingsStore } from "../../../hooks/useSettingsStore";
+import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useViewSize } from "../../../hooks/useViewSize";
+import { getSeatShape } from "../roomCoordinates";
 import { calculateRoomLayout, listAisleCols } from "../roomLayout";
 
 /** The room's geometry in the measured viewport, with the teacher's choice of flip and zoom. */
@@ -28,12 +30,15 @@ export function useRoomLayout(room, mode) {
     return { layout: calculateLayout(overflows && prefersOverview), canZoom: overflows };
   }, [rows, cols, aisleColsJson, width, height, fontScale, isFlipped, prefersOverview]);
 
-  return {
-    layout,
-    canZoom,
-    isMeasured: measuredSize !== null,
-    onViewportLayout,
-    toggleFlip: () => updateSettings({ showsTeacherView: !isFlipped }).catch(showError),
-    toggleZoom: () => setPrefersOverview(!prefersOverview),
-  };
+  // The panel's height changes the layout, but mostly not the seats' shape, so the seats do not render again.
+  const { seatWidth, seatHeight, seatRadius } = layout;
+  const seatShape = useMemo(
+    () => getSeatShape({ seatWidth, seatHeight, seatRadius }),
+    [seatWidth, seatHeight, seatRadius],
+  );
+
+  const toggleFlip = useStableCallback(() => updateSettings({ showsTeacherView: !isFlipped }).catch(showError));
+  const toggleZoom = useStableCallback(() => setPrefersOverview(!prefersOverview));
+
+  return { layout, seatShape, canZoom, isMeasured: measuredSize !== null, onViewportLayout, toggleFlip, toggleZoom };
 }

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
 import {
   clamp,
   scrollTo,
@@ -11,7 +11,7 @@ import {
 import { calculateEdgeScrollSpeed, isInViewport } from "../roomCoordinates";
 
 /** Tracks the room's scroll offsets, and scrolls the room while a dragged tile is near an edge of the viewport. */
-export function useRoomScroll({ layout, pointer, isDragging }) {
+export function useRoomScroll({ layout, pointer, dragStore }) {
   const horizontalScrollRef = useAnimatedRef();
   const verticalScrollRef = useAnimatedRef();
   const scrollX = useSharedValue(0);
@@ -19,18 +19,26 @@ export function useRoomScroll({ layout, pointer, isDragging }) {
   const onHorizontalScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const onVerticalScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
 
-  const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const point = pointer.get();
-    if (point === null || !isInViewport(layout, point)) return;
-    const elapsedMs = timeSincePreviousFrame ?? 0;
-    const deltaX = calculateEdgeScrollSpeed(point.x, layout.viewport.width) * elapsedMs;
-    const deltaY = calculateEdgeScrollSpeed(point.y, layout.viewport.height) * elapsedMs;
-    if (deltaX !== 0) scrollTo(horizontalScrollRef, clamp(scrollX.get() + deltaX, 0, layout.maxScrollX), 0, false);
-    if (deltaY !== 0) scrollTo(verticalScrollRef, 0, clamp(scrollY.get() + deltaY, 0, layout.maxScrollY), false);
-  }, false);
+  const scrollAtEdge = useCallback(
+    ({ timeSincePreviousFrame }) => {
+      "worklet";
+      const point = pointer.get();
+      if (point === null || !isInViewport(layout, point)) return;
+      const elapsedMs = timeSincePreviousFrame ?? 0;
+      const deltaX = calculateEdgeScrollSpeed(point.x, layout.viewport.width) * elapsedMs;
+      const deltaY = calculateEdgeScrollSpeed(point.y, layout.viewport.height) * elapsedMs;
+      if (deltaX !== 0) scrollTo(horizontalScrollRef, clamp(scrollX.get() + deltaX, 0, layout.maxScrollX), 0, false);
+      if (deltaY !== 0) scrollTo(verticalScrollRef, 0, clamp(scrollY.get() + deltaY, 0, layout.maxScrollY), false);
+    },
+    [horizontalScrollRef, layout, pointer, scrollX, scrollY, verticalScrollRef],
+  );
+  const edgeScroll = useFrameCallback(scrollAtEdge, false);
 
-  const shouldScroll = isDragging && layout.maxScrollX + layout.maxScrollY > 0;
-  useEffect(() => edgeScroll.setActive(shouldScroll), [edgeScroll, shouldScroll]);
+  const canScroll = layout.maxScrollX + layout.maxScrollY > 0;
+  useEffect(
+    () => dragStore.subscribe(({ draggedStudentId }) => edgeScroll.setActive(canScroll && draggedStudentId !== null)),
+    [canScroll, dragStore, edgeScroll],
+  );
 
   // A flip or a zoom starts at the front of the room.
   const { isFlipped, isOverview } = layout;

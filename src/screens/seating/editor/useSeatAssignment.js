@@ -14,20 +14,21 @@ export function useSeatAssignment({ room, changeRoom, studentsById }) {
   const [selection, setSelection] = useState(NO_SELECTION);
   const clearSelection = () => setSelection(NO_SELECTION);
 
-  function applyMove(nextRoom, announcement) {
+  function applyMove(transformRoom, announcement) {
     playLightHaptic();
     clearSelection();
-    changeRoom(nextRoom);
+    changeRoom(transformRoom);
     AccessibilityInfo.announceForAccessibility(announcement);
   }
 
   function moveToSeat(studentId, seatIndex) {
     const announcement = describeSeat(room.seats[seatIndex], studentsById.get(studentId), t);
-    applyMove(seatStudent(room, studentId, seatIndex), announcement);
+    applyMove((latestRoom) => seatStudent(latestRoom, studentId, seatIndex), announcement);
   }
 
   function moveToUnseated(studentId) {
-    applyMove(unseatStudent(room, studentId), describeUnseatedStudent(studentsById.get(studentId), t));
+    const announcement = describeUnseatedStudent(studentsById.get(studentId), t);
+    applyMove((latestRoom) => unseatStudent(latestRoom, studentId), announcement);
   }
 
   function selectStudent(studentId) {

@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { createStore } from "zustand/vanilla";
 
 import { playLightHaptic } from "../../../components";
 import { useStableCallback } from "../../../hooks/useStableCallback";
@@ -14,31 +15,34 @@ function subtractPoint(point, origin) {
   return { x: point.x - origin.x, y: point.y - origin.y };
 }
 
+/** The index of the active seat at `point` in viewport coordinates, or null. activeMask has a "1" per active seat. */
+function findTargetIndex(layout, activeMask, point, scrollOffset) {
+  "worklet";
+  if (point === null || !isInViewport(layout, point)) return null;
+  const seatIndex = findSeatIndex(layout, { x: point.x + scrollOffset.x, y: point.y + scrollOffset.y });
+  return seatIndex !== null && activeMask[seatIndex] === "1" ? seatIndex : null;
+}
+
 /**
- * Drags a student over the room. The tile and the target follow the finger on the UI thread, so React renders only at
- * the lift and at the drop. `touch` and `tileCenter` are in window coordinates, `pointer` in viewport coordinates.
+ * Drags a student over the room. The tile and the target follow the finger on the UI thread. The dragged student's ID is
+ * in a store, so that a lift renders only its subscribers and not the editor. `touch` and `tileCenter` are in window
+ * coordinates, `pointer` in viewport coordinates.
  */
 export function useSeatDrag({ room, mode, layout, onDropOnSeat, onDropOnPanel }) {
-  const [draggedStudentId, setDraggedStudentId] = useState(null);
+  const [dragStore] = useState(() => createStore(() => ({ draggedStudentId: null })));
+  const setDraggedStudentId = useStableCallback((draggedStudentId) => dragStore.setState({ draggedStudentId }));
   const viewportRef = useRef(null);
   const viewportOrigin = useSharedValue({ x: 0, y: 0 });
   const touch = useSharedValue(null);
   const tileCenter = useSharedValue({ x: 0, y: 0 });
   const pointer = useDerivedValue(() => touch.get() && subtractPoint(tileCenter.get(), viewportOrigin.get()));
-  const { scrollX, scrollY, ...scrollBindings } = useRoomScroll({
-    layout,
-    pointer,
-    isDragging: draggedStudentId !== null,
-  });
-  const activeFlags = room.seats.map((seat) => seat.active);
+  const { scrollX, scrollY, ...scrollBindings } = useRoomScroll({ layout, pointer, dragStore });
 
-  const findTargetIndex = (point, offsetX, offsetY) => {
-    "worklet";
-    if (point === null || !isInViewport(layout, point)) return null;
-    const seatIndex = findSeatIndex(layout, { x: point.x + offsetX, y: point.y + offsetY });
-    return seatIndex !== null && activeFlags[seatIndex] ? seatIndex : null;
-  };
-  const targetIndex = useDerivedValue(() => findTargetIndex(pointer.get(), scrollX.get(), scrollY.get()));
+  // Unlike an array, the string stays equal across a move, so the worklet is not sent to the UI thread again.
+  const activeMask = room.seats.map((seat) => Number(seat.active)).join("");
+  const targetIndex = useDerivedValue(() =>
+    findTargetIndex(layout, activeMask, pointer.get(), { x: scrollX.get(), y: scrollY.get() }),
+  );
 
   function getSeatCenter(seatIndex) {
     const { x, y } = getSeatOrigin(layout, seatIndex);
@@ -64,13 +68,14 @@ export function useSeatDrag({ room, mode, layout, onDropOnSeat, onDropOnPanel })
 
   const dropStudent = useStableCallback(({ studentId, start }, end, isCompleted) => {
     const point = subtractPoint(end, viewportOrigin.get());
-    const seatIndex = findTargetIndex(point, scrollX.get(), scrollY.get());
+    const seatIndex = findTargetIndex(layout, activeMask, point, { x: scrollX.get(), y: scrollY.get() });
+    // The animation reaches the UI thread only when this task ends, so the move is saved in the next task.
     if (isCompleted && seatIndex !== null) {
-      onDropOnSeat(studentId, seatIndex);
       animateDrop(getSeatCenter(seatIndex));
+      setTimeout(() => onDropOnSeat(studentId, seatIndex));
     } else if (isCompleted && isOverPanel(layout, point)) {
-      onDropOnPanel(studentId);
       animateDrop(end);
+      setTimeout(() => onDropOnPanel(studentId));
     } else {
       animateDrop(start);
     }
@@ -85,7 +90,7 @@ export function useSeatDrag({ room, mode, layout, onDropOnSeat, onDropOnPanel })
         touch.set(null);
         setDraggedStudentId(null);
       },
-    [mode, occupantsKey, touch],
+    [mode, occupantsKey, setDraggedStudentId, touch],
   );
 
   const createDragCallbacks = useCallback(
@@ -112,14 +117,16 @@ export function useSeatDrag({ room, mode, layout, onDropOnSeat, onDropOnPanel })
     [dropStudent, liftStudent, tileCenter, touch],
   );
 
+  const source = useMemo(() => ({ dragStore, createDragCallbacks }), [dragStore, createDragCallbacks]);
+
   return {
     ...scrollBindings,
     viewportRef,
     viewportOrigin,
-    draggedStudentId,
     touch,
     tileCenter,
     targetIndex,
-    createDragCallbacks,
+    source,
+    isDragging: () => dragStore.getState().draggedStudentId !== null,
   };
 }
