@@ -10,7 +10,7 @@ import { Text } from "../Text";
 import { ChartNote } from "./ChartNote";
 
 const AXIS_LABEL_WIDTH = 22;
-const MIN_POINT_SPACING = 52;
+const MIN_POINT_SPACING = 56;
 const POINT_SIZE = 10;
 const VALUE_LABEL_WIDTH = 44;
 const OVERFLOW_TOP = 30;
@@ -27,6 +27,9 @@ function Plot({ points, gradeScale, width, height }) {
   );
   const plotWidth = width - AXIS_LABEL_WIDTH;
   const pointSpacing = Math.max(Math.floor(plotWidth / points.length), MIN_POINT_SPACING);
+  // A chart that scrolls opens at its latest value.
+  const visiblePointCount = Math.floor(plotWidth / pointSpacing);
+  const latestIndex = points.map((point) => point.hundredths !== null).lastIndexOf(true);
   const data = points.map(({ label, hundredths, valueText }) => ({
     label,
     value: hundredths === null ? undefined : getAxisPosition(hundredths, ticks),
@@ -51,6 +54,8 @@ function Plot({ points, gradeScale, width, height }) {
       initialSpacing={pointSpacing / 2}
       endSpacing={pointSpacing / 2}
       showScrollIndicator
+      scrollToIndex={latestIndex < visiblePointCount ? undefined : latestIndex + 2 - visiblePointCount}
+      scrollAnimation={false}
       color={colors.primary}
       thickness={2}
       customDataPoint={() => <View style={styles.point} />}

@@ -14,7 +14,7 @@ import { TrendCard } from "./TrendCard";
 
 export function CourseStatistics({ gradebook, gradebooks, source, sourceName }) {
   const { t, locale } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { course } = gradebook;
   const results = listResults(gradebook, source);
@@ -28,20 +28,24 @@ export function CourseStatistics({ gradebook, gradebooks, source, sourceName }) 
     <>
       <StatTile label={t("statistics.mean")} value={formatAverage(summary.mean, locale) || "–"} />
       <StatTile label={t("statistics.missing")} value={summary.missingCount} />
-      <StatTile label={t("statistics.failing")} value={summary.failingCount} />
+      <StatTile
+        label={t("statistics.failing")}
+        value={summary.failingCount}
+        valueColor={summary.failingCount > 0 ? "failing" : "text"}
+      />
     </>
   );
 
   return (
     <>
-      <View style={[styles.summary, isTablet && styles.summaryRow]}>
-        {isTablet ? <View style={styles.tileColumn}>{tiles}</View> : <StatTileRow>{tiles}</StatTileRow>}
+      <View style={[styles.summary, isWide && styles.summaryRow]}>
+        {isWide ? <View style={styles.tileColumn}>{tiles}</View> : <StatTileRow>{tiles}</StatTileRow>}
         <DistributionCard
           summary={summary}
           gradeScale={course.gradeScale}
           onShowStudents={() => setIsSheetOpen(true)}
           onEnterGrades={openGradeEntry}
-          style={isTablet && styles.distribution}
+          style={isWide && styles.distribution}
         />
       </View>
       <TrendCard gradebook={gradebook} gradebooks={gradebooks} />

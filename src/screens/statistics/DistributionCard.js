@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Button, Text } from "../../components";
 import { ChartNote } from "../../components/charts/ChartNote";
@@ -6,13 +6,15 @@ import { GradePieChart } from "../../components/charts/GradePieChart";
 import { divideHalfUp } from "../../domain/grades";
 import { useLayout } from "../../hooks/useLayout";
 import { useTranslation } from "../../i18n";
-import { spacing } from "../../theme";
+import { createThemedStyles, radii, spacing } from "../../theme";
 import { BandSwatch } from "./BandSwatch";
 import { ChartCard } from "./ChartCard";
 import { useBands } from "./useBands";
 
 const MIN_TABLE_WIDTH = 150;
-const MAX_TABLE_WIDTH = 240;
+const MAX_TABLE_WIDTH = { phone: 240, tablet: 440 };
+const NAME_WIDTH = 76;
+const COUNT_WIDTH = 24;
 const PERCENTAGE_WIDTH = 42;
 
 function getPieRadius({ width, isTablet }) {
@@ -20,8 +22,18 @@ function getPieRadius({ width, isTablet }) {
   return width < 380 ? 58 : 70;
 }
 
+function BandBar({ color, fraction }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.barTrack}>
+      <View style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: color }]} />
+    </View>
+  );
+}
+
 function BandRow({ band, gradeCount }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { fontScale, isTablet } = useLayout();
   const { name, color, count } = band;
   const percentage = t("statistics.percentage", { percentage: divideHalfUp(count * 100, gradeCount) });
@@ -34,10 +46,18 @@ function BandRow({ band, gradeCount }) {
       style={[styles.row, isTablet && styles.tabletRow]}
     >
       <BandSwatch color={color} />
-      <Text variant={variant} style={styles.name}>
+      <Text variant={variant} style={isTablet ? { minWidth: NAME_WIDTH * fontScale } : styles.name}>
         {name}
       </Text>
-      <Text variant={variant} weight="semibold" color={count > 0 ? "text" : "textSubtle"} isTabular>
+      {isTablet && <BandBar color={color} fraction={count / gradeCount} />}
+      <Text
+        variant={variant}
+        weight="semibold"
+        color={count > 0 ? "text" : "textSubtle"}
+        align="right"
+        isTabular
+        style={isTablet && { minWidth: COUNT_WIDTH * fontScale }}
+      >
         {count}
       </Text>
       <Text
@@ -56,12 +76,13 @@ function BandRow({ band, gradeCount }) {
 export function DistributionCard({ summary, gradeScale, onShowStudents, onEnterGrades, style }) {
   const { t } = useTranslation();
   const layout = useLayout();
+  const styles = useStyles();
   const bands = useBands(gradeScale).map((band, index) => ({ ...band, count: summary.bandCounts[index] }));
   const title = t("statistics.distribution.title");
   const hasGrades = summary.gradeCount > 0;
   const tableWidths = {
     minWidth: MIN_TABLE_WIDTH * Math.min(layout.fontScale, 1.8),
-    maxWidth: MAX_TABLE_WIDTH * layout.fontScale,
+    maxWidth: MAX_TABLE_WIDTH[layout.isTablet ? "tablet" : "phone"] * layout.fontScale,
   };
   const action = (
     <Button
@@ -95,7 +116,7 @@ export function DistributionCard({ summary, gradeScale, onShowStudents, onEnterG
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   chartRow: {
     flexGrow: 1,
     flexDirection: "row",
@@ -109,4 +130,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 24, flexDirection: "row", alignItems: "center", gap: 6 },
   tabletRow: { minHeight: 32, gap: spacing.sm },
   name: { flex: 1 },
-});
+  barTrack: { flex: 1, borderRadius: radii.round, backgroundColor: colors.surfaceMuted },
+  bar: { height: 8, borderRadius: radii.round },
+}));

@@ -49,6 +49,7 @@ function StatisticsContent({ gradebooks, termGradebooks }) {
     <>
       <View style={styles.pickers}>
         <SelectField
+          variant="filter"
           label={t("statistics.course")}
           options={termGradebooks.map(({ course }) => ({ value: course.id, label: course.name }))}
           value={gradebook.course.id}
@@ -56,6 +57,7 @@ function StatisticsContent({ gradebooks, termGradebooks }) {
           style={pickerStyle}
         />
         <SelectField
+          variant="filter"
           label={t("statistics.column")}
           options={sourceOptions}
           value={sourceOption.value}

@@ -40,6 +40,7 @@ export function TrendCard({ gradebook, gradebooks }) {
     >
       {points.length > 0 ? (
         <GradeLineChart
+          key={`${gradebook.course.id}:${axis}`}
           title={title}
           points={points}
           gradeScale={gradebook.course.gradeScale}
