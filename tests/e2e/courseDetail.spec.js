@@ -48,7 +48,8 @@ test("a report grade, an absence and a warning reach the school system once, als
   await device.openTab("Absences");
   await device.page.getByRole("checkbox", { name: studentName }).click();
   await device.pressButton("Record absence");
-  await device.page.getByLabel("Hours").fill("3");
+  await device.page.getByRole("radio", { name: "Other" }).click();
+  await device.page.getByLabel("Number of hours").fill("3");
   await device.pressButton("Save");
   await device.openTab("Warnings");
   await device.page.getByRole("button", { name: `New warning for ${studentName}` }).click();

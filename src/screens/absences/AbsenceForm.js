@@ -1,16 +1,12 @@
-import { StyleSheet, View } from "react-native";
-
-import { SegmentedControl, SwitchRow, TextField } from "../../components";
-import { MAX_ABSENCE_HOURS, MAX_ABSENCE_NOTE_LENGTH } from "../../domain/limits";
+import { SwitchRow, TextField } from "../../components";
+import { MAX_ABSENCE_NOTE_LENGTH } from "../../domain/limits";
 import { useTranslation } from "../../i18n";
-import { spacing } from "../../theme";
 import { DateField } from "../courses/DateField";
 import { RecordFormScreen } from "../courses/RecordFormScreen";
+import { HoursField } from "./HoursField";
 import { SameDayEntries } from "./SameDayEntries";
 import { StudentChips } from "./StudentChips";
 import { useAbsenceForm } from "./useAbsenceForm";
-
-const COMMON_HOURS = ["1", "2", "4", "6"];
 
 export function AbsenceForm({ course, students, absence }) {
   const { t, formatCourseName } = useTranslation();
@@ -35,22 +31,11 @@ export function AbsenceForm({ course, students, absence }) {
           editedAbsenceId={absence?.id}
         />
       ))}
-      <View style={styles.hours}>
-        <TextField
-          label={t("absences.fields.hours")}
-          value={values.hoursText}
-          onChangeText={(hoursText) => updateValues({ hoursText })}
-          error={errors.hours && t("absences.errors.hours", { maxHours: MAX_ABSENCE_HOURS })}
-          inputMode="numeric"
-          selectTextOnFocus
-        />
-        <SegmentedControl
-          label={t("absences.fields.commonHours")}
-          options={COMMON_HOURS.map((hours) => ({ value: hours, label: t("absences.hours", { hours }) }))}
-          value={values.hoursText}
-          onChange={(hoursText) => updateValues({ hoursText })}
-        />
-      </View>
+      <HoursField
+        value={values.hoursText}
+        isInvalid={"hours" in errors}
+        onChange={(hoursText) => updateValues({ hoursText })}
+      />
       <SwitchRow
         label={t("absences.excused")}
         value={values.excused}
@@ -68,7 +53,3 @@ export function AbsenceForm({ course, students, absence }) {
     </RecordFormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  hours: { gap: spacing.sm },
-});

@@ -7,6 +7,19 @@ import { createThemedStyles, spacing } from "../../theme";
 import { StudentRow } from "../students/StudentRow";
 import { StudentAbsences } from "./StudentAbsences";
 
+function Totals({ hours, unexcusedHours }) {
+  const { t } = useTranslation();
+  if (hours === 0) return t("absences.noHours");
+  return (
+    <Text variant="metadata" color="textSecondary">
+      {`${t("absences.absentHours", { hours })} · `}
+      <Text variant="metadata" color={unexcusedHours > 0 ? "failing" : "textSecondary"}>
+        {unexcusedHours > 0 ? t("absences.unexcusedHours", { hours: unexcusedHours }) : t("absences.allExcused")}
+      </Text>
+    </Text>
+  );
+}
+
 /** A student's totals. The row selects the student for the roll call, and its chevron shows the entries. */
 export function AbsenceTotalRow({
   course,
@@ -34,24 +47,13 @@ export function AbsenceTotalRow({
       <Avatar student={student} />
     </>
   );
-  const totals = (
-    <Text variant="metadata" color="textSecondary">
-      {t("absences.absentHours", { hours: summary.hours })}
-      {summary.hours > 0 && " · "}
-      {summary.hours > 0 && (
-        <Text variant="metadata" color={summary.unexcusedHours > 0 ? "failing" : "textSecondary"}>
-          {t("absences.unexcusedHours", { hours: summary.unexcusedHours })}
-        </Text>
-      )}
-    </Text>
-  );
 
   return (
     <View style={isChecked && styles.checked}>
       <View style={styles.row}>
         <StudentRow
           student={student}
-          subtitle={totals}
+          subtitle={<Totals hours={summary.hours} unexcusedHours={summary.unexcusedHours} />}
           leading={leading}
           style={styles.student}
           {...(isSelectable && checkboxProps)}

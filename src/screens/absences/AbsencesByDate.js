@@ -6,6 +6,7 @@ import { useTranslation } from "../../i18n";
 import { SectionedList } from "../courses/SectionedList";
 import { AbsenceRow } from "./AbsenceRow";
 
+/** Without onSelectStudents, the students are beside this list and its empty state has no button. */
 export function AbsencesByDate({ course, students, onSelectStudents }) {
   const { t, formatDate } = useTranslation();
   const studentsById = indexById(students);
@@ -18,7 +19,7 @@ export function AbsencesByDate({ course, students, onSelectStudents }) {
           icon="calendar-outline"
           title={t("absences.empty.title")}
           message={t("absences.empty.message")}
-          actionLabel={t("absences.empty.action")}
+          actionLabel={onSelectStudents && t("absences.empty.action")}
           onAction={onSelectStudents}
         />
       </ScrollContent>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { Banner, Button } from "../../components";
+import { Banner, Button, Text } from "../../components";
 import { useAbsenceSummaries } from "../../hooks/useAbsenceSummaries";
 import { useTranslation } from "../../i18n";
 import { createThemedStyles, MAX_FORM_WIDTH, spacing } from "../../theme";
@@ -11,7 +11,27 @@ import { SegmentToolbar } from "../courses/SegmentToolbar";
 import { AbsenceTotalRow } from "./AbsenceTotalRow";
 import { useAbsentSelection } from "./useAbsentSelection";
 
-export function AbsencesByStudent({ course, students }) {
+function Guidance({ isDetailed }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (isDetailed) {
+    return (
+      <SegmentToolbar>
+        <Banner icon="calendar-outline" message={`${t("absences.empty.title")}. ${t("absences.empty.message")}`} />
+      </SegmentToolbar>
+    );
+  }
+  return (
+    <View style={styles.hint}>
+      <Text variant="label" color="textSubtle">
+        {t("absences.selectHint")}
+      </Text>
+    </View>
+  );
+}
+
+/** isPane is true beside AbsencesByDate, which then shows the empty state. */
+export function AbsencesByStudent({ course, students, isPane = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const summaries = useAbsenceSummaries(course.id);
@@ -19,17 +39,11 @@ export function AbsencesByStudent({ course, students }) {
   const { absentIds, toggleStudent, clearSelection, openAbsenceForm } = useAbsentSelection(course.id);
   const hasAbsences = Object.values(summaries).some((summary) => summary.hours > 0);
 
-  const guidance = (
-    <SegmentToolbar>
-      <Banner icon="calendar-outline" message={`${t("absences.empty.title")}. ${t("absences.empty.message")}`} />
-    </SegmentToolbar>
-  );
-
   return (
     <>
       <SegmentList
         items={students}
-        ListHeaderComponent={hasAbsences || course.isFlagged ? null : guidance}
+        ListHeaderComponent={course.isFlagged ? null : <Guidance isDetailed={!hasAbsences && !isPane} />}
         renderRow={(student) => (
           <AbsenceTotalRow
             course={course}
@@ -58,6 +72,14 @@ export function AbsencesByStudent({ course, students }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  hint: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,18 +1,51 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { SegmentedControl } from "../../components";
+import { SegmentedControl, Text } from "../../components";
 import { useTranslation } from "../../i18n";
 import { MAX_FORM_WIDTH } from "../../theme";
 import { SegmentToolbar } from "../courses/SegmentToolbar";
+import { SplitSegment, useIsSplit } from "../courses/SplitSegment";
 import { AbsencesByDate } from "./AbsencesByDate";
 import { AbsencesByStudent } from "./AbsencesByStudent";
 
 const GROUPINGS = ["student", "date"];
 
-export function AbsencesSegment({ gradebook: { course, students } }) {
+function GroupingPane({ grouping, children }) {
   const { t } = useTranslation();
+  return (
+    <>
+      <SegmentToolbar>
+        <Text role="heading" aria-level={2} variant="rowTitle">
+          {t(`absences.groupBy.${grouping}`)}
+        </Text>
+      </SegmentToolbar>
+      {children}
+    </>
+  );
+}
+
+export function AbsencesSegment({ gradebook: { course, students }, width }) {
+  const { t } = useTranslation();
+  const isSplit = useIsSplit(width);
   const [grouping, setGrouping] = useState("student");
+
+  if (isSplit) {
+    return (
+      <SplitSegment
+        left={
+          <GroupingPane grouping="student">
+            <AbsencesByStudent course={course} students={students} isPane />
+          </GroupingPane>
+        }
+        right={
+          <GroupingPane grouping="date">
+            <AbsencesByDate course={course} students={students} />
+          </GroupingPane>
+        }
+      />
+    );
+  }
 
   return (
     <>

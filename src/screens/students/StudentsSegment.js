@@ -1,22 +1,45 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { EmptyState, SearchField } from "../../components";
+import { EmptyState, ScrollContent, SearchField } from "../../components";
 import { formatFullName, matchesSearch } from "../../domain/names";
 import { useTranslation } from "../../i18n";
+import { createThemedStyles, spacing } from "../../theme";
 import { openStudent } from "../courses/navigation";
 import { SegmentList } from "../courses/SegmentList";
 import { SegmentToolbar } from "../courses/SegmentToolbar";
+import { SplitSegment, useIsSplit } from "../courses/SplitSegment";
+import { StudentDetails } from "./StudentDetails";
 import { StudentRow } from "./StudentRow";
 
-export function StudentsSegment({ gradebook: { course, students } }) {
+const LIST_PANE_WIDTH = "38%";
+
+/** shownStudentId is the student whose details stand beside the list, if any do. */
+function StudentList({ students, shownStudentId, onSelect }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [query, setQuery] = useState("");
   const hasSeveralClasses = new Set(students.map((student) => student.classLabel)).size > 1;
+  const isPane = shownStudentId !== undefined;
 
   function handleStudentPress(studentId) {
     Keyboard.dismiss();
-    openStudent(course.id, studentId);
+    onSelect(studentId);
+  }
+
+  function renderRow(student) {
+    const isShown = student.id === shownStudentId;
+    return (
+      <StudentRow
+        student={student}
+        subtitle={hasSeveralClasses && student.classLabel && t("common.className", { name: student.classLabel })}
+        titleColor={isShown ? "primary" : "text"}
+        hasChevron={!isPane || isShown}
+        aria-expanded={isPane ? isShown : undefined}
+        onPress={() => handleStudentPress(student.id)}
+        style={isShown && styles.shownRow}
+      />
+    );
   }
 
   return (
@@ -26,13 +49,7 @@ export function StudentsSegment({ gradebook: { course, students } }) {
       </SegmentToolbar>
       <SegmentList
         items={students.filter((student) => matchesSearch(formatFullName(student), query))}
-        renderRow={(student) => (
-          <StudentRow
-            student={student}
-            subtitle={hasSeveralClasses && student.classLabel && t("common.className", { name: student.classLabel })}
-            onPress={() => handleStudentPress(student.id)}
-          />
-        )}
+        renderRow={renderRow}
         ListEmptyComponent={
           <EmptyState icon="search-outline" title={t("common.noMatches")} message={t("students.noMatches")} />
         }
@@ -42,3 +59,30 @@ export function StudentsSegment({ gradebook: { course, students } }) {
     </>
   );
 }
+
+export function StudentsSegment({ gradebook, width }) {
+  const styles = useStyles();
+  const { course, students } = gradebook;
+  const isSplit = useIsSplit(width);
+  const [selectedId, setSelectedId] = useState(null);
+  if (!isSplit) return <StudentList students={students} onSelect={(studentId) => openStudent(course.id, studentId)} />;
+
+  const student = students.find(({ id }) => id === selectedId) ?? students[0];
+  return (
+    <SplitSegment
+      leftWidth={LIST_PANE_WIDTH}
+      left={<StudentList students={students} shownStudentId={student.id} onSelect={setSelectedId} />}
+      right={
+        <ScrollContent key={student.id} style={styles.details} contentStyle={styles.detailsContent}>
+          <StudentDetails gradebook={gradebook} student={student} />
+        </ScrollContent>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  shownRow: { backgroundColor: colors.primaryTint },
+  details: { backgroundColor: colors.page },
+  detailsContent: { paddingTop: spacing.xl },
+}));

@@ -31,7 +31,7 @@ export function WarningForm({ openedGradebook, student, warning }) {
       <RowGroup>
         <StudentRow
           student={student}
-          subtitle={describeResults(summarizeStudent(gradebook, student.id), translation)}
+          subtitle={describeResults(summarizeStudent(gradebook, student.id), gradebook.course.gradeScale, translation)}
         />
       </RowGroup>
       <SelectField

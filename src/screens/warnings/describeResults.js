@@ -1,10 +1,12 @@
-import { formatAverage, formatGrade } from "../../domain/grades";
+import { formatAverage, formatGrade, isSpecialCode } from "../../domain/grades";
 
-/** The results that justify a warning: "Average 4.68 · Report grade 5". */
-export function describeResults({ average, reportGrade }, { t, locale }) {
+/** The results that justify a warning: "Average 4.68 · Report grade 5". Points have a unit, since 2 points are failing. */
+export function describeResults({ average, reportGrade }, gradeScale, { t, locale }) {
+  const appendUnit = (value) => t(`warnings.result.${gradeScale}`, { value });
+  const formatReportGrade = (value) => (isSpecialCode(value, gradeScale) ? value : appendUnit(formatGrade(value)));
   const facts = [
-    average === null ? t("grades.noAverage") : `${t("grades.average")} ${formatAverage(average, locale)}`,
-    reportGrade !== null && `${t("grades.report.title")} ${formatGrade(reportGrade)}`,
+    average === null ? t("grades.noAverage") : `${t("grades.average")} ${appendUnit(formatAverage(average, locale))}`,
+    reportGrade !== null && `${t("grades.report.title")} ${formatReportGrade(reportGrade)}`,
   ];
   return facts.filter(Boolean).join(" · ");
 }

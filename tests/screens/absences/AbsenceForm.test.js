@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { openRoute } from "../../support/renderApp";
 import { runSync } from "../../support/runSync";
-import { pressButton } from "../../support/screenActions";
+import { pressButton, pressControl } from "../../support/screenActions";
 import { listServerPayloads, renderSegment } from "../courses/courseSteps";
 
 const RealDate = Date;
@@ -11,8 +11,8 @@ const ABSENCE = { studentId: "mia", date: "2026-11-06", hours: 2, note: "Oversle
 
 const renderNewAbsence = (options) => renderSegment("absences", { route: NEW_ABSENCE_ROUTE, ...options });
 
-async function renderExistingAbsence() {
-  const app = await renderSegment("absences", { course: { absences: [ABSENCE] } });
+async function renderExistingAbsence(absence = ABSENCE) {
+  const app = await renderSegment("absences", { course: { absences: [absence] } });
   await pressButton("Entries of Mia Keller");
   await pressButton(/Overslept/);
   return app;
@@ -39,16 +39,35 @@ test("an entry made at 00:30 local time has today's date", async () => {
 });
 
 test.each([
-  ["Hours", "Enter a whole number of hours from 1 to 12.", "13"],
+  ["Number of hours", "Enter a whole number of hours from 1 to 12.", "13"],
   ["Note", "Shorten the note to 200 characters.", "a".repeat(201)],
 ])("invalid input in %s is kept and explained: %s", async (label, expectedError, text) => {
   await renderNewAbsence();
+  await pressControl("radio", "Other");
 
   fireEvent.changeText(screen.getByLabelText(label), text);
   await pressButton("Save");
 
   expect(screen.getByRole("alert")).toHaveTextContent(expectedError);
   expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+});
+
+test("an entry with an uncommon number of hours opens with the input", async () => {
+  await renderExistingAbsence({ ...ABSENCE, hours: 3 });
+
+  expect(screen.getByRole("radio", { name: "Other" })).toBeChecked();
+  expect(screen.getByLabelText("Number of hours")).toHaveDisplayValue("3");
+});
+
+test("a common number of hours replaces invalid input", async () => {
+  await renderNewAbsence();
+  await pressControl("radio", "Other");
+  fireEvent.changeText(screen.getByLabelText("Number of hours"), "13");
+
+  await pressControl("radio", "4");
+  await pressButton("Save");
+
+  expect(await screen.findByText("Absence recorded")).toBeOnTheScreen();
 });
 
 test("the form lists the entries of the chosen date, a colleague's without its note", async () => {
@@ -91,7 +110,7 @@ test("excusing an entry updates it on the server", async () => {
 
   fireEvent(screen.getByLabelText("Excused"), "valueChange", true);
   await pressButton("Save");
-  await screen.findByText("2 h absent · 0 h unexcused");
+  await screen.findByText("2 h absent · all excused");
   await runSync(server);
 
   expect(listServerPayloads(server, "absence")).toEqual([{ ...ABSENCE, courseId: "maths-9b", excused: true }]);

@@ -4,6 +4,7 @@ import { getTodayDate } from "../../../src/domain/dates";
 import { mockAndroidBackButton } from "../../support/mockAndroidBackButton";
 import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
+import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import { CLASS_COURSE, listServerPayloads, renderSegment } from "../courses/courseSteps";
 
 const ABSENCES = [
@@ -40,7 +41,7 @@ test("a student's totals include the hours entered in the school system", async 
 test("several students are recorded in one step, also in a locked term", async () => {
   const { server } = await selectLenaAndMia({ school: { terms: [{ id: "current-term", gradeEntryOpen: false }] } });
 
-  await pressControl("radio", "2 h");
+  await pressControl("radio", "2");
   await pressButton("Save");
   await screen.findByText("2 absences recorded");
   await runSync(server);
@@ -66,7 +67,7 @@ test("Undo removes all entries of a roll call", async () => {
 
   await pressButton("Undo");
 
-  expect(screen.getAllByText("0 h absent")).toHaveLength(3);
+  expect(screen.getAllByText("No absences")).toHaveLength(3);
 });
 
 test("leaving the form without saving keeps the selection", async () => {
@@ -96,10 +97,19 @@ test("the class teacher edits an entry from a colleague's course", async () => {
 
   await pressControl("radio", "By date");
   await pressButton(/Unexcused · Maths 9b/);
-  await pressControl("radio", "6 h");
+  await pressControl("radio", "6");
   await pressButton("Save");
   await screen.findByText("Absence saved");
   await runSync(server);
 
   expect(listServerPayloads(server, "absence")).toMatchObject([{ courseId: "maths-9b", studentId: "mia", hours: 6 }]);
+});
+
+test("a tablet shows the totals beside the entries by date", async () => {
+  setWindowSize(TABLET_SIZE);
+
+  await renderSegment("absences", { course: { absences: ABSENCES } });
+
+  expect(screen.getByText("6 h absent · 2 h unexcused")).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: /7 Jan/ })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { pressButton, pressControl } from "../../support/screenActions";
+import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import { buildColumns, renderSegment } from "../courses/courseSteps";
 
 const MIA = {
@@ -103,4 +104,22 @@ test("a student who has no photo is not marked as not shared", async () => {
 
   expect(screen.getByRole("heading", { name: "Mia Keller" })).toBeOnTheScreen();
   expect(screen.queryByText(/Not shared by school/)).toBeNull();
+});
+
+test("a tablet shows the tapped student's details beside the list", async () => {
+  setWindowSize(TABLET_SIZE);
+
+  await renderMia();
+
+  expect(screen.getByRole("button", { name: /^Mia Keller/ })).toBeExpanded();
+  expect(screen.getByText("Sabine Keller")).toBeOnTheScreen();
+});
+
+test("a tablet with text at 200% opens the details as a screen", async () => {
+  setWindowSize({ ...TABLET_SIZE, fontScale: 2 });
+
+  await renderMia();
+
+  expect(screen.getByText("Sabine Keller")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Search students")).toBeNull();
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { getTodayDate } from "../../../src/domain/dates";
 import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
+import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import { buildColumns, CLASS_COURSE, getButton, listServerPayloads, renderSegment } from "../courses/courseSteps";
 
 const COURSE = { columns: buildColumns({ lena: "2", emre: "4-", mia: "5" }) };
@@ -121,4 +122,21 @@ test("a locked term shows a banner and offers no new warning", async () => {
 
   expect(screen.getByText(/^Grade entry is locked for this term/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^New warning/ })).toBeNull();
+});
+
+test("results on the points scale name their unit", async () => {
+  const course = { gradeScale: "points0to15", columns: buildColumns({ mia: "2" }), reportGrades: { mia: "3" } };
+
+  await renderSegment("warnings", { course });
+
+  expect(screen.getByText("Average 2.00 pts · Report grade 3 pts")).toBeOnTheScreen();
+});
+
+test("a tablet shows the empty state of the notices beside the students", async () => {
+  setWindowSize(TABLET_SIZE);
+
+  await renderSegment("warnings", { course: COURSE });
+
+  expect(screen.getByRole("heading", { name: "No warnings" })).toBeOnTheScreen();
+  expect(getButton(/^New warning for Mia Keller/)).toBeOnTheScreen();
 });

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+
+import { SectionTitle, StatTile, StatTileRow } from "../../components";
+import { formatAverage } from "../../domain/grades";
+import { summarizeStudent } from "../../domain/gradeSummary";
+import { useAbsenceSummaries } from "../../hooks/useAbsenceSummaries";
+import { useTranslation } from "../../i18n";
+import { spacing } from "../../theme";
+import { StudentAbsences } from "../absences/StudentAbsences";
+import { StudentWarnings } from "../warnings/StudentWarnings";
+import { StudentContacts } from "./StudentContacts";
+import { StudentGrades } from "./StudentGrades";
+import { StudentProfile } from "./StudentProfile";
+
+/** Everything about a student in one course, as the content of a scroll view. */
+export function StudentDetails({ gradebook, student, hasTwoColumns = false }) {
+  const { t, locale } = useTranslation();
+  const { course } = gradebook;
+  const absenceSummary = useAbsenceSummaries(course.id)[student.id];
+  const hasSubject = course.subject !== null;
+  const { average, isFailing } = summarizeStudent(gradebook, student.id);
+  const sectionStyle = [styles.section, hasTwoColumns && styles.column];
+
+  return (
+    <View style={hasTwoColumns ? styles.columns : styles.section}>
+      <View style={sectionStyle}>
+        <StudentProfile student={student} />
+        <StatTileRow>
+          {hasSubject && (
+            <StatTile
+              label={t("grades.average")}
+              value={formatAverage(average, locale) || "–"}
+              valueColor={isFailing ? "failing" : "text"}
+            />
+          )}
+          <StatTile label={t("absences.absent")} value={t("absences.hours", { hours: absenceSummary.hours })} />
+          <StatTile
+            label={t("absences.unexcusedShort")}
+            value={t("absences.hours", { hours: absenceSummary.unexcusedHours })}
+          />
+        </StatTileRow>
+        {hasSubject && <StudentGrades gradebook={gradebook} studentId={student.id} />}
+      </View>
+      <View style={sectionStyle}>
+        {!student.isFlagged && !course.isFlagged && <StudentContacts student={student} />}
+        <SectionTitle>{t("courses.segments.absences")}</SectionTitle>
+        <StudentAbsences course={course} student={student} summary={absenceSummary} />
+        {hasSubject && <StudentWarnings course={course} student={student} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  columns: { flexDirection: "row", gap: spacing.xl },
+  column: { flex: 1 },
+});
