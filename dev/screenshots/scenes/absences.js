@@ -1,27 +1,48 @@
 import { scene } from "../scene";
+import { failNextEdits } from "../sceneSetups";
 
 scene("absences", async ({ app, page }) => {
-  const recordButton = page.getByRole("button", { name: app.t("absences.record", { count: 2 }) });
-  const saveButton = page.getByRole("button", { name: app.t("common.save") });
   await app.openApp({ route: "/courses/maths-9b?segment=absences" });
   await page.getByRole("checkbox", { name: "Lena Albrecht" }).click();
   await page.getByRole("checkbox", { name: "Tim Berger" }).click();
   await app.captureScreen("roll-call");
-  await recordButton.click();
+  await page.getByRole("button", { name: app.t("absences.record", { count: 2 }) }).click();
   await app.captureScreen("form");
-  await saveButton.click();
+  await page.getByRole("button", { name: app.t("common.save") }).click();
   await page.getByRole("button", { name: app.t("absences.entriesOf", { name: "Tim Berger" }) }).click();
   await app.captureScreen("entries");
-  await app.openRoute("/courses/maths-9b/absence?studentIds=tim");
-  await page.getByRole("textbox", { name: app.t("absences.fields.hours") }).fill("13");
+  await page
+    .getByRole("button", { name: app.t("courses.status.pending") })
+    .first()
+    .click();
+  await app.captureScreen("form-edit");
+});
+
+scene("absence errors and long names", async ({ app, page }) => {
+  const saveButton = page.getByRole("button", { name: app.t("common.save") });
+  await app.openApp({ route: "/courses/maths-q1?segment=absences" });
+  await app.captureScreen("long-names");
+  await app.openRoute("/courses/maths-q1/absence?studentIds=oluwaseun,maximiliane");
+  await page.getByRole("radio", { name: app.t("absences.fields.otherHours") }).click();
+  await page.getByRole("textbox", { name: app.t("absences.fields.hourCount") }).fill("13");
   await saveButton.click();
   await app.captureScreen("form-invalid");
+  await page.getByRole("radio", { name: "2" }).click();
+  await app.evaluateInPreview(failNextEdits);
+  await saveButton.click();
+  await app.captureScreen("save-failed");
 });
 
 scene("absences by date", async ({ app, page }) => {
+  const byDateOption = page.getByRole("radio", { name: app.t("absences.groupBy.date") });
+  // A tablet shows both groupings side by side.
+  const groupByDate = async () => (await byDateOption.isVisible()) && byDateOption.click();
   await app.openApp({ route: "/courses/class-7a?segment=absences" });
-  await page.getByRole("radio", { name: app.t("absences.groupBy.date") }).click();
+  await page.getByRole("checkbox").first().waitFor();
+  await groupByDate();
   await app.captureScreen("class-teacher");
   await app.openRoute("/courses/computing-7a?segment=absences");
   await app.captureScreen("empty");
+  await groupByDate();
+  await app.captureScreen("empty-by-date");
 });

@@ -1,14 +1,27 @@
 import { DEMO_PLAN_IDS } from "../../fake-server/demo/buildDemoSchool";
+import { createRoom, fillSeats } from "../../../src/domain/seating";
 import { dragElement } from "../../playwright/dragElement";
 import { scene } from "../scene";
+import { failNextEdits, unassignCourse } from "../sceneSetups";
 
 function clickControl({ page, t }, role, textKey, values) {
   return page.getByRole(role, { name: t(textKey, values) }).click();
 }
 
+const LONG_PLAN = {
+  ...fillSeats(createRoom(3, 4), ["oluwaseun"]),
+  id: "00000000-0000-4000-8000-0000000000aa",
+  courseId: "project-q1",
+  name: "Science laboratory 3 in the new building, set up for group experiments",
+  sharedFrom: null,
+};
+
 scene("plan list", async ({ app, page }) => {
   await app.openApp({ route: "/seating" });
   await app.captureScreen("list");
+  await clickControl(app, "button", "seating.incoming.decline");
+  await app.captureScreen("decline");
+  await clickControl(app, "button", "common.cancel");
   await clickControl(app, "button", "seating.incoming.accept");
   await app.captureScreen("incoming-share");
   await clickControl(app, "button", "seating.incoming.acceptConfirm");
@@ -66,4 +79,28 @@ scene("largest room", async ({ app, page }) => {
   await app.captureScreen("share");
   await clickControl(app, "button", "seating.share.colleague");
   await app.captureScreen("share-picker");
+  await app.setOffline(true);
+  await page.getByRole("radio", { name: "Hohenberg" }).click();
+  await clickControl(app, "button", "seating.share.submit");
+  await app.openRoute(`/shares/new?planId=${DEMO_PLAN_IDS.examHall}`);
+  await app.captureScreen("share-offline");
+});
+
+scene("long names", async ({ app, page }) => {
+  await app.openApp({ route: "/seating", prepare: ({ actions }, plan) => actions.savePlan(plan), argument: LONG_PLAN });
+  const card = page.getByRole("button", { name: new RegExp(`^${LONG_PLAN.name}`) });
+  await card.scrollIntoViewIfNeeded();
+  await app.captureScreen("long-names-list");
+  await card.click();
+  await app.captureScreen("long-names");
+  await page.getByRole("checkbox", { name: "Oluwaseun" }).click();
+  await app.captureScreen("long-names-selection");
+  await app.evaluateInPreview(failNextEdits);
+  await clickControl(app, "button", "seating.students.unseat");
+  await app.captureScreen("save-failed");
+});
+
+scene("plan of a flagged course", async ({ app }) => {
+  await app.openApp({ route: `/plans/${DEMO_PLAN_IDS.classroom}`, prepare: unassignCourse });
+  await app.captureScreen("read-only");
 });

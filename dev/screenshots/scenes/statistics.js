@@ -12,12 +12,14 @@ scene("charts", async ({ app, page }) => {
   await chooseCourse(app, "Interdisciplinary");
   await app.captureScreen("single-column");
   await chooseCourse(app, "Physics 10a");
+  await page.getByRole("figure").last().scrollIntoViewIfNeeded();
   await app.captureScreen("many-columns");
   await chooseCourse(app, "Maths Q1");
   await app.captureScreen("points");
   await chooseCourse(app, "Maths 9b");
   await app.captureScreen("grades");
   await page.getByRole("radio", { name: app.t("statistics.trend.terms") }).click();
+  await page.getByRole("figure").last().scrollIntoViewIfNeeded();
   await app.captureScreen("terms");
   await page.getByRole("button", { name: app.t("statistics.distribution.showStudents") }).click();
   await app.captureScreen("names");

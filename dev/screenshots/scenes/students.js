@@ -5,6 +5,12 @@ async function hideStudentDetails({ server, runSync }) {
   await runSync();
 }
 
+async function removeStudentWithPendingGrade({ actions, server, runSync }) {
+  await actions.setPartialGrade({ columnId: "maths-9b-2", studentId: "lena", value: "1+" });
+  server.setEnrollment({ courseId: "maths-9b", studentId: "lena", isEnrolled: false });
+  await runSync();
+}
+
 scene("students", async ({ app, page }) => {
   await app.openApp({ route: "/courses/maths-q1?segment=students" });
   await app.captureScreen("list");
@@ -20,4 +26,11 @@ scene("students", async ({ app, page }) => {
 scene("student details not shared", async ({ app }) => {
   await app.openApp({ route: "/courses/maths-q1/students/oluwaseun", prepare: hideStudentDetails });
   await app.captureScreen("not-shared");
+});
+
+scene("a student who left the course", async ({ app }) => {
+  await app.openApp({ route: "/courses/maths-9b?segment=students", prepare: removeStudentWithPendingGrade });
+  await app.captureScreen("left-course-list");
+  await app.openRoute("/courses/maths-9b/students/lena");
+  await app.captureScreen("left-course");
 });

@@ -9,6 +9,8 @@ scene("warnings", async ({ app, page }) => {
   await app.captureScreen("second-notice");
   await page.getByRole("button", { name: app.t("warnings.second.confirm") }).click();
   await app.captureScreen("list");
+  await page.getByRole("button", { name: app.t("courses.status.pending") }).click();
+  await app.captureScreen("form-edit");
 });
 
 scene("no warnings", async ({ app }) => {
@@ -16,4 +18,13 @@ scene("no warnings", async ({ app }) => {
   await app.captureScreen("empty");
   await app.openRoute("/courses/maths-9b-previous?segment=warnings");
   await app.captureScreen("locked");
+});
+
+scene("an invalid warning for a long name", async ({ app, page }) => {
+  await app.openApp({ route: "/courses/project-q1/warning?studentId=maximiliane" });
+  await app.captureScreen("form-long-names");
+  await page.getByRole("textbox", { name: app.t("warnings.fields.reason") }).fill("Homework is missing. ".repeat(25));
+  await page.getByRole("button", { name: app.t("common.save") }).click();
+  await page.getByRole("alert").scrollIntoViewIfNeeded();
+  await app.captureScreen("form-invalid");
 });
