@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { splitColumnTitle } from "../../../src/screens/grades/grid/columnTitles";
+import { isLongTitle, splitColumnTitle } from "../../../src/screens/grades/grid/columnTitles";
 import { calculateGridMetrics } from "../../../src/screens/grades/grid/gridMetrics";
 import { calculateRenderRange } from "../../../src/screens/grades/grid/useGridAxis";
 import { calculateRevealOffset } from "../../../src/screens/grades/useScrollIntoView";
@@ -64,4 +64,13 @@ test.each([
   ["Presentation of the research portfolio", { lines: ["Presentation of the", "research portfolio"] }],
 ])("the column title %j is split into %j", (title, expectedParts) => {
   expect(splitColumnTitle(title)).toEqual(expectedParts);
+});
+
+test.each([
+  ["Klausur 1", 3],
+  ["Klassenarbeit 1", 2],
+])("with titles like %j, a phone shows %i columns", (title, expectedCount) => {
+  const metrics = calculateGridMetrics({ width: 390, columnCount: 6, hasLongTitles: isLongTitle(title), scale: 1 });
+
+  expect(metrics.visibleColumnCount).toBe(expectedCount);
 });

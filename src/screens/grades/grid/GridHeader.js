@@ -94,7 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   name: { justifyContent: "center", paddingLeft: spacing.lg },
   viewport: { flex: 1, overflow: "hidden" },
   columns: { flex: 1 },
-  column: { alignItems: "center", justifyContent: "center", paddingHorizontal: 3 },
+  column: { alignItems: "center", justifyContent: "flex-end", paddingHorizontal: 3, paddingBottom: spacing.sm },
   line: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 3 },
   title: { flexShrink: 1 },
   number: { flexShrink: 0 },

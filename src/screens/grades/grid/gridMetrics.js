@@ -1,10 +1,10 @@
 const ROW_HEIGHT = 48;
 const AVERAGE_WIDTH = 82;
 const NAME_WIDTH = { min: 112, max: 240, withAvatar: 160 };
-const COLUMN_WIDTH = { min: 54, preferred: 68, preferredForLongTitles: 104, max: 140 };
+const COLUMN_WIDTH = { min: 54, preferred: 68, preferredForLongTitles: 100, max: 140 };
 const NAME_WIDTH_RATIO = 0.28;
 // Long titles widen the columns only while this many stay visible.
-const MIN_WIDENED_COLUMN_COUNT = 4;
+const MIN_WIDENED_COLUMN_COUNT = 2;
 
 /**
  * The sizes of the grid's parts in points. `scale` is the factor of the system's text size. Only whole columns are
