@@ -42,7 +42,10 @@ export function PartialGradesSegment({ gradebook, width }) {
       renderTable={(tableWidth) => (
         <>
           <GradeGrid gradebook={gradebook} width={tableWidth} selection={entry.selection} onSelect={entry.selectCell} />
-          <StatusLegend records={[...columns, ...Object.values(partialGrades).flatMap(Object.values)]} entry={entry} />
+          <StatusLegend
+            listRecords={() => [...columns, ...Object.values(partialGrades).flatMap(Object.values)]}
+            entry={entry}
+          />
         </>
       )}
     />

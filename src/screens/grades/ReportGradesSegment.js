@@ -65,7 +65,7 @@ export function ReportGradesSegment({ gradebook, width, initialFilter }) {
           isReadOnly={isReadOnly}
           onSelect={entry.selectCell}
         />
-        <StatusLegend records={Object.values(reportGrades)} entry={entry} />
+        <StatusLegend listRecords={() => Object.values(reportGrades)} entry={entry} />
       </>
     );
   }

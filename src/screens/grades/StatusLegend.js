@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { createThemedStyles, spacing } from "../../theme";
 import { StatusBadge } from "../courses/StatusBadge";
 
-/** Explains the status icons among `records`, the table's cells and columns, or during entry the selected cell's. */
-export function StatusLegend({ records, entry }) {
+/** Explains the status icons among listRecords(), the table's cells and columns, or during entry the selected cell's. */
+export function StatusLegend({ listRecords, entry }) {
   const styles = useStyles();
-  const describedRecords = entry.selection ? [entry.getCell(entry.selection) ?? entry.column] : records;
+  const describedRecords = entry.selection ? [entry.getCell(entry.selection) ?? entry.column] : listRecords();
   const statuses = [
     describedRecords.some((record) => record.hasConflict) && "conflict",
     describedRecords.some((record) => !record.isTransferable) && "notTransferable",

@@ -41,7 +41,8 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
     itemSize: rowHeight,
     lookaheadSize: rowHeight,
     visibleCount: Math.ceil((height - HEADERS_HEIGHT) / rowHeight),
-    overscanCount: OVERSCAN_ROW_COUNT,
+    // Entry moves through all rows. They are rendered when it starts, so that no key press has to mount one.
+    overscanCount: selection ? students.length : OVERSCAN_ROW_COUNT,
     scrollToOffset: (y) => rowScrollRef.current?.scrollTo({ y, animated: false }),
   });
 
