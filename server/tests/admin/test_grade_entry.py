@@ -31,6 +31,23 @@ def test_teacher_is_listed_with_only_the_courses_that_lack_grades(
     ]
 
 
+@pytest.mark.usefixtures("colleague")
+def test_teacher_without_gaps_is_listed_among_all_who_teach(session, admin_client, course, student):
+    builders.create_report_grade(session, course, student, "2")
+
+    assert get_rows(admin_client.open_page("/grade-entry")) == []
+    assert get_rows(admin_client.open_page("/grade-entry", state="all")) == [
+        ["Anna Berg BER", "–", "1 / 1", "0", "Never"]
+    ]
+
+
+def test_reminder_counts_only_teachers_with_an_address(session, admin_client, term, teacher, colleague, student):
+    builders.create_course(session, term, [teacher, colleague], [student])
+    builders.update_row(session, teacher, email="berg@school.example")
+
+    assert get_text(admin_client.open_page("/grade-entry"), "#reminder") == "Remind 1 teacher"
+
+
 def test_co_taught_course_counts_once_for_the_term(session, admin_client, term, teacher, colleague, student):
     builders.create_course(session, term, [teacher, colleague], [student])
 
@@ -54,8 +71,9 @@ def test_student_who_left_the_course_is_not_missing(session, admin_client, cours
 
 @pytest.mark.usefixtures("course")
 def test_reminder_goes_only_to_teachers_with_missing_grades(
-    session, settings, admin_client, job_queue, teacher, colleague
+    session, settings, admin_client, job_queue, term, teacher, colleague, student
 ):
+    builders.create_report_grade(session, builders.create_course(session, term, [colleague], [student]), student, "2")
     builders.update_row(session, teacher, email="berg@school.example")
     builders.update_row(session, colleague, email="vogel@school.example")
 

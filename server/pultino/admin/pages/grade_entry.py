@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Literal
 
 from fastapi import APIRouter, Query, Response
 
@@ -7,7 +7,7 @@ from pultino.admin.forms import SwitchValue
 from pultino.admin.labels import get_half_label
 from pultino.admin.listing import TermFilters, slice_page
 from pultino.admin.mailing import filter_mail_recipients
-from pultino.admin.queries.report_grades import list_course_progress, list_incomplete_progress
+from pultino.admin.queries.report_grades import list_course_progress, list_teacher_progress
 from pultino.admin.queries.terms import list_terms, resolve_term_id
 from pultino.jobs.mail import queue_reminder_mail
 from pultino.roster.models import Term
@@ -16,17 +16,23 @@ from pultino.schemas import Identifier
 router = APIRouter(prefix="/grade-entry")
 
 
+class GradeEntryFilters(TermFilters):
+    state: Literal["", "all"] = ""
+
+
 @router.get("")
-def show_grade_entry(context: AdminContext, filters: Annotated[TermFilters, Query()]) -> Response:
+def show_grade_entry(context: AdminContext, filters: Annotated[GradeEntryFilters, Query()]) -> Response:
     filters.term = resolve_term_id(context.session, filters.term)
     terms = [term for term in list_terms(context.session) if term.is_offered or term.id == filters.term]
     courses_by_term_id = {term.id: list_course_progress(context.session, term.id) for term in terms}
-    teachers = list_incomplete_progress(context.session, courses_by_term_id.get(filters.term, []), filters.search)
+    teachers = list_teacher_progress(context.session, courses_by_term_id.get(filters.term, []), filters.search)
+    incomplete_teachers = [progress for progress in teachers if progress.missing_count]
     return context.render_page(
         "grade_entry",
         terms=terms,
         courses_by_term_id=courses_by_term_id,
-        page=slice_page(teachers, filters.page),
+        page=slice_page(teachers if filters.state else incomplete_teachers, filters.page),
+        recipient_count=sum(bool(progress.teacher.email) for progress in incomplete_teachers),
         filters=filters,
         is_mail_configured=context.settings.is_mail_configured,
     )
@@ -49,7 +55,8 @@ def send_reminders(context: AdminContext, filters: Annotated[TermFilters, Query(
     courses = list_course_progress(context.session, resolve_term_id(context.session, filters.term))
     counts_by_teacher = {
         progress.teacher: progress.missing_count_by_course_name
-        for progress in list_incomplete_progress(context.session, courses, filters.search)
+        for progress in list_teacher_progress(context.session, courses, filters.search)
+        if progress.missing_count
     }
     recipients = filter_mail_recipients(context.settings, counts_by_teacher)
     for teacher in recipients:

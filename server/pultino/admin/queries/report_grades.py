@@ -49,8 +49,8 @@ def list_course_progress(session: Session, term_id: str) -> list[CourseProgress]
     return [CourseProgress(*row) for row in rows]
 
 
-def list_incomplete_progress(session: Session, courses: Sequence[CourseProgress], search: str) -> list[TeacherProgress]:
-    """Return the teachers who lack report grades in courses, those with most missing first."""
+def list_teacher_progress(session: Session, courses: Sequence[CourseProgress], search: str) -> list[TeacherProgress]:
+    """Return the teachers of courses, those with most missing report grades first."""
     last_sync_at = select(func.max(Device.last_sync_at)).where(Device.teacher_id == Teacher.id).scalar_subquery()
     teacher_rows = session.execute(select_active_teachers(search).add_columns(last_sync_at))
     progress_by_teacher_id = {row.Teacher.id: TeacherProgress(*row) for row in teacher_rows}
@@ -64,5 +64,5 @@ def list_incomplete_progress(session: Session, courses: Sequence[CourseProgress]
             progress.expected_count += course.expected_count
             if course.missing_count:
                 progress.missing_count_by_course_name[course.name] += course.missing_count
-    incomplete_progress = (progress for progress in progress_by_teacher_id.values() if progress.missing_count)
-    return sorted(incomplete_progress, key=lambda progress: progress.missing_count, reverse=True)
+    teachers = (progress for progress in progress_by_teacher_id.values() if progress.expected_count)
+    return sorted(teachers, key=lambda progress: progress.missing_count, reverse=True)

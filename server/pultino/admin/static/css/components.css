@@ -153,6 +153,10 @@
   font-weight: 500;
 }
 
+#results > .banner {
+  border-radius: 0;
+}
+
 .banner a {
   color: inherit;
   text-decoration: underline;

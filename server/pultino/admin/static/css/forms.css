@@ -268,6 +268,11 @@ textarea.input {
   background: var(--brand);
 }
 
+/* Unlike the hint of a field, it stays beside an error. */
+.certificate-hint {
+  margin-top: -11px;
+}
+
 .certificate-fields {
   gap: 10px;
 }
