@@ -79,8 +79,8 @@ def update_merged_epoch(session: Session) -> bool:
 def group_fields_by_student_id(snapshot: Snapshot) -> dict[str, dict[str, AbsenceFields]]:
     fields = {student.id: {snapshot.term.id: student.term_absences} for student in snapshot.students}
     for course in snapshot.courses:
-        for student_id, results in course.results_by_student_id.items():
-            fields[student_id][course.id] = results.absences
+        for student_id, absences in course.build_absences().items():
+            fields[student_id][course.id] = absences
     return fields
 
 

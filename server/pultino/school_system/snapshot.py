@@ -1,6 +1,7 @@
 """The school system's current term, in our vocabulary."""
 
-from dataclasses import dataclass
+from collections.abc import Callable
+from dataclasses import dataclass, field
 from datetime import date
 from typing import Generic, Literal, NamedTuple, TypeVar
 
@@ -69,12 +70,14 @@ class StudentResults:
     report_grade: GradeField
     warning: Field[bool]
     warning_issued_on: date | None
-    absences: AbsenceFields
 
 
 @dataclass(frozen=True, slots=True)
 class SnapshotCourse:
-    """A class teacher's course has no subject, no columns and no results."""
+    """A class teacher's course has no subject, no columns and no results.
+
+    The two functions return fields by student ID. They build them anew, since a whole school's would need much memory.
+    """
 
     id: str
     name: str
@@ -85,7 +88,8 @@ class SnapshotCourse:
     teacher_ids: list[str]
     student_ids: list[str]
     columns: list[SnapshotColumn]
-    results_by_student_id: dict[str, StudentResults]
+    build_results: Callable[[], dict[str, StudentResults]] = field(default=dict, compare=False)
+    build_absences: Callable[[], dict[str, AbsenceFields]] = field(default=dict, compare=False)
 
 
 @dataclass(frozen=True, slots=True)

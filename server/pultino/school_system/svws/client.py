@@ -42,17 +42,22 @@ class SvwsClient:
         self, path: str, response_type: type[ResponseT], body: object = None, error_codes: ErrorCodes | None = None
     ) -> ResponseT:
         content = self.send_request(path, body, error_codes)
-        try:
+        with convert_validation_error(path):
             return TypeAdapter(response_type).validate_json(content)
-        except ValidationError as error:
-            first_error = error.errors(include_input=False)[0]
-            message = f"the response of {path} has the error {first_error['type']} at {first_error['loc']}"
-            # The ValidationError quotes student data, so it must not become the cause.
-            raise SchoolSystemError("unexpected_response", message) from None
 
     def send_request(
         self, path: str, body: object = None, error_codes: ErrorCodes | None = None, expected_status: int = 200
     ) -> bytes:
+        # Pydantic would copy a bytearray, which doubles the peak memory. getvalue makes no copy.
+        content = BytesIO()
+        with self.open_response(path, body, error_codes, expected_status) as response:
+            content.writelines(iterate_limited_chunks(response, MAX_RESPONSE_BYTES))
+        return content.getvalue()
+
+    @contextmanager
+    def open_response(
+        self, path: str, body: object = None, error_codes: ErrorCodes | None = None, expected_status: int = 200
+    ) -> Iterator[httpx2.Response]:
         """Send a POST when there is a body, and a GET otherwise. error_codes overrides ERROR_CODE_BY_STATUS."""
         method = "GET" if body is None else "POST"
         url = path if path.startswith("/") else self.schema_path + path
@@ -61,7 +66,7 @@ class SvwsClient:
                 if response.status_code != expected_status:
                     code = classify_status(response, {**ERROR_CODE_BY_STATUS, **(error_codes or {})})
                     raise SchoolSystemError(code, f"{method} {path} returned status {response.status_code}")
-                return read_limited_content(response)
+                yield response
         except httpx2.RequestError as error:
             raise SchoolSystemError(classify_request_error(error), f"{method} {path} failed: {error!r}") from error
 
@@ -81,14 +86,25 @@ def open_client(
         yield SvwsClient(http_client, connection_settings.schema_name)
 
 
-def read_limited_content(response: httpx2.Response) -> bytes:
-    # Pydantic would copy a bytearray, which doubles the peak memory. getvalue makes no copy.
-    content = BytesIO()
+def iterate_limited_chunks(response: httpx2.Response, max_byte_count: int) -> Iterator[bytes]:
+    byte_count = 0
     for chunk in response.iter_bytes():
-        content.write(chunk)
-        if content.tell() > MAX_RESPONSE_BYTES:
-            raise SchoolSystemError("response_too_large", f"the decoded response exceeds {MAX_RESPONSE_BYTES} bytes")
-    return content.getvalue()
+        byte_count += len(chunk)
+        if byte_count > max_byte_count:
+            raise SchoolSystemError("response_too_large", f"the decoded response exceeds {max_byte_count} bytes")
+        yield chunk
+
+
+@contextmanager
+def convert_validation_error(path: str) -> Iterator[None]:
+    try:
+        yield
+    except ValidationError as error:
+        first_error = error.errors(include_input=False)[0]
+        location = f"{first_error['loc']} of {error.title}"
+        message = f"the response of {path} has the error {first_error['type']} at {location}"
+        # The ValidationError quotes student data, so it must not become the cause.
+        raise SchoolSystemError("unexpected_response", message) from None
 
 
 def classify_status(response: httpx2.Response, error_codes: ErrorCodes) -> SchoolSystemErrorCode:

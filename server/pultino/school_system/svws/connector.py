@@ -13,11 +13,11 @@ from pultino.school_system.protocol import Account, ConnectionReport, FieldWrite
 from pultino.school_system.snapshot import Snapshot
 from pultino.school_system.svws.client import ErrorCodes, SvwsClient, open_client
 from pultino.school_system.svws.export_models import Export
+from pultino.school_system.svws.export_reader import fetch_export
 from pultino.school_system.svws.fields import build_import_body, build_import_students
 from pultino.school_system.svws.response_models import GENERAL_ACCOUNT_TYPE, TEACHER_ACCOUNT_TYPE, SvwsAccount
 from pultino.school_system.svws.snapshots import (
     complete_snapshot,
-    fetch_export,
     fetch_school_profile,
     find_exported_term,
 )
@@ -41,7 +41,7 @@ class SvwsConnector:
         with self.open_technical_client(CONNECTION_TEST_TIMEOUT_SECONDS) as client:
             version = fetch_supported_version(client)
             profile = fetch_school_profile(client)
-            export = fetch_export(client)
+            export = fetch_export(client, max_student_count=0)
             send_import(client, import_students=[])
             return ConnectionReport(
                 version=version,

@@ -3,10 +3,11 @@
 import re
 from collections import defaultdict
 from collections.abc import Collection, Iterable
+from functools import partial
 from typing import NamedTuple
 
 from pultino.roster.models import GradeScale
-from pultino.school_system.snapshot import SnapshotColumn, SnapshotCourse
+from pultino.school_system.snapshot import AbsenceFields, SnapshotColumn, SnapshotCourse, StudentResults
 from pultino.school_system.svws.course_names import (
     build_course_name,
     get_label,
@@ -21,7 +22,7 @@ from pultino.school_system.svws.export_models import (
     ExportStudent,
     ExportYearGroup,
 )
-from pultino.school_system.svws.fields import build_results
+from pultino.school_system.svws.fields import build_results, build_subject_absences
 from pultino.school_system.svws.response_models import SvwsCourse
 
 # The year groups Q1 and Q2.
@@ -83,7 +84,6 @@ class CourseBuilder:
             teacher_ids=self.list_known_teacher_ids(self.classes[class_id].teacher_ids),
             student_ids=[str(student.id) for student in students],
             columns=[],
-            results_by_student_id={},
         )
 
     def build_subject_course(self, course_id: str, members: list[Member]) -> SnapshotCourse:
@@ -98,9 +98,8 @@ class CourseBuilder:
         else:
             name = build_course_name(subject, [get_label(year_group) for year_group in year_groups], group.name)
             teacher_ids += [teacher.teacher_id for teacher in self.additional_teachers.get(group.owner_id, [])]
-        cells_by_member = [index_cells(member.enrollment) for member in members]
-        column_keys = sorted({key for cells in cells_by_member for key in cells}, key=self.get_column_order)
-        columns = {key: self.build_column(course_id, key) for key in column_keys}
+        column_keys = {key for member in members for key in index_cells(member.enrollment)}
+        columns = {key: self.build_column(course_id, key) for key in sorted(column_keys, key=self.get_column_order)}
         return SnapshotCourse(
             id=course_id,
             name=name,
@@ -111,10 +110,8 @@ class CourseBuilder:
             teacher_ids=self.list_known_teacher_ids(teacher_ids),
             student_ids=[str(member.student.id) for member in members],
             columns=list(columns.values()),
-            results_by_student_id={
-                str(student.id): build_results(enrollment, {columns[key].id: cell for key, cell in cells.items()})
-                for (student, enrollment), cells in zip(members, cells_by_member, strict=True)
-            },
+            build_results=partial(build_member_results, members, columns),
+            build_absences=partial(build_member_absences, members),
         )
 
     def build_column(self, course_id: str, key: ColumnKey) -> SnapshotColumn:
@@ -137,6 +134,19 @@ class CourseBuilder:
 
     def list_known_teacher_ids(self, teacher_ids: Iterable[int]) -> list[str]:
         return [str(teacher_id) for teacher_id in sorted(self.known_teacher_ids.intersection(teacher_ids))]
+
+
+def build_member_results(members: list[Member], columns: dict[ColumnKey, SnapshotColumn]) -> dict[str, StudentResults]:
+    return {
+        str(student.id): build_results(
+            enrollment, {columns[key].id: cell for key, cell in index_cells(enrollment).items()}
+        )
+        for student, enrollment in members
+    }
+
+
+def build_member_absences(members: list[Member]) -> dict[str, AbsenceFields]:
+    return {str(student.id): build_subject_absences(enrollment) for student, enrollment in members}
 
 
 def index_cells(enrollment: ExportEnrollment) -> dict[ColumnKey, ExportCell]:

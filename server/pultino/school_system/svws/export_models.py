@@ -4,7 +4,7 @@ from pydantic import BaseModel, Field
 from pydantic.dataclasses import dataclass
 
 from pultino.school_system.svws.revisions import INITIAL_REVISION, Revision
-from pultino.school_system.svws.types import OptionalDate, Text
+from pultino.school_system.svws.types import GradeCode, OptionalDate, Text
 
 
 class ExportYearGroup(BaseModel):
@@ -57,14 +57,15 @@ class ExportGroup(BaseModel):
 class ExportCell:
     id: int
     column_type_id: int = Field(alias="artID")
-    grade: str | None = Field(None, alias="note")
+    grade: GradeCode = Field(None, alias="note")
     grade_revision: Revision = Field(INITIAL_REVISION, alias="tsNote")
 
 
-class ExportEnrollment(BaseModel):
+@dataclass(slots=True, kw_only=True)
+class ExportEnrollment:
     id: int
     group_id: int = Field(alias="lerngruppenID")
-    grade: str | None = Field(None, alias="note")
+    grade: GradeCode = Field(None, alias="note")
     grade_revision: Revision = Field(INITIAL_REVISION, alias="tsNote")
     hours: int | None = Field(None, alias="fehlstundenFach")
     hours_revision: Revision = Field(INITIAL_REVISION, alias="tsFehlstundenFach")

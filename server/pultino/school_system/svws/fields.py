@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 from pultino.database import JsonObject
 from pultino.school_system.protocol import FieldWrite
-from pultino.school_system.snapshot import AbsenceFields, Field, GradeField, StudentResults
+from pultino.school_system.snapshot import AbsenceFields, Field, StudentResults
 from pultino.school_system.svws.export_models import (
     Export,
     ExportCell,
@@ -40,23 +40,23 @@ def build_term_absences(record: ExportTermRecord) -> AbsenceFields:
     return build_absences(record, f"{prefix}:fehlstundenGesamt", f"{prefix}:fehlstundenGesamtUnentschuldigt")
 
 
+def build_subject_absences(enrollment: ExportEnrollment) -> AbsenceFields:
+    prefix = f"enrollment:{enrollment.id}"
+    return build_absences(enrollment, f"{prefix}:fehlstundenFach", f"{prefix}:fehlstundenUnentschuldigtFach")
+
+
 def build_results(enrollment: ExportEnrollment, cells_by_column_id: dict[str, ExportCell]) -> StudentResults:
     prefix = f"enrollment:{enrollment.id}"
     is_warned = bool(enrollment.is_warned or enrollment.warning_issued_on)
     return StudentResults(
         partial_grades_by_column_id={
-            column_id: build_grade(cell, f"cell:{cell.id}:note") for column_id, cell in cells_by_column_id.items()
+            column_id: Field(f"cell:{cell.id}:note", cell.grade, cell.grade_revision)
+            for column_id, cell in cells_by_column_id.items()
         },
-        report_grade=build_grade(enrollment, f"{prefix}:note"),
+        report_grade=Field(f"{prefix}:note", enrollment.grade, enrollment.grade_revision),
         warning=Field(f"{prefix}:istGemahnt", is_warned, enrollment.warning_revision),
         warning_issued_on=enrollment.warning_issued_on,
-        absences=build_absences(enrollment, f"{prefix}:fehlstundenFach", f"{prefix}:fehlstundenUnentschuldigtFach"),
     )
-
-
-def build_grade(record: ExportCell | ExportEnrollment, field_id: str) -> GradeField:
-    code = (record.grade or "").strip("\x00 ").upper()
-    return Field(field_id, code or None, record.grade_revision)
 
 
 def build_absences(record: ExportEnrollment | ExportTermRecord, hours_id: str, unexcused_id: str) -> AbsenceFields:

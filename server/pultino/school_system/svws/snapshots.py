@@ -14,10 +14,6 @@ def fetch_school_profile(client: SvwsClient) -> SvwsSchoolProfile:
     return client.fetch_json("schule/stammdaten", SvwsSchoolProfile)
 
 
-def fetch_export(client: SvwsClient) -> Export:
-    return client.fetch_json("enm/v2/alle", Export, error_codes={403: "read_permission_missing"})
-
-
 def complete_snapshot(client: SvwsClient, profile: SvwsSchoolProfile, export: Export) -> Snapshot:
     """Add what the export lacks: which teachers are active, and the additional teachers of each Kurs."""
     term = find_exported_term(profile, export)

@@ -1,9 +1,10 @@
 """Value types that the models of SVWS responses share."""
 
 from datetime import date
+from functools import lru_cache
 from typing import Annotated
 
-from pydantic import BeforeValidator
+from pydantic import AfterValidator, BeforeValidator
 
 
 def normalize_text(value: object) -> object:
@@ -13,5 +14,12 @@ def normalize_text(value: object) -> object:
     return value.replace("\x00", "").strip() if isinstance(value, str) else value
 
 
+@lru_cache
+def normalize_grade_code(code: str | None) -> str | None:
+    """Return None for a blank. Through the cache, all equal codes of an export share one string."""
+    return (code or "").strip("\x00 ").upper() or None
+
+
+GradeCode = Annotated[str | None, AfterValidator(normalize_grade_code)]
 Text = Annotated[str, BeforeValidator(normalize_text)]
 OptionalDate = Annotated[date | None, BeforeValidator(lambda value: value or None)]

@@ -72,7 +72,9 @@ def test_four_terms_a_year_are_a_warning(connector, office):
 
 def test_size_limit_applies_after_decompression(connector, interceptor, monkeypatch):
     monkeypatch.setattr(client, "MAX_RESPONSE_BYTES", 100_000)
-    interceptor.responses["enm/v2/alle"] = Response(gzip.compress(b" " * 100_001), headers={"Content-Encoding": "gzip"})
+    interceptor.responses["schule/stammdaten"] = Response(
+        gzip.compress(b" " * 100_001), headers={"Content-Encoding": "gzip"}
+    )
 
     with pytest.raises(SchoolSystemError, match="response_too_large"):
         connector.check_connection()

@@ -8,7 +8,7 @@ def test_import_has_only_the_changed_fields_and_the_remarks_as_read(connector, o
     office.student["bemerkungen"]["ZB"] = "Plays in the orchestra"
     office.add_classmate([office.column_type])
     [course] = [course for course in connector.fetch_snapshot().courses if course.subject]
-    results = course.results_by_student_id["1"]
+    results = course.build_results()["1"]
     values = {results.report_grade: "2-", results.partial_grades_by_column_id[course.columns[0].id]: None}
 
     connector.write_results([FieldWrite(field.id, value, field.revision) for field, value in values.items()])
