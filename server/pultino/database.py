@@ -3,8 +3,9 @@
 from datetime import datetime
 from typing import Annotated, Any, Literal
 
+from psycopg import Connection
 from pydantic_core import from_json
-from sqlalchemy import BigInteger, DateTime, MetaData, Text, create_engine, func, make_url
+from sqlalchemy import BigInteger, DateTime, MetaData, Text, create_engine, event, func, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
@@ -50,7 +51,14 @@ def create_session_factory(database_url: str) -> sessionmaker[Session]:
         hide_parameters=True,
         json_deserializer=from_json,
     )
+    event.listen(engine, "connect", disable_jit)
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def disable_jit(connection: Connection, _pool_record: object) -> None:
+    """In a large school, PostgreSQL would spend longer compiling some statements than executing them."""
+    connection.execute("SET jit = off")
+    connection.commit()
 
 
 def get_libpq_url(database_url: str) -> str:

@@ -29,7 +29,7 @@ ERRORS: dict[SchoolSystemErrorCode, str] = {
     "contact_permission_missing": mark_message("The technical user may not read photos and contacts (permission 11)."),
     "unavailable": mark_message("The schema is locked, or its database is down."),
     "server_error": mark_message("The school system reported an internal error."),
-    "response_too_large": mark_message("The school system's export is larger than 256 MB."),
+    "response_too_large": mark_message("The school system's export is larger than 1 GB."),
     "record_missing": mark_message("A record was deleted during the exchange. The next exchange tries again."),
     "write_not_confirmed": mark_message("The school system did not store some values. They are sent again."),
     "different_school": mark_message("This schema belongs to another school than the data on this server."),

@@ -8,6 +8,7 @@ from pydantic_core import to_json
 from sqlalchemy.orm import Session, sessionmaker
 
 from pultino.school_system.batches import split_into_batches
+from pultino.school_system.course_counts import delete_course_counts
 from pultino.school_system.course_merge import merge_courses
 from pultino.school_system.course_states import load_settled_digests, store_course_states
 from pultino.school_system.protocol import FieldWrite
@@ -33,6 +34,7 @@ def merge_changed_courses(session_factory: sessionmaker[Session], snapshot: Snap
             batch_writes = merge_courses(session, {course.id: course.results_by_student_id for course in courses})
             digests = {course.id: course.results_digest for course in courses}
             store_course_states(session, digests, pending_course_ids={key.course_id for key in batch_writes})
+            delete_course_counts(session, digests)
         writes += batch_writes.values()
     return writes
 

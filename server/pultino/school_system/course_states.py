@@ -1,20 +1,17 @@
-"""The summary of each course's last merge, with which runs, downloads and admin pages skip most courses."""
+"""The summary of each course's last merge, with which runs and downloads skip most courses."""
 
-from sqlalchemy import ColumnElement, Select, and_, any_, case, exists, func, select, update
+from sqlalchemy import ColumnElement, Select, and_, any_, exists, func, select
 from sqlalchemy.orm import Session
 
-from pultino.bulk import get_table, match_any, upsert_rows
+from pultino.bulk import match_any, upsert_rows
 from pultino.grades.models import PartialColumn
 from pultino.roster.models import Course, Enrollment
 from pultino.school_system.models import CourseExchangeState, FieldExchangeState
 from pultino.school_system.server_values import CourseFilter, join_record_id
-from pultino.school_system.undelivered_values import select_undelivered_values
 
 IS_SETTLED_STATE = and_(
     CourseExchangeState.course_id == Course.id, CourseExchangeState.settled_version == Course.server_version
 )
-MAY_HAVE_WAITING_VALUES = ~exists().where(IS_SETTLED_STATE, CourseExchangeState.untransferable_count.is_not(None))
-MAY_HAVE_UNDELIVERED_VALUES = ~exists().where(IS_SETTLED_STATE, CourseExchangeState.untransferable_count == 0)
 HAS_MISSING_CELLS = exists().where(CourseExchangeState.course_id == Course.id, CourseExchangeState.has_missing_cells)
 
 
@@ -41,34 +38,10 @@ def store_course_states(session: Session, digests: dict[str, str], pending_cours
             "results_digest": digests[course_id],
             "settled_version": None if course_id in pending_course_ids else server_version,
             "has_missing_cells": course_id in incomplete_course_ids,
-            "untransferable_count": None,
         }
         for course_id, server_version in versions
     ]
     upsert_rows(session, CourseExchangeState, rows)
-
-
-def store_untransferable_counts(session: Session) -> None:
-    values = select_undelivered_values(build_course_filter(MAY_HAVE_UNDELIVERED_VALUES))
-    value_count = case((func.bool_or(values.c.reason == "waiting"), None), else_=func.count(values.c.course_id))
-    counts = (
-        select(Course.id, value_count.label("value_count"))
-        .outerjoin(values, values.c.course_id == Course.id)
-        .group_by(Course.id)
-        .subquery()
-    )
-    session.execute(
-        update(get_table(CourseExchangeState))
-        .where(CourseExchangeState.course_id == counts.c.id)
-        .where(CourseExchangeState.untransferable_count.is_distinct_from(counts.c.value_count))
-        .values(untransferable_count=counts.c.value_count)
-    )
-
-
-def sum_untransferable_counts(session: Session) -> int:
-    """Sum the stored counts, which cover exactly the courses that MAY_HAVE_WAITING_VALUES excludes."""
-    statement = select(func.sum(CourseExchangeState.untransferable_count)).join(Course, IS_SETTLED_STATE)
-    return session.scalar(statement) or 0
 
 
 def select_missing_cells(match_course: CourseFilter) -> Select[str]:

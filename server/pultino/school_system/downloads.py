@@ -11,9 +11,9 @@ from pultino.grades.models import PartialColumn
 from pultino.queries import COURSE_IDS
 from pultino.roster.models import Course, Enrollment
 from pultino.roster.scope import IS_CLASS_TEACHER_COURSE
+from pultino.school_system.course_counts import MAY_HAVE_UNDELIVERED_VALUES
 from pultino.school_system.course_states import (
     HAS_MISSING_CELLS,
-    MAY_HAVE_UNDELIVERED_VALUES,
     build_course_filter,
     select_missing_cells,
 )

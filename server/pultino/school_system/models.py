@@ -68,10 +68,7 @@ class LastExchange(Base):
 
 
 class CourseExchangeState(Base):
-    """The inputs of a course's last merge. settled_version is null while the course has a pending write.
-
-    untransferable_count holds at settled_version. It is null until it is counted, and while values are waiting.
-    """
+    """The inputs of a course's last merge. settled_version is null while the course has a pending write."""
 
     __tablename__ = "course_exchange_states"
 
@@ -79,7 +76,19 @@ class CourseExchangeState(Base):
     results_digest: Mapped[str]
     settled_version: Mapped[Version | None]
     has_missing_cells: Mapped[bool]
-    untransferable_count: Mapped[int | None]
+
+
+class CourseCounts(Base):
+    """What the admin pages would have to count in a course. A row is valid while the course has counted_version."""
+
+    __tablename__ = "course_counts"
+
+    course_id: Mapped[CourseId] = mapped_column(primary_key=True)
+    counted_version: Mapped[Version]
+    waiting_count: Mapped[int]
+    untransferable_count: Mapped[int]
+    student_count: Mapped[int]
+    missing_report_grade_count: Mapped[int]
 
 
 class FieldExchangeState(Base):

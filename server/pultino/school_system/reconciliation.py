@@ -11,7 +11,7 @@ from pultino.school.models import SCHOOL_ID
 from pultino.school_system.absence_exchange import merge_absence_totals
 from pultino.school_system.changed_courses import merge_changed_courses
 from pultino.school_system.connection import SchoolSystemFactory, open_school_system
-from pultino.school_system.course_states import store_untransferable_counts
+from pultino.school_system.course_counts import store_course_counts
 from pultino.school_system.details_import import import_student_details
 from pultino.school_system.errors import SchoolSystemError
 from pultino.school_system.models import LastExchange
@@ -39,7 +39,11 @@ def reconcile_school_system(
         try:
             with session_factory() as session:
                 school_system = open_school_system(session, settings)
-            exchange_results(session_factory, school_system)
+            try:
+                exchange_results(session_factory, school_system)
+            finally:
+                # Values accumulate while the school system is down, so a failed run counts them too.
+                store_course_counts(session_factory)
             update_last_exchange(session_factory, succeeded_at=datetime.now(UTC))
             import_student_details(session_factory, school_system, settings.photo_directory)
         except Exception as error:
@@ -57,8 +61,6 @@ def exchange_results(session_factory: sessionmaker[Session], school_system: Scho
         if not writes:
             break
         writes = send_and_settle_writes(session_factory, school_system, writes)
-    with session_factory.begin() as session:
-        store_untransferable_counts(session)
 
 
 def send_and_settle_writes(

@@ -9,11 +9,10 @@ from sqlalchemy.orm import Session
 
 from pultino.roster.models import Course, Student, Teacher
 from pultino.school.models import SCHOOL_ID
-from pultino.school_system.course_states import (
-    MAY_HAVE_UNDELIVERED_VALUES,
+from pultino.school_system.course_counts import (
+    MAY_HAVE_UNTRANSFERABLE_VALUES,
     MAY_HAVE_WAITING_VALUES,
-    build_course_filter,
-    sum_untransferable_counts,
+    count_undelivered_values,
 )
 from pultino.school_system.errors import SchoolSystemErrorCode
 from pultino.school_system.models import LastExchange
@@ -35,16 +34,14 @@ class ExchangeStatus:
 
 def get_exchange_status(session: Session) -> ExchangeStatus:
     last_exchange = session.get(LastExchange, SCHOOL_ID, populate_existing=True) or LastExchange()
-    is_waiting = select_undelivered_values(build_course_filter(MAY_HAVE_WAITING_VALUES)).c.reason == "waiting"
-    value_counts = select(func.count().filter(is_waiting), func.count().filter(~is_waiting))
-    waiting_count, untransferable_count = session.execute(value_counts).one()
+    waiting_count, untransferable_count = count_undelivered_values(session)
     outcome_count = select(func.count()).select_from(select_unknown_outcomes().subquery())
     return ExchangeStatus(
         attempted_at=last_exchange.attempted_at,
         succeeded_at=last_exchange.succeeded_at,
         error_code=last_exchange.error_code,
         waiting_count=waiting_count,
-        untransferable_count=untransferable_count + sum_untransferable_counts(session),
+        untransferable_count=untransferable_count,
         unknown_outcome_count=session.execute(outcome_count).scalar_one(),
     )
 
@@ -55,7 +52,7 @@ def select_waiting_values() -> Select[*tuple[Any, ...]]:
 
 
 def select_untransferable_values() -> Select[*tuple[Any, ...]]:
-    statement = select_described_values(MAY_HAVE_UNDELIVERED_VALUES)
+    statement = select_described_values(MAY_HAVE_UNTRANSFERABLE_VALUES)
     return statement.where(statement.selected_columns.reason != "waiting")
 
 

@@ -64,9 +64,9 @@ def select_undelivered_fields(match_course: CourseFilter) -> Select[*tuple[Any, 
             ).label("reason"),
         )
         .select_from(fields)
-        .join(Course, Course.id == course_id)
+        .join(Course, (Course.id == course_id) & match_course(Course.id))
         .join(Term, Term.id == Course.term_id)
-        .outerjoin(PartialColumn, PartialColumn.id == field_name)
+        .outerjoin(PartialColumn, (PartialColumn.id == field_name) & match_course(PartialColumn.course_id))
         .where(values.c.value.is_distinct_from(states.c.base_value) | states.c.is_pending)
         .where(values.c.value.is_not(None) | states.c.is_present)
     )
@@ -84,7 +84,7 @@ def select_undelivered_absences(match_course: CourseFilter) -> Select[*tuple[Any
             Absence.author_id,
             case((~Term.is_current, "past_term"), (Student.is_active, "waiting"), else_="missing_field"),
         )
-        .join_from(Absence, Course, Course.id == Absence.course_id)
+        .join_from(Absence, Course, (Course.id == Absence.course_id) & match_course(Course.id))
         .join(Term, Term.id == Course.term_id)
         .join(Student, Student.id == Absence.student_id)
         .where(match_course(Absence.course_id), ~IS_TRANSFERRED_ABSENCE)

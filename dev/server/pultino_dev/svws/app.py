@@ -4,7 +4,8 @@ from dataclasses import dataclass, field
 from typing import Annotated
 
 from fastapi import APIRouter, Body, Depends, FastAPI, Header, HTTPException, Request, Response
-from fastapi.responses import JSONResponse, PlainTextResponse
+from fastapi.responses import PlainTextResponse, StreamingResponse
+from pydantic_core import to_json
 
 from pultino.database import JsonObject
 from pultino_dev.svws import responses
@@ -12,6 +13,8 @@ from pultino_dev.svws.accounts import find_account
 from pultino_dev.svws.enm_import import ImportRefusedError, apply_import
 from pultino_dev.svws.records import RecordKind, iterate_records
 from pultino_dev.svws.school import SCHEMA_NAME, SchoolStore, SvwsSchool, set_office_value
+
+EXPORT_CHUNK_BYTES = 1024 * 1024
 
 
 @dataclass
@@ -129,7 +132,10 @@ def list_phones(student_id: int, school: School) -> list[JsonObject]:
 @permission_router.get("/enm/v2/alle")
 def export_school(backend: Backend) -> Response:
     with backend.store.lock:
-        return JSONResponse(backend.store.school.export)
+        content = memoryview(to_json(backend.store.school.export))
+    # After one large write, uvicorn would close the connection as idle while the client is still reading.
+    chunks = (content[start : start + EXPORT_CHUNK_BYTES] for start in range(0, len(content), EXPORT_CHUNK_BYTES))
+    return StreamingResponse(chunks, media_type="application/json")
 
 
 @permission_router.post("/enm/v2/import", status_code=204)

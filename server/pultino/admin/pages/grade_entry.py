@@ -1,3 +1,4 @@
+from dataclasses import replace
 from typing import Annotated, Literal
 
 from fastapi import APIRouter, Query, Response
@@ -7,7 +8,7 @@ from pultino.admin.forms import SwitchValue
 from pultino.admin.labels import get_half_label
 from pultino.admin.listing import TermFilters, slice_page
 from pultino.admin.mailing import filter_mail_recipients
-from pultino.admin.queries.report_grades import list_course_progress, list_teacher_progress
+from pultino.admin.queries.report_grades import get_term_totals, list_teacher_progress, list_teacher_totals
 from pultino.admin.queries.terms import list_terms, resolve_term_id
 from pultino.jobs.mail import queue_reminder_mail
 from pultino.roster.models import Term
@@ -24,15 +25,15 @@ class GradeEntryFilters(TermFilters):
 def show_grade_entry(context: AdminContext, filters: Annotated[GradeEntryFilters, Query()]) -> Response:
     filters.term = resolve_term_id(context.session, filters.term)
     terms = [term for term in list_terms(context.session) if term.is_offered or term.id == filters.term]
-    courses_by_term_id = {term.id: list_course_progress(context.session, term.id) for term in terms}
-    teachers = list_teacher_progress(context.session, courses_by_term_id.get(filters.term, []), filters.search)
-    incomplete_teachers = [progress for progress in teachers if progress.missing_count]
+    all_totals = list_teacher_totals(context.session, filters.term, filters.search)
+    incomplete_totals = [totals for totals in all_totals if totals.missing_count]
+    page = slice_page(all_totals if filters.state else incomplete_totals, filters.page)
     return context.render_page(
         "grade_entry",
         terms=terms,
-        courses_by_term_id=courses_by_term_id,
-        page=slice_page(teachers if filters.state else incomplete_teachers, filters.page),
-        recipient_count=sum(bool(progress.teacher.email) for progress in incomplete_teachers),
+        totals_by_term_id={term.id: get_term_totals(context.session, term.id) for term in terms},
+        page=replace(page, rows=list_teacher_progress(context.session, filters.term, page.rows)),
+        recipient_count=sum(bool(totals.email) for totals in incomplete_totals),
         filters=filters,
         is_mail_configured=context.settings.is_mail_configured,
     )
@@ -52,10 +53,11 @@ def set_grade_entry(context: AdminContext, term_id: Identifier, is_on: SwitchVal
 
 @router.post("/reminders")
 def send_reminders(context: AdminContext, filters: Annotated[TermFilters, Query()]) -> Response:
-    courses = list_course_progress(context.session, resolve_term_id(context.session, filters.term))
+    term_id = resolve_term_id(context.session, filters.term)
+    all_totals = list_teacher_totals(context.session, term_id, filters.search)
     counts_by_teacher = {
         progress.teacher: progress.missing_count_by_course_name
-        for progress in list_teacher_progress(context.session, courses, filters.search)
+        for progress in list_teacher_progress(context.session, term_id, all_totals)
         if progress.missing_count
     }
     recipients = filter_mail_recipients(context.settings, counts_by_teacher)

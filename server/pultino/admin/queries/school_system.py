@@ -6,8 +6,9 @@ from sqlalchemy.orm import Session
 
 from pultino.admin.listing import AnyRow, ListFilters, Page, fetch_page, match_search
 from pultino.roster.models import Teacher
+from pultino.school_system.course_counts import count_undelivered_values
 from pultino.school_system.models import AccountMapping
-from pultino.school_system.status import get_exchange_status, select_untransferable_values, select_waiting_values
+from pultino.school_system.status import select_untransferable_values, select_waiting_values
 
 TransferState = Literal["waiting", "untransferable"]
 
@@ -20,8 +21,8 @@ def list_account_mappings(session: Session) -> Sequence[AnyRow]:
 def fetch_value_page(session: Session, state: TransferState, filters: ListFilters) -> Page:
     statement = select_waiting_values() if state == "waiting" else select_untransferable_values()
     if not filters.search:
-        status = get_exchange_status(session)
-        total_count = status.waiting_count if state == "waiting" else status.untransferable_count
+        counts = count_undelivered_values(session)
+        total_count = counts.waiting_count if state == "waiting" else counts.untransferable_count
         return fetch_page(session, statement, filters.page, total_count)
     columns = statement.selected_columns["first_name", "last_name", "course_name", "author_name"]
     return fetch_page(session, statement.where(match_search(filters.search, *columns)), filters.page)

@@ -1,0 +1,40 @@
+import pytest
+from alembic import command
+from alembic.autogenerate import compare_metadata
+from alembic.runtime.migration import MigrationContext
+from sqlalchemy import make_url, select, text
+
+from pultino.migrations import create_alembic_config, load_metadata, migrate_database
+from pultino.school_system.models import CourseExchangeState
+from pultino_dev.databases import create_missing_database, drop_database
+from tests.support.builders import create_course, create_term
+from tests.support.database import open_session_factory
+
+
+@pytest.fixture
+def initial_database_url(database_url):
+    """A database with the schema of the first migration."""
+    url = make_url(database_url)
+    initial_url = url.set(database=f"{url.database}_0001").render_as_string(hide_password=False)
+    create_missing_database(initial_url)
+    command.upgrade(create_alembic_config(initial_url), "0001")
+    yield initial_url
+    drop_database(initial_url)
+
+
+def test_migrations_create_the_schema_of_the_models(session):
+    assert compare_metadata(MigrationContext.configure(session.connection()), load_metadata()) == []
+
+
+def test_upgrade_keeps_the_exchange_state_of_a_course(initial_database_url):
+    with open_session_factory(initial_database_url) as session_factory, session_factory() as session:
+        course = create_course(session, create_term(session))
+        session.execute(
+            text("INSERT INTO course_exchange_states VALUES (:id, 'digest', 7, false, 2)"), {"id": course.id}
+        )
+        session.commit()
+
+        migrate_database(initial_database_url)
+
+        state = session.scalars(select(CourseExchangeState)).one()
+        assert (state.course_id, state.results_digest, state.settled_version) == (course.id, "digest", 7)
