@@ -8,6 +8,9 @@ const EMPTY_PAGE_NAMES = ["overview", "devices", "sync-log", "grade-entry", "col
 const NEW_PASSWORD = "another long password";
 
 const adminScene = mergeTests(adminTest, scene).extend({
+  // Every size is that of a phone or a tablet, and the controls are larger on a touch screen.
+  hasTouch: true,
+
   async capturePages({ admin, captureScreen }, provideFixture) {
     await provideFixture(async (adminPages) => {
       for (const { name, path, trigger } of adminPages) {

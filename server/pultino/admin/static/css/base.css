@@ -57,11 +57,6 @@
   display: none !important;
 }
 
-html {
-  /* A focused field stays clear of the top bar. */
-  scroll-padding-top: 96px;
-}
-
 body {
   margin: 0;
   background: var(--page);

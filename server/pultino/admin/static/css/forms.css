@@ -117,6 +117,8 @@ fieldset {
   background: var(--surface);
   color: var(--text);
   font: inherit;
+  /* A focused field and its label stay clear of the top bar. */
+  scroll-margin-top: 96px;
 }
 
 /* Safari on iOS zooms in on a field with smaller text. */
