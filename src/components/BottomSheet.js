@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useLayout } from "../hooks/useLayout";
@@ -6,19 +5,15 @@ import { useTranslation } from "../i18n";
 import { MAX_FORM_WIDTH, spacing } from "../theme";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
-import { useSnackbar } from "./SnackbarProvider";
+import { useSnackbarDismissal } from "./SnackbarProvider";
 import { Subtitle, Text } from "./Text";
 
 /** A sheet at the bottom of a phone, and a centered panel on a tablet. Its children scroll; its footer does not. */
 export function BottomSheet({ visible = true, title, subtitle, onClose, footer, isPadded = true, children }) {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const { hideSnackbar } = useSnackbar();
-
   // An earlier message would cover the sheet's last rows.
-  useEffect(() => {
-    if (visible) hideSnackbar();
-  }, [visible, hideSnackbar]);
+  useSnackbarDismissal(visible);
 
   if (!visible) return null;
   return (

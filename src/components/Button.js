@@ -15,6 +15,8 @@ const COLOR_NAMES_BY_VARIANT = {
   dangerTonal: { text: "error", background: "errorTint" },
 };
 
+const DISABLED_COLOR_NAMES = { text: "textSubtle", background: "surfaceMuted" };
+
 /** Paper's own Button truncates its label to one line, which cuts German and enlarged text. This one wraps. */
 export function Button({
   label,
@@ -27,7 +29,8 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { text, background, border } = COLOR_NAMES_BY_VARIANT[variant];
+  const enabledColorNames = COLOR_NAMES_BY_VARIANT[variant];
+  const { text, background, border } = disabled ? DISABLED_COLOR_NAMES : enabledColorNames;
   return (
     <TouchableRipple
       role="button"
@@ -38,7 +41,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        { backgroundColor: colors[background] },
+        enabledColorNames.background && { backgroundColor: colors[background] },
         border && { borderWidth: 1, borderColor: colors[border] },
         disabled && styles.disabled,
         style,
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.7 },
   content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -36,7 +36,7 @@ export function FormScreen({ header, footer, contentStyle, children, ...scrollVi
     <Screen>
       {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header}
+        {header && <View style={isTablet && styles.tabletHeader}>{header}</View>}
         <ScrollContent maxWidth={MAX_FORM_WIDTH} contentStyle={[styles.fields, contentStyle]} {...scrollViewProps}>
           {children}
           {!isFooterPinned && footer}
@@ -50,6 +50,12 @@ export function FormScreen({ header, footer, contentStyle, children, ...scrollVi
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: "100%", alignSelf: "center", paddingHorizontal: spacing.lg },
+  tabletHeader: {
+    width: "100%",
+    maxWidth: MAX_FORM_WIDTH + spacing.lg,
+    alignSelf: "center",
+    paddingVertical: spacing.lg,
+  },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xl },
   fields: { gap: spacing.lg, paddingTop: spacing.sm },
   footer: { maxWidth: MAX_FORM_WIDTH, gap: spacing.sm, paddingVertical: spacing.md },

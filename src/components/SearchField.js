@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { TextInput, View } from "react-native";
 
 import { useTranslation } from "../i18n";
@@ -9,6 +10,7 @@ export function SearchField({ label, value, onChangeText, style }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
       <TextInput
@@ -22,7 +24,9 @@ export function SearchField({ label, value, onChangeText, style }) {
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={isDark ? "dark" : "light"}
-        style={styles.input}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, isFocused && styles.focusedInput]}
       />
       <Icon name="search-outline" size={18} color="textSubtle" style={styles.searchIcon} />
       {value !== "" && (
@@ -53,6 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: fonts.regular,
     fontSize: 15,
   },
+  focusedInput: { borderColor: colors.primary, outlineWidth: 1, outlineStyle: "solid", outlineColor: colors.primary },
   searchIcon: { position: "absolute", left: spacing.md, pointerEvents: "none" },
   clearButton: { position: "absolute", right: 0 },
 }));

@@ -15,17 +15,27 @@ import { Touchable } from "./Touchable";
 // The library adds Android's status bar height to a position that already includes it in an edge-to-edge window.
 const LIST_OFFSET = -(StatusBar.currentHeight ?? 0);
 
-function Trigger({ label, valueText, isCompact, ...touchableProps }) {
+const VALUE_TEXT_PROPS_BY_VARIANT = {
+  form: { variant: "body" },
+  filter: { variant: "rowTitle" },
+  compact: { variant: "metadata", weight: "semibold" },
+};
+
+function Trigger({ label, valueText, hasValue, hasError, variant, ...touchableProps }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={`${label}: ${valueText}`} style={styles.trigger} {...touchableProps}>
+    <Touchable
+      aria-label={`${label}: ${valueText}`}
+      style={[styles.trigger, variant === "form" && styles.formTrigger, hasError && styles.invalidTrigger]}
+      {...touchableProps}
+    >
       <View style={styles.texts}>
-        {!isCompact && (
+        {variant === "filter" && (
           <Text variant="label" weight="regular" color="textSubtle" numberOfLines={1}>
             {label}
           </Text>
         )}
-        <Text variant={isCompact ? "metadata" : "rowTitle"} weight="semibold" numberOfLines={1}>
+        <Text {...VALUE_TEXT_PROPS_BY_VARIANT[variant]} color={hasValue ? "text" : "textSubtle"} numberOfLines={1}>
           {valueText}
         </Text>
       </View>
@@ -51,7 +61,10 @@ function Option({ label, isSelected, isCompact }) {
   );
 }
 
-/** options is a list of { value, label }. isCompact shows the value alone. */
+/**
+ * options is a list of { value, label }. The variant "form" has its label above, like a TextField; "filter" has it
+ * inside; "compact" shows the value alone.
+ */
 export function SelectField({
   label,
   options,
@@ -60,7 +73,7 @@ export function SelectField({
   placeholder,
   error,
   isSearchable = false,
-  isCompact = false,
+  variant = "form",
   disabled = false,
   style,
 }) {
@@ -70,7 +83,7 @@ export function SelectField({
   const dropdownRef = useRef(null);
   const [query, setQuery] = useState("");
   const lockStatus = useLockStore((state) => state.status);
-  const valueText = options.find((option) => option.value === value)?.label ?? placeholder ?? t("common.choose");
+  const selectedOption = options.find((option) => option.value === value);
   const noMatches = (
     <Text color="textSubtle" style={styles.noMatches}>
       {t("common.noMatches")}
@@ -78,7 +91,7 @@ export function SelectField({
   );
 
   return (
-    <Field error={error} style={style}>
+    <Field label={variant === "form" && label} error={error} style={style}>
       <Dropdown
         // The open list is a native Modal, which would stay above the lock screen. Remounting closes it.
         key={lockStatus}
@@ -102,8 +115,10 @@ export function SelectField({
         renderRightIcon={(isOpen) => (
           <Trigger
             label={label}
-            valueText={valueText}
-            isCompact={isCompact}
+            valueText={selectedOption?.label ?? placeholder ?? t("common.choose")}
+            hasValue={selectedOption !== undefined}
+            hasError={Boolean(error)}
+            variant={variant}
             aria-expanded={isOpen}
             disabled={disabled}
             onPress={() => dropdownRef.current.open()}
@@ -112,7 +127,7 @@ export function SelectField({
         selectedTextStyle={styles.hidden}
         placeholderStyle={styles.hidden}
         renderItem={(option, isSelected) => (
-          <Option label={option.label} isSelected={isSelected} isCompact={isCompact} />
+          <Option label={option.label} isSelected={isSelected} isCompact={variant === "compact"} />
         )}
         flatListProps={{ role: "radiogroup", accessibilityLabel: label, ListEmptyComponent: noMatches }}
         activeColor={colors.primaryTint}
@@ -139,6 +154,8 @@ const useStyles = createThemedStyles(({ colors }) => {
   };
   return {
     trigger: { ...row, ...surface, flexGrow: 1, flexShrink: 1 },
+    formTrigger: { minHeight: 48, paddingLeft: spacing.lg, borderColor: colors.borderStrong },
+    invalidTrigger: { borderWidth: 2, borderColor: colors.failing },
     texts: { flexGrow: 1, flexShrink: 1 },
     hidden: { display: "none" },
     list: { ...surface, top: LIST_OFFSET, overflow: "hidden", boxShadow: `0 8px 24px ${colors.shadow}` },

@@ -1,10 +1,10 @@
-import { createContext, useContext, useMemo, useState } from "react";
+import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useTranslation } from "../i18n";
-import { fonts, MAX_FORM_WIDTH, MIN_TOUCH_SIZE } from "../theme";
+import { fonts, MAX_FORM_WIDTH, MIN_TOUCH_SIZE, spacing } from "../theme";
 
 const DURATION_MS = 7000;
 // Clears the tab bar and a form's footer.
@@ -52,6 +52,7 @@ export function SnackbarProvider({ children }) {
           action={undoAction}
           onDismiss={dismissSnackbar}
           wrapperStyle={styles.wrapper}
+          style={styles.snackbar}
         >
           {message}
         </Snackbar>
@@ -65,8 +66,17 @@ export function useSnackbar() {
   return useContext(SnackbarContext);
 }
 
+/** Hides the current message when isActive becomes true, by default when the caller mounts. */
+export function useSnackbarDismissal(isActive = true) {
+  const { hideSnackbar } = useSnackbar();
+  useEffect(() => {
+    if (isActive) hideSnackbar();
+  }, [isActive, hideSnackbar]);
+}
+
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: MAX_FORM_WIDTH, alignSelf: "center" },
+  snackbar: { marginHorizontal: spacing.lg },
   action: { minHeight: MIN_TOUCH_SIZE },
   actionLabel: { fontFamily: fonts.semibold },
 });

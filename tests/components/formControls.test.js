@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
-import { SelectField, Stepper, TextField } from "../../src/components";
+import { SelectField, Stepper, SwitchRow, TextField } from "../../src/components";
 import { StoresContext } from "../../src/store/StoresProvider";
 import { createTestDevice } from "../support/createTestDevice";
 import { fillField, pressButton } from "../support/screenActions";
@@ -43,6 +43,15 @@ test("a select field says when nothing matches", async () => {
   await fillField("Search", "weber");
 
   expect(screen.getByText("No matches")).toBeVisible();
+});
+
+test("a press anywhere on a switch row toggles it", () => {
+  const onValueChange = jest.fn();
+  render(<SwitchRow label="Excused" value={false} onValueChange={onValueChange} />);
+
+  fireEvent.press(screen.getByRole("switch", { name: "Excused", checked: false }));
+
+  expect(onValueChange).toHaveBeenCalledWith(true);
 });
 
 test("a stepper stops at its maximum", async () => {

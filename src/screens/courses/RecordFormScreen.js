@@ -1,4 +1,4 @@
-import { Banner, Button, FormScreen, IconButton, StackHeader } from "../../components";
+import { Banner, Button, FormScreen, IconButton, StackHeader, useSnackbarDismissal } from "../../components";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useTranslation } from "../../i18n";
 
@@ -6,6 +6,8 @@ import { useTranslation } from "../../i18n";
 export function RecordFormScreen({ title, subtitle, onSave, onDelete, children }) {
   const { t, formatError } = useTranslation();
   const { runAction, isRunning, error } = useAsyncAction((action) => action());
+  // The Undo of an earlier entry would appear to belong to this one.
+  useSnackbarDismissal();
 
   const header = (
     <StackHeader title={title} subtitle={subtitle}>
@@ -23,7 +25,7 @@ export function RecordFormScreen({ title, subtitle, onSave, onDelete, children }
   const footer = (
     <>
       {error && <Banner tone="error" message={formatError(error)} />}
-      <Button label={t("common.save")} isLoading={isRunning} onPress={() => runAction(onSave)} />
+      <Button label={t("common.save")} disabled={isRunning} onPress={() => runAction(onSave)} />
     </>
   );
 
