@@ -24,6 +24,29 @@ scene("sign-in", async ({ app, page }) => {
   await app.captureScreen("summary");
 });
 
+scene("sign-in with changes", async ({ app, page }) => {
+  await app.openApp({
+    route: "/sign-in",
+    prepare: async ({ actions, server }) => {
+      await actions.setPartialGrade({ columnId: "maths-9b-5", studentId: "tim", value: "2-" });
+      server.setFault("server_error", { path: "/sync/changes", count: 1 });
+    },
+  });
+  await app.setOffline(true);
+  await app.captureScreen("sign-in-offline");
+  await app.setOffline(false);
+  await submitPassword(app, "weber-password");
+  const retryButton = page.getByRole("button", { name: app.t("common.retry") });
+  await retryButton.waitFor();
+  await app.captureScreen("server-error");
+  await retryButton.click();
+  await page.getByText(app.t("sync.summary.title")).waitFor();
+  await app.captureScreen("summary-sent");
+  await page.getByRole("button", { name: app.t("common.done") }).click();
+  await app.openRoute("/sync");
+  await app.captureScreen("all-sent");
+});
+
 scene("queue", async ({ app, page }) => {
   await app.openApp({
     route: "/sync",
@@ -68,7 +91,7 @@ scene("refusals", async ({ app, page }) => {
     },
   });
   await submitPassword(app, "weber-password");
-  await page.getByText(app.t("sync.summary.title")).waitFor();
+  await page.getByText(app.t("sync.summary.incompleteTitle")).waitFor();
   await app.captureScreen("summary-rejections");
   await page.getByRole("button", { name: app.t("common.done") }).click();
   await app.openRoute("/sync");
@@ -97,8 +120,8 @@ scene("long queue", async ({ app, page }) => {
     },
   });
   await app.captureScreen("term-reopened");
-  await page.getByRole("button", { name: app.t("sync.reapplyAll.action") }).click();
-  await page.getByText(app.t("sync.reapplyAll.done")).waitFor();
+  await page.getByRole("button", { name: app.t("sync.reapplyAll.action", { count: 2 }) }).click();
+  await page.getByText(app.t("sync.refused.reapplied")).waitFor();
   await page.mouse.wheel(0, 10_000);
   await app.captureScreen("long-queue");
 });

@@ -4,13 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { Badge, Icon, IconSquare, PendingBadge, ProgressBar, Text, Touchable } from "../../components";
 import { useTranslation } from "../../i18n";
 import { radii, spacing, useTheme } from "../../theme";
+import { RefusedBadge } from "./RefusedBadge";
 import { getSubjectAppearance } from "./subjectAppearance";
+import { useRefusedCount } from "./useRefusedCount";
 
 /** In a list beside its detail, isSelected is a boolean. Elsewhere it is undefined, and the card has a chevron. */
 export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen }) {
   const { t, formatCourseName } = useTranslation();
   const { icon, accent } = getSubjectAppearance(useTheme(), course.subject);
   const { studentCount, reportGradeCount, pendingCount } = course;
+  const refusedCount = useRefusedCount(course.id);
   const isClass = course.subject === null;
   const facts = [
     isClass && t("courses.yourClass"),
@@ -23,6 +26,7 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
     formatCourseName(course),
     ...(course.isFlagged ? [t("courses.flagged.badge")] : facts),
     pendingCount > 0 && t("common.pendingCount", { count: pendingCount }),
+    refusedCount > 0 && t("courses.refusedCount", { count: refusedCount }),
     hasProgress && progressText,
   ];
   const accentStyle = {
@@ -53,6 +57,7 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
             )}
           </View>
           <PendingBadge count={pendingCount} />
+          <RefusedBadge count={refusedCount} />
         </View>
         {isSelected === undefined && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </View>
@@ -68,9 +73,12 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
             trackColor={accent.border}
             style={styles.progressBar}
           />
-          <Text variant="label" weight="regular" color="textSecondary">
-            {progressText}
-          </Text>
+          <View style={styles.progressLabel}>
+            {reportGradeCount === studentCount && <Icon name="checkmark-circle" size={16} color="success" />}
+            <Text variant="label" weight="regular" color="textSecondary" style={styles.progressText}>
+              {progressText}
+            </Text>
+          </View>
         </View>
       )}
     </Touchable>
@@ -78,7 +86,15 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: 14, borderWidth: 1, borderTopWidth: 3, borderRadius: radii.card },
+  card: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    gap: spacing.md,
+    padding: 14,
+    borderWidth: 1,
+    borderTopWidth: 3,
+    borderRadius: radii.card,
+  },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   wrappingRow: {
     flexDirection: "row",
@@ -90,5 +106,7 @@ const styles = StyleSheet.create({
   details: { flex: 1 },
   titles: { flexGrow: 1, flexShrink: 1 },
   flag: { alignSelf: "flex-start" },
+  progressLabel: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  progressText: { flexShrink: 1 },
   progressBar: { flexGrow: 1, flexBasis: 40 },
 });

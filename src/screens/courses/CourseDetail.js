@@ -1,7 +1,7 @@
-import { useState } from "react";
+import { useCallback } from "react";
 import { View } from "react-native";
 
-import { Banner, EmptyState, PendingBadge, ScrollContent, StackHeader } from "../../components";
+import { Banner, EmptyState, ScrollContent, StackHeader, useSnackbarDismissal } from "../../components";
 import { useGradebook } from "../../hooks/useGradebook";
 import { useLayout } from "../../hooks/useLayout";
 import { useTranslation } from "../../i18n";
@@ -11,6 +11,7 @@ import { PartialGradesSegment } from "../grades/PartialGradesSegment";
 import { ReportGradesSegment } from "../grades/ReportGradesSegment";
 import { StudentsSegment } from "../students/StudentsSegment";
 import { WarningsSegment } from "../warnings/WarningsSegment";
+import { CourseSyncButton } from "./CourseSyncButton";
 import { openSyncTab } from "./navigation";
 import { SegmentTabs } from "./SegmentTabs";
 import { SegmentToolbar } from "./SegmentToolbar";
@@ -25,19 +26,21 @@ const SEGMENT_COMPONENTS = {
 const SUBJECT_LAYOUT = { segments: Object.keys(SEGMENT_COMPONENTS), defaultSegment: "partialGrades" };
 const CLASS_LAYOUT = { segments: ["students", "absences"], defaultSegment: "students" };
 
-/** `width` is the available width, and isPane is true beside the course list. */
-export function CourseDetail({ courseId, initialSegment, width, isPane = false }) {
+/** `segment` is { name, filter }, and `width` the available width. Beside the course list there is no onBack. */
+export function CourseDetail({ courseId, segment, onSelectSegment, width, onBack }) {
   const { t, formatCourseName } = useTranslation();
   const { isTablet, isLandscape } = useLayout();
   const styles = useStyles();
   const gradebook = useGradebook(courseId);
-  const [requestedSegment, setRequestedSegment] = useState(initialSegment);
+  const selectSegment = useCallback((name) => onSelectSegment({ name }), [onSelectSegment]);
+  // The Undo of another course's entry would appear to belong to this one.
+  useSnackbarDismissal();
 
   const { course, students } = gradebook;
   const { segments, defaultSegment } = course.subject === null ? CLASS_LAYOUT : SUBJECT_LAYOUT;
-  const segment = segments.includes(requestedSegment) ? requestedSegment : defaultSegment;
-  const Segment = SEGMENT_COMPONENTS[segment];
-  const subtitleKey = segment === "reportGrades" ? "courses.reportGradeProgress" : "courses.studentCount";
+  const segmentName = segments.includes(segment.name) ? segment.name : defaultSegment;
+  const Segment = SEGMENT_COMPONENTS[segmentName];
+  const subtitleKey = segmentName === "reportGrades" ? "courses.reportGradeProgress" : "courses.studentCount";
   const hasSingleRowHeader = isLandscape && !isTablet;
 
   return (
@@ -49,12 +52,13 @@ export function CourseDetail({ courseId, initialSegment, width, isPane = false }
             !course.isFlagged &&
             t(subtitleKey, { count: course.studentCount, reportGradeCount: course.reportGradeCount })
           }
-          hasBackButton={!isPane}
+          hasBackButton={onBack !== undefined}
+          onBack={onBack}
           style={hasSingleRowHeader && styles.singleRowTitle}
         >
-          <PendingBadge count={course.pendingCount} style={styles.badge} />
+          {!course.isFlagged && <CourseSyncButton course={course} />}
         </StackHeader>
-        <SegmentTabs segments={segments} selectedSegment={segment} onSelect={setRequestedSegment} />
+        <SegmentTabs segments={segments} selectedSegment={segmentName} onSelect={selectSegment} />
       </View>
       {course.isFlagged && (
         <SegmentToolbar>
@@ -68,7 +72,12 @@ export function CourseDetail({ courseId, initialSegment, width, isPane = false }
         </SegmentToolbar>
       )}
       {students.length > 0 ? (
-        <Segment key={courseId} gradebook={gradebook} width={width} />
+        <Segment
+          key={`${courseId} ${segment.filter}`}
+          gradebook={gradebook}
+          width={width}
+          initialFilter={segment.filter}
+        />
       ) : (
         <ScrollContent>
           <EmptyState icon="people-outline" title={t("students.empty.title")} message={t("students.empty.message")} />
@@ -81,6 +90,5 @@ export function CourseDetail({ courseId, initialSegment, width, isPane = false }
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { borderBottomWidth: 1, borderColor: colors.border },
   singleRowHeader: { flexDirection: "row" },
-  singleRowTitle: { width: 300 },
-  badge: { maxWidth: "40%" },
+  singleRowTitle: { width: 340 },
 }));

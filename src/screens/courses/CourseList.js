@@ -1,27 +1,37 @@
-import { EmptyState, ScrollContent } from "../../components";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyState, ScrollContent, useHasTwoColumns } from "../../components";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
+import { spacing } from "../../theme";
 import { CourseCard } from "./CourseCard";
 import { CourseListHeader } from "./CourseListHeader";
+import { MissingGradesBanner } from "./MissingGradesBanner";
 import { openSignIn } from "./navigation";
 
-/** selectedCourseId is set only in the split view. */
+/** selectedCourseId is set only in the split view. onOpen takes a course ID and optionally a segment. */
 export function CourseList({ courses, selectedCourseId, onOpen }) {
   const { t } = useTranslation();
   const lastSyncAt = useSyncStore((state) => state.lastSyncAt);
+  const isPane = selectedCourseId !== undefined;
+  const hasTwoColumns = useHasTwoColumns() && !isPane;
 
   return (
     <>
-      <CourseListHeader lastSyncAt={lastSyncAt} isPane={selectedCourseId !== undefined} />
-      <ScrollContent>
-        {courses.map((course) => (
-          <CourseCard
-            key={course.id}
-            course={course}
-            isSelected={selectedCourseId && course.id === selectedCourseId}
-            onOpen={onOpen}
-          />
-        ))}
+      <CourseListHeader lastSyncAt={lastSyncAt} isPane={isPane} />
+      <ScrollContent maxWidth="100%">
+        <MissingGradesBanner courses={courses} onOpen={onOpen} />
+        <View style={styles.grid}>
+          {courses.map((course) => (
+            <View key={course.id} style={[styles.cell, hasTwoColumns && styles.halfCell]}>
+              <CourseCard
+                course={course}
+                isSelected={isPane ? course.id === selectedCourseId : undefined}
+                onOpen={onOpen}
+              />
+            </View>
+          ))}
+        </View>
         {courses.length === 0 && (
           <EmptyState
             icon="albums-outline"
@@ -36,3 +46,9 @@ export function CourseList({ courses, selectedCourseId, onOpen }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.md / 2 },
+  cell: { width: "100%", padding: spacing.md / 2 },
+  halfCell: { width: "50%" },
+});

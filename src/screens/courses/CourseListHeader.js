@@ -5,7 +5,7 @@ import { SelectField, TabHeader, useSnackbar } from "../../components";
 import { useClock } from "../../hooks/useClock";
 import { useTerms } from "../../hooks/useTerms";
 import { useTranslation } from "../../i18n";
-import { MAX_CONTENT_WIDTH } from "../../theme";
+import { spacing } from "../../theme";
 
 /** Memoised, because each entered grade changes a pending count and so renders the course list. */
 export const CourseListHeader = memo(function CourseListHeader({ lastSyncAt, isPane }) {
@@ -16,23 +16,27 @@ export const CourseListHeader = memo(function CourseListHeader({ lastSyncAt, isP
     lastSyncAt ? t("sync.lastSync", { time: formatRelativeTime(lastSyncAt, now) }) : t("sync.neverSynced"),
   );
 
+  const termPicker = selectedTerm && (
+    <SelectField
+      label={t("courses.term")}
+      options={terms.map((term) => ({ value: term.id, label: formatTerm(term) }))}
+      value={selectedTerm.id}
+      onChange={(termId) => selectTerm(termId).catch(showError)}
+      variant="compact"
+      style={isPane && styles.panePicker}
+    />
+  );
+
   return (
-    <TabHeader title={t("common.tabs.courses")} subtitle={subtitle} style={styles.header}>
-      {selectedTerm && (
-        <SelectField
-          label={t("courses.term")}
-          options={terms.map((term) => ({ value: term.id, label: formatTerm(term) }))}
-          value={selectedTerm.id}
-          onChange={(termId) => selectTerm(termId).catch(showError)}
-          isCompact
-          style={isPane && styles.fullWidth}
-        />
-      )}
-    </TabHeader>
+    <>
+      <TabHeader title={t("common.tabs.courses")} subtitle={subtitle}>
+        {!isPane && termPicker}
+      </TabHeader>
+      {isPane && termPicker}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  header: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
-  fullWidth: { width: "100%" },
+  panePicker: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

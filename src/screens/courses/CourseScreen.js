@@ -1,6 +1,7 @@
+import { useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Screen } from "../../components";
+import { navigateBack, Screen } from "../../components";
 import { useCourse } from "../../hooks/useCourse";
 import { useLayout } from "../../hooks/useLayout";
 import { CourseDetail } from "./CourseDetail";
@@ -10,11 +11,18 @@ export function CourseScreen({ courseId, initialSegment }) {
   const { width } = useLayout();
   const { left, right } = useSafeAreaInsets();
   const course = useCourse(courseId);
+  const [segment, setSegment] = useState(initialSegment);
   if (!course) return <MissingRecord />;
 
   return (
     <Screen background="surface">
-      <CourseDetail courseId={courseId} initialSegment={initialSegment} width={width - left - right} />
+      <CourseDetail
+        courseId={courseId}
+        segment={segment}
+        onSelectSegment={setSegment}
+        width={width - left - right}
+        onBack={navigateBack}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 
 import { Screen } from "../../components";
@@ -6,9 +5,11 @@ import { useCourses } from "../../hooks/useCourses";
 import { useLayout } from "../../hooks/useLayout";
 import { useViewSize } from "../../hooks/useViewSize";
 import { createThemedStyles } from "../../theme";
+import { BackButtonHandler } from "./BackButtonHandler";
 import { CourseDetail } from "./CourseDetail";
 import { CourseList } from "./CourseList";
 import { openCourse } from "./navigation";
+import { useOpenCourse } from "./useOpenCourse";
 
 const LIST_PANE_WIDTH = 290;
 
@@ -17,28 +18,37 @@ function sortClassesFirst(courses) {
 }
 
 export function CoursesScreen() {
-  const { isWide, width } = useLayout();
+  const { isTablet, isWide, width } = useLayout();
   const styles = useStyles();
   const courses = sortClassesFirst(useCourses());
-  const [selectedCourseId, setSelectedCourseId] = useState(null);
+  const { course, segment, selectSegment, showCourse, closeCourse } = useOpenCourse(courses, isWide);
   const [detailSize, handleDetailLayout] = useViewSize();
-  const selectedCourse = courses.find((course) => course.id === selectedCourseId) ?? courses[0];
 
-  if (!isWide || !selectedCourse) {
+  if (!course) {
     return (
       <Screen>
-        <CourseList courses={courses} onOpen={openCourse} />
+        <CourseList courses={courses} onOpen={isTablet ? showCourse : openCourse} />
       </Screen>
     );
   }
 
   return (
-    <Screen style={styles.splitView}>
-      <View style={styles.listPane}>
-        <CourseList courses={courses} selectedCourseId={selectedCourse.id} onOpen={setSelectedCourseId} />
-      </View>
+    <Screen background={isWide ? "page" : "surface"} style={styles.splitView}>
+      {isWide ? (
+        <View style={styles.listPane}>
+          <CourseList courses={courses} selectedCourseId={course.id} onOpen={showCourse} />
+        </View>
+      ) : (
+        <BackButtonHandler onPress={closeCourse} />
+      )}
       <View onLayout={handleDetailLayout} style={styles.detailPane}>
-        <CourseDetail courseId={selectedCourse.id} width={detailSize?.width ?? width - LIST_PANE_WIDTH} isPane />
+        <CourseDetail
+          courseId={course.id}
+          segment={segment}
+          onSelectSegment={selectSegment}
+          width={detailSize?.width ?? width - LIST_PANE_WIDTH}
+          onBack={isWide ? undefined : closeCourse}
+        />
       </View>
     </Screen>
   );

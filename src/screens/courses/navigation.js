@@ -5,12 +5,14 @@ export const EDGE_SWIPE_ONLY_OPTIONS = { fullScreenGestureEnabled: false };
 
 // navigate, unlike push, opens a screen only once on a double tap.
 
-export function openCourse(courseId) {
-  router.navigate({ pathname: "/courses/[courseId]", params: { courseId } });
+/** segment is { name, filter }. Without it the course opens on its default segment. */
+export function openCourse(courseId, segment) {
+  const segmentParams = segment && { segment: segment.name, filter: segment.filter };
+  router.navigate({ pathname: "/courses/[courseId]", params: { courseId, ...segmentParams } });
 }
 
-export function openCourseSegment(courseId, segment) {
-  router.navigate({ pathname: "/courses/[courseId]", params: { courseId, segment } });
+export function openCourseSegment(courseId, segmentName) {
+  openCourse(courseId, { name: segmentName });
 }
 
 export function openStudent(courseId, studentId) {

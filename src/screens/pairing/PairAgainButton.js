@@ -9,12 +9,5 @@ export function PairAgainButton() {
   const { t } = useTranslation();
   const isDeviceUnknown = useIsDeviceUnknown();
   if (!isDeviceUnknown) return null;
-  return (
-    <Button
-      variant="tonal"
-      icon="link-outline"
-      label={t("pairing.again.title")}
-      onPress={() => router.navigate("/pair-again")}
-    />
-  );
+  return <Button icon="link-outline" label={t("pairing.again.title")} onPress={() => router.navigate("/pair-again")} />;
 }

@@ -4,9 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { RowGroupItem, SectionTitle } from "../../components";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
-import { OpenChangeRow } from "./OpenChangeRow";
-import { ReapplyAllBanner } from "./ReapplyAllBanner";
+import { ChangeRow } from "./ChangeRow";
+import { groupRefusedChanges } from "./groupRefusedChanges";
 import { RefusedChangeCard } from "./RefusedChangeCard";
+import { LockedTermNotice, ReopenedTermNotice } from "./TermLockNotices";
 
 // The default would keep a row in view and scroll a new conflict above it out of sight.
 const SCROLL_ANCHORING = { disabled: true };
@@ -20,15 +21,15 @@ function buildSection(type, title, items) {
     isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
-  return [{ type: "title", key: type, title }, ...rows];
+  return [{ type: "title", key: title, title }, ...rows];
 }
 
 function renderRow({ item: row }) {
   if (row.type === "title") return <SectionTitle style={styles.title}>{row.title}</SectionTitle>;
-  if (row.type === "refused") return <RefusedChangeCard item={row.item} />;
+  if (row.type === "card") return <RefusedChangeCard item={row.item} />;
   return (
     <RowGroupItem isFirst={row.isFirst} isLast={row.isLast}>
-      <OpenChangeRow item={row.item} />
+      <ChangeRow item={row.item} />
     </RowGroupItem>
   );
 }
@@ -36,9 +37,11 @@ function renderRow({ item: row }) {
 /** Conflicts and rejections, then the open changes, newest first. */
 export function ChangeList({ refusedChanges, openChanges, header, emptyState }) {
   const { t } = useTranslation();
+  const { individual, reopened, locked } = groupRefusedChanges(refusedChanges);
   const rows = [
-    ...buildSection("refused", t("sync.sections.refused"), refusedChanges),
-    ...buildSection("open", t("sync.sections.open"), [...openChanges].reverse()),
+    ...buildSection("card", t("sync.sections.refused"), individual),
+    ...buildSection("row", t("sync.sections.termLock"), [...reopened, ...locked]),
+    ...buildSection("row", t("sync.sections.open"), [...openChanges].reverse()),
   ];
   return (
     <FlashList
@@ -50,7 +53,8 @@ export function ChangeList({ refusedChanges, openChanges, header, emptyState }) 
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <ReapplyAllBanner refusedChanges={refusedChanges} />
+          <LockedTermNotice items={locked} />
+          <ReopenedTermNotice items={reopened} />
         </View>
       }
       ListEmptyComponent={emptyState}
@@ -61,6 +65,6 @@ export function ChangeList({ refusedChanges, openChanges, header, emptyState }) 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  title: { marginTop: spacing.sm, marginBottom: spacing.sm },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
+  title: { marginTop: spacing.lg, marginBottom: spacing.sm },
 });

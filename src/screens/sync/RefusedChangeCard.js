@@ -4,12 +4,11 @@ import { Badge, Button, Card, Text, useSnackbar } from "../../components";
 import { useEditActions } from "../../hooks/useEditActions";
 import { useLayout } from "../../hooks/useLayout";
 import { useTranslation } from "../../i18n";
-import { createThemedStyles, radii, spacing } from "../../theme";
+import { createThemedStyles, MAX_SIDE_BY_SIDE_FONT_SCALE, radii, spacing } from "../../theme";
 import { describeChange } from "./describeChange";
 import { useDiscardChange } from "./useDiscardChange";
 
 const MAX_SHORT_VALUE_LENGTH = 4;
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 function ValueBox({ label, value, isShort }) {
   const styles = useStyles();
@@ -129,7 +128,13 @@ export function RefusedChangeCard({ item }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { marginBottom: spacing.sm },
-  header: { flexDirection: "row", alignItems: "flex-start", justifyContent: "space-between", gap: spacing.sm },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
   shrinking: { flexShrink: 1 },
   pair: { gap: spacing.sm },
   sideBySide: { flexDirection: "row" },

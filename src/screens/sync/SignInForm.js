@@ -1,7 +1,16 @@
 import { useRef, useState } from "react";
 import { TextInput } from "react-native-paper";
 
-import { Banner, Button, FormScreen, PendingBadge, StackHeader, Text, TextField } from "../../components";
+import {
+  Banner,
+  Button,
+  FormScreen,
+  PendingBadge,
+  StackHeader,
+  Text,
+  TextField,
+  useSnackbarDismissal,
+} from "../../components";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { usePendingCount } from "../../hooks/usePendingCount";
 import { useSyncStore } from "../../hooks/useSyncStore";
@@ -9,11 +18,17 @@ import { useTranslation } from "../../i18n";
 import { PairAgainButton } from "../pairing/PairAgainButton";
 import { SyncButton } from "./SyncButton";
 
-const CREDENTIAL_ERROR_CODES = ["invalid_credentials", "session_expired"];
+function SignInNotice({ error }) {
+  const { t, formatError } = useTranslation();
+  const isOnline = useSyncStore((state) => state.isOnline);
+  if (error) return <Banner tone="error" message={formatError(error)} />;
+  if (!isOnline) return <Banner tone="neutral" icon="cloud-offline-outline" message={t("sync.signIn.offline")} />;
+  return <Text color="textSecondary">{t("sync.signIn.intro")}</Text>;
+}
 
 /** The password lives only in this component, which unmounts when the sync starts and when the app locks. */
 export function SignInForm({ username, onChangeUsername }) {
-  const { t, formatError } = useTranslation();
+  const { t } = useTranslation();
   const teacherName = useDeviceStore((state) => state.device.teacherName);
   const pendingCount = usePendingCount();
   const error = useSyncStore((state) => state.error);
@@ -25,6 +40,7 @@ export function SignInForm({ username, onChangeUsername }) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const passwordFieldRef = useRef(null);
   const hasUsername = username.trim() !== "";
+  useSnackbarDismissal();
 
   function submitForm() {
     setHasSubmitted(true);
@@ -45,11 +61,7 @@ export function SignInForm({ username, onChangeUsername }) {
 
   return (
     <FormScreen header={header} footer={footer}>
-      {error ? (
-        <Banner tone="error" message={formatError(error)} />
-      ) : (
-        <Text color="textSecondary">{t("sync.signIn.intro")}</Text>
-      )}
+      <SignInNotice error={error} />
       <PairAgainButton />
       <TextField
         label={t("sync.signIn.username")}
@@ -72,7 +84,7 @@ export function SignInForm({ username, onChangeUsername }) {
         error={hasSubmitted && password === "" ? t("sync.signIn.passwordRequired") : null}
         onChangeText={setPassword}
         secureTextEntry={!isPasswordVisible}
-        autoFocus={CREDENTIAL_ERROR_CODES.includes(error?.code)}
+        autoFocus={username !== "" && !canRetry}
         autoCapitalize="none"
         autoComplete="current-password"
         autoCorrect={false}

@@ -1,17 +1,20 @@
 import { StyleSheet, View } from "react-native";
 
-import { Banner, EmptyState, Screen, TabHeader } from "../../components";
+import { Banner, EmptyState, Screen, ScrollContent, TabHeader } from "../../components";
 import { DAY_MS } from "../../domain/dates";
 import { isConnectionError } from "../../domain/errors";
 import { useChangeQueue } from "../../hooks/useChangeQueue";
 import { useClock } from "../../hooks/useClock";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
+import { useLayout } from "../../hooks/useLayout";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
-import { MAX_CONTENT_WIDTH } from "../../theme";
+import { spacing } from "../../theme";
 import { PairAgainButton } from "../pairing/PairAgainButton";
 import { ChangeList } from "./ChangeList";
 import { SyncStatusCard } from "./SyncStatusCard";
+
+const STATUS_PANE_WIDTH = 400;
 
 function ReminderBanner({ oldestOpenAt }) {
   const { t } = useTranslation();
@@ -32,12 +35,13 @@ function ErrorBanner() {
 
 export function SyncScreen() {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const { openChanges, refusedChanges, oldestOpenAt } = useChangeQueue();
   const flaggedCount = [...openChanges, ...refusedChanges].filter((item) => item.refusalCode === "out_of_scope").length;
 
-  const header = (
+  const status = (
     <>
-      <SyncStatusCard pendingCount={openChanges.length} refusedCount={refusedChanges.length} />
+      <SyncStatusCard pendingCount={openChanges.length} refusedChanges={refusedChanges} />
       <ErrorBanner />
       <PairAgainButton />
       {oldestOpenAt !== null && <ReminderBanner oldestOpenAt={oldestOpenAt} />}
@@ -57,15 +61,30 @@ export function SyncScreen() {
 
   return (
     <Screen>
-      <View style={styles.column}>
-        <TabHeader title={t("common.tabs.sync")} />
-        <ChangeList refusedChanges={refusedChanges} openChanges={openChanges} header={header} emptyState={emptyState} />
+      <TabHeader title={t("common.tabs.sync")} />
+      <View style={styles.panes}>
+        {isWide && (
+          <ScrollContent style={styles.statusPane} contentStyle={styles.statusContent}>
+            {status}
+          </ScrollContent>
+        )}
+        <View style={styles.listPane}>
+          <ChangeList
+            refusedChanges={refusedChanges}
+            openChanges={openChanges}
+            header={isWide ? null : status}
+            emptyState={emptyState}
+          />
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  panes: { flex: 1, flexDirection: "row" },
+  statusPane: { width: STATUS_PANE_WIDTH, flexGrow: 0 },
+  statusContent: { paddingRight: spacing.sm },
+  listPane: { flex: 1 },
   emptyState: { paddingTop: 64 },
 });

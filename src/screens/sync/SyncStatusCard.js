@@ -1,11 +1,13 @@
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { Card, IconSquare, Text } from "../../components";
 import { useClock } from "../../hooks/useClock";
+import { useIsDeviceUnknown } from "../../hooks/useIsDeviceUnknown";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
 import { spacing, useTheme } from "../../theme";
+import { openSignIn } from "../courses/navigation";
+import { groupRefusedChanges } from "./groupRefusedChanges";
 import { SyncButton } from "./SyncButton";
 
 function selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt }) {
@@ -16,11 +18,14 @@ function selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt }) {
   return { name: "synced", icon: "cloud-done", color: "successSolid" };
 }
 
-export function SyncStatusCard({ pendingCount, refusedCount }) {
+export function SyncStatusCard({ pendingCount, refusedChanges }) {
   const { t, formatRelativeTime } = useTranslation();
   const { colors } = useTheme();
   const lastSyncAt = useSyncStore((state) => state.lastSyncAt);
   const isSyncing = useSyncStore((state) => state.step !== null);
+  const refusedCount = refusedChanges.length;
+  // Pair again and Reapply all come before the next sync.
+  const hasPriorAction = useIsDeviceUnknown() || groupRefusedChanges(refusedChanges).reopened.length > 0;
   const time = useClock((now) => lastSyncAt && formatRelativeTime(lastSyncAt, now));
   const { name, icon, color, count } = selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt });
 
@@ -38,8 +43,9 @@ export function SyncStatusCard({ pendingCount, refusedCount }) {
         </View>
       </View>
       <SyncButton
+        variant={hasPriorAction ? "secondary" : "primary"}
         label={t(isSyncing ? "sync.showProgress" : "sync.syncNow")}
-        onPress={() => router.navigate("/sign-in")}
+        onPress={openSignIn}
       />
     </Card>
   );

@@ -1,86 +1,34 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import {
-  Banner,
-  Button,
-  FormScreen,
-  IconSquare,
-  Intro,
-  navigateBack,
-  Screen,
-  StatTile,
-  StatTileRow,
-} from "../../components";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { Button, FormScreen, navigateBack, Screen } from "../../components";
 import { useChangeQueue } from "../../hooks/useChangeQueue";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
-import { MAX_FORM_WIDTH, spacing } from "../../theme";
+import { createThemedStyles, MAX_CONTENT_WIDTH, spacing } from "../../theme";
 import { ChangeList } from "./ChangeList";
+import { SyncOutcome } from "./SyncOutcome";
 
 export function SyncSummary({ summary }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const resetSync = useSyncStore((state) => state.resetSync);
   const { openChanges, refusedChanges } = useChangeQueue();
-  const { appliedCount, courseCount, photoCount, failedPhotoCount } = summary;
-  const conflictCount = refusedChanges.filter((item) => item.state === "conflict").length;
-  const rejectedCount = refusedChanges.length - conflictCount;
-  const needsDecision = refusedChanges.length > 0;
-  const downloads = [
-    t("sync.summary.courses", { count: courseCount }),
-    photoCount > 0 && t("sync.summary.photos", { count: photoCount }),
-  ];
-  useAnnouncement(t("sync.summary.title"));
+  const outcome = <SyncOutcome summary={summary} pendingCount={openChanges.length} refusedChanges={refusedChanges} />;
 
-  const header = (
-    <>
-      <View style={styles.intro}>
-        <Intro title={t("sync.summary.title")} message={downloads.filter(Boolean).join(" · ")}>
-          <IconSquare
-            icon={needsDecision ? "git-compare-outline" : "checkmark-done"}
-            tone={needsDecision ? "error" : "success"}
-            size={64}
-          />
-        </Intro>
-      </View>
-      {(appliedCount > 0 || needsDecision) && (
-        <StatTileRow>
-          <StatTile value={appliedCount} label={t("sync.summary.applied")} />
-          <StatTile
-            value={conflictCount}
-            label={t("sync.summary.conflicts")}
-            valueColor={conflictCount > 0 ? "failing" : "text"}
-          />
-          <StatTile
-            value={rejectedCount}
-            label={t("sync.summary.rejections")}
-            valueColor={rejectedCount > 0 ? "failing" : "text"}
-          />
-        </StatTileRow>
-      )}
-      {courseCount === 0 && <Banner tone="neutral" message={t("sync.summary.noCourses")} />}
-      {failedPhotoCount > 0 && (
-        <Banner
-          tone="neutral"
-          icon="images-outline"
-          message={t("sync.summary.failedPhotos", { count: failedPhotoCount })}
-        />
-      )}
-    </>
-  );
-
-  if (!needsDecision && openChanges.length === 0) {
+  if (refusedChanges.length === 0 && openChanges.length === 0) {
     return (
       <FormScreen contentStyle={styles.centered} footer={<Button label={t("common.done")} onPress={navigateBack} />}>
-        {header}
+        {outcome}
       </FormScreen>
     );
   }
   return (
     <Screen>
-      <View style={styles.column}>
-        <ChangeList refusedChanges={refusedChanges} openChanges={openChanges} header={header} />
-        <View style={styles.footer}>
+      <View style={[styles.column, styles.list]}>
+        <ChangeList refusedChanges={refusedChanges} openChanges={openChanges} header={outcome} />
+      </View>
+      <View style={styles.footer}>
+        <View style={[styles.column, styles.buttons]}>
           <Button variant="secondary" label={t("common.done")} onPress={navigateBack} style={styles.button} />
           {openChanges.length > 0 && (
             <Button label={t("sync.summary.syncAgain")} onPress={resetSync} style={styles.button} />
@@ -91,10 +39,17 @@ export function SyncSummary({ summary }) {
   );
 }
 
-const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: MAX_FORM_WIDTH, alignSelf: "center" },
+const useStyles = createThemedStyles(({ colors }) => ({
   centered: { justifyContent: "center" },
-  intro: { paddingTop: spacing.xl },
-  footer: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  list: { flex: 1, paddingTop: spacing.sm },
+  footer: { borderTopWidth: 1, borderColor: colors.border },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   button: { flexGrow: 1, flexShrink: 1 },
-});
+}));

@@ -2,13 +2,18 @@ import { screen } from "@testing-library/react-native";
 
 import { DEFAULT_COURSE } from "../../../dev/fake-server/buildSchool";
 import { renderApp } from "../../support/renderApp";
-import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
-import { pressButton, pressControl } from "../../support/screenActions";
+import { enterPendingGrade, pressButton, pressControl } from "../../support/screenActions";
 import { CLASS_COURSE, enterGrades, getButton, renderSegment } from "./courseSteps";
 
 async function unassignCourseWithPendingGrade({ actions, server, runSync }) {
   await actions.setPartialGrade({ columnId: "test-1", studentId: "mia", value: "2" });
   server.setCourseAccess({ courseId: "maths-9b", hasAccess: false });
+  await runSync();
+}
+
+async function rejectReportGrade({ actions, server, runSync }) {
+  await actions.setReportGrades("maths-9b", [{ studentId: "mia", value: "2" }]);
+  server.setTermLocked(true);
   await runSync();
 }
 
@@ -85,12 +90,24 @@ test.each([
   expect(screen.getByText("Not on this device")).toBeOnTheScreen();
 });
 
-test("a tablet shows the list beside the selected course", async () => {
-  setWindowSize(TABLET_SIZE);
-  await renderApp({ school: { courses: [DEFAULT_COURSE, CLASS_COURSE] } });
+test("the pending count in a course's header opens the sign-in", async () => {
+  await renderSegment("partialGrades", { prepare: enterPendingGrade });
 
-  await pressButton(/^Maths 9b/);
+  await pressButton("1 pending, Sign in to sync");
 
-  expect(screen.getByRole("heading", { name: "Maths 9b" })).toBeOnTheScreen();
-  expect(getButton(/^Class 9b/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
+});
+
+test("a card counts its rejected changes", async () => {
+  await renderApp({ prepare: rejectReportGrade });
+
+  expect(getButton("Maths 9b, 3 students, 1 to decide, 0 of 3 report grades")).toBeOnTheScreen();
+});
+
+test("the rejection count in a course's header opens the Sync tab", async () => {
+  await renderSegment("reportGrades", { prepare: rejectReportGrade });
+
+  await pressButton("1 to decide");
+
+  expect(await screen.findByRole("heading", { name: "Sync" })).toBeOnTheScreen();
 });

@@ -38,9 +38,47 @@ test("the summary lists a conflict with both values", async () => {
 
   await app.submitSignIn();
 
-  expect(await screen.findByLabelText("Conflicts: 1")).toBeVisible();
+  expect(await screen.findByLabelText("Conflict: 1")).toBeVisible();
   expect(await screen.findByLabelText("Kept, from David Okafor: 3+")).toBeVisible();
   expect(screen.getByLabelText("Your value: 2−")).toBeVisible();
+});
+
+test("the summary confirms that all changes have arrived", async () => {
+  const { submitSignIn } = await openSignIn();
+
+  await submitSignIn();
+
+  expect(await screen.findByText("All your changes are on the school's server.")).toBeVisible();
+});
+
+test("the summary reports no success while a reapplied change is unsent", async () => {
+  const app = await openSignIn();
+  writeColleagueGrade(app, "3+");
+  await app.submitSignIn();
+
+  await pressButton("Reapply 2−");
+
+  expect(screen.getByRole("heading", { name: "Not everything arrived" })).toBeOnTheScreen();
+});
+
+test("Sync again keeps the username and focuses the password", async () => {
+  const app = await openSignIn();
+  writeColleagueGrade(app, "3+");
+  await app.submitSignIn();
+  await pressButton("Reapply 2−");
+
+  await pressButton("Sync again");
+
+  expect(screen.getByLabelText("Username")).toHaveDisplayValue(app.server.getCredentials().username);
+  expect(screen.getByLabelText("Password")).toHaveProp("autoFocus", true);
+});
+
+test("the sign-in says that the device is offline before anything is typed", async () => {
+  const app = await openSignIn();
+
+  await app.setOffline(true);
+
+  expect(screen.getByText(/^This device is offline/)).toBeVisible();
 });
 
 test.each([

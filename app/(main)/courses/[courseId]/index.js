@@ -4,11 +4,11 @@ import { CourseScreen } from "../../../../src/screens/courses/CourseScreen";
 import { EDGE_SWIPE_ONLY_OPTIONS } from "../../../../src/screens/courses/navigation";
 
 export default function CourseRoute() {
-  const { courseId, segment } = useLocalSearchParams();
+  const { courseId, segment, filter } = useLocalSearchParams();
   return (
     <>
       <Stack.Screen options={EDGE_SWIPE_ONLY_OPTIONS} />
-      <CourseScreen courseId={courseId} initialSegment={segment} />
+      <CourseScreen courseId={courseId} initialSegment={{ name: segment, filter }} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { spacing } from "../../theme";
 import { describeChange } from "./describeChange";
 import { useDiscardChange } from "./useDiscardChange";
 
-export function OpenChangeRow({ item }) {
+export function ChangeRow({ item }) {
   const translator = useTranslation();
   const { t } = translator;
   const discardItem = useDiscardChange();

@@ -1,0 +1,34 @@
+import { StyleSheet } from "react-native";
+
+import { PendingBadge, Touchable } from "../../components";
+import { useTranslation } from "../../i18n";
+import { MIN_TOUCH_SIZE } from "../../theme";
+import { openSignIn, openSyncTab } from "./navigation";
+import { RefusedBadge } from "./RefusedBadge";
+import { useRefusedCount } from "./useRefusedCount";
+
+/** The sync state in a course's header. It opens the sign-in, or the Sync tab if a change needs a decision. */
+export function CourseSyncButton({ course: { id, pendingCount } }) {
+  const { t } = useTranslation();
+  const refusedCount = useRefusedCount(id);
+  if (pendingCount === 0 && refusedCount === 0) return null;
+
+  const labelParts = [
+    pendingCount > 0 && t("common.pendingCount", { count: pendingCount }),
+    refusedCount > 0 ? t("courses.refusedCount", { count: refusedCount }) : t("sync.signIn.title"),
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      onPress={refusedCount > 0 ? openSyncTab : openSignIn}
+      style={styles.button}
+    >
+      <PendingBadge count={pendingCount} />
+      <RefusedBadge count={refusedCount} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { maxWidth: "45%", minHeight: MIN_TOUCH_SIZE, alignItems: "flex-end", justifyContent: "center", gap: 2 },
+});
