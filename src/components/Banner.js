@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
-import { getToneColorNames, MIN_TOUCH_SIZE, radii, spacing, useTheme } from "../theme";
+import { useLayout } from "../hooks/useLayout";
+import { getToneColorNames, MAX_SIDE_BY_SIDE_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, useTheme } from "../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -18,16 +19,17 @@ export function Banner({ message, tone = "primary", icon = ICON_BY_TONE[tone], a
   const { colors } = useTheme();
   const { text, tint } = getToneColorNames(tone);
   const isError = tone === "error";
+  const isStacked = useLayout().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   useAnnouncement(isError ? message : null);
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>
+    <View style={[styles.banner, isStacked && styles.stackedBanner, { backgroundColor: colors[tint] }, style]}>
       <Icon name={icon} color={text} />
       <Text role={isError ? "alert" : undefined} variant="metadata" weight="medium" color={text} style={styles.message}>
         {message}
       </Text>
       {actionLabel && (
-        <Touchable onPress={onAction} style={styles.action}>
+        <Touchable onPress={onAction} style={[styles.action, isStacked && styles.stackedAction]}>
           <Text variant="metadata" weight="bold" color={text} align="center">
             {actionLabel}
           </Text>
@@ -45,6 +47,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
+  stackedBanner: { flexWrap: "wrap", rowGap: 0 },
+  stackedAction: { width: "100%", maxWidth: "100%", alignItems: "flex-end" },
   message: { flex: 1, paddingVertical: spacing.md },
   action: { minWidth: MIN_TOUCH_SIZE, maxWidth: "40%", minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
 });

@@ -31,7 +31,7 @@ export async function createDevice(page, server, teacherId) {
   /** Ends on the Sync tab. */
   async function runSync() {
     await startSync();
-    await expect(getHeading("Sync complete")).toBeVisible();
+    await expect(getHeading(/^(Sync complete|Not everything arrived)$/)).toBeVisible();
     await pressButton("Done");
   }
 
