@@ -1,5 +1,5 @@
 export { Avatar } from "./Avatar";
-export { Badge, PendingBadge } from "./Badge";
+export { Badge, PendingBadge, RefusedBadge } from "./Badge";
 export { Banner } from "./Banner";
 export { BottomSheet } from "./BottomSheet";
 export { BrandMark } from "./BrandMark";

@@ -1,10 +1,9 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Badge, Icon, IconSquare, PendingBadge, ProgressBar, Text, Touchable } from "../../components";
+import { Badge, Icon, IconSquare, PendingBadge, ProgressBar, RefusedBadge, Text, Touchable } from "../../components";
 import { useTranslation } from "../../i18n";
 import { radii, spacing, useTheme } from "../../theme";
-import { RefusedBadge } from "./RefusedBadge";
 import { getSubjectAppearance } from "./subjectAppearance";
 import { useRefusedCount } from "./useRefusedCount";
 
@@ -13,10 +12,11 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
   const { t, formatCourseName } = useTranslation();
   const { icon, accent } = getSubjectAppearance(useTheme(), course.subject);
   const { studentCount, reportGradeCount, pendingCount } = course;
-  const refusedCount = useRefusedCount(course.id);
+  const refusedCount = useRefusedCount([course]);
+  const isPane = isSelected !== undefined;
   const isClass = course.subject === null;
   const facts = [
-    isClass && t("courses.yourClass"),
+    isClass && !isPane && t("courses.yourClass"),
     t("courses.studentCount", { count: studentCount }),
     !isClass && course.gradeScale === "points0to15" && t("courses.points"),
   ].filter(Boolean);
@@ -26,7 +26,7 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
     formatCourseName(course),
     ...(course.isFlagged ? [t("courses.flagged.badge")] : facts),
     pendingCount > 0 && t("common.pendingCount", { count: pendingCount }),
-    refusedCount > 0 && t("courses.refusedCount", { count: refusedCount }),
+    refusedCount > 0 && t("common.refusedCount", { count: refusedCount }),
     hasProgress && progressText,
   ];
   const accentStyle = {
@@ -59,7 +59,7 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
           <PendingBadge count={pendingCount} />
           <RefusedBadge count={refusedCount} />
         </View>
-        {isSelected === undefined && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+        {!isPane && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </View>
       {course.isFlagged && (
         <Badge tone="error" icon="flag-outline" label={t("courses.flagged.badge")} style={styles.flag} />

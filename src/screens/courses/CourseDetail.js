@@ -66,7 +66,7 @@ export function CourseDetail({ courseId, segment, onSelectSegment, width, onBack
             tone="error"
             icon="flag-outline"
             message={t("courses.flagged.message")}
-            actionLabel={t("courses.flagged.action")}
+            actionLabel={t("courses.review")}
             onAction={openSyncTab}
           />
         </SegmentToolbar>

@@ -1,21 +1,21 @@
 import { StyleSheet } from "react-native";
 
-import { PendingBadge, Touchable } from "../../components";
+import { PendingBadge, RefusedBadge, Touchable } from "../../components";
 import { useTranslation } from "../../i18n";
 import { MIN_TOUCH_SIZE } from "../../theme";
 import { openSignIn, openSyncTab } from "./navigation";
-import { RefusedBadge } from "./RefusedBadge";
 import { useRefusedCount } from "./useRefusedCount";
 
 /** The sync state in a course's header. It opens the sign-in, or the Sync tab if a change needs a decision. */
-export function CourseSyncButton({ course: { id, pendingCount } }) {
+export function CourseSyncButton({ course }) {
   const { t } = useTranslation();
-  const refusedCount = useRefusedCount(id);
+  const { pendingCount } = course;
+  const refusedCount = useRefusedCount([course]);
   if (pendingCount === 0 && refusedCount === 0) return null;
 
   const labelParts = [
     pendingCount > 0 && t("common.pendingCount", { count: pendingCount }),
-    refusedCount > 0 ? t("courses.refusedCount", { count: refusedCount }) : t("sync.signIn.title"),
+    refusedCount > 0 ? t("common.refusedCount", { count: refusedCount }) : t("sync.signIn.title"),
   ];
   return (
     <Touchable
@@ -30,5 +30,5 @@ export function CourseSyncButton({ course: { id, pendingCount } }) {
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: "45%", minHeight: MIN_TOUCH_SIZE, alignItems: "flex-end", justifyContent: "center", gap: 2 },
+  button: { maxWidth: "50%", minHeight: MIN_TOUCH_SIZE, alignItems: "flex-end", justifyContent: "center", gap: 2 },
 });

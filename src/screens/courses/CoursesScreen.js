@@ -33,29 +33,34 @@ export function CoursesScreen() {
   }
 
   return (
-    <Screen background={isWide ? "page" : "surface"} style={styles.splitView}>
+    <View style={styles.splitView}>
       {isWide ? (
         <View style={styles.listPane}>
-          <CourseList courses={courses} selectedCourseId={course.id} onOpen={showCourse} />
+          <Screen style={styles.listScreen}>
+            <CourseList courses={courses} selectedCourseId={course.id} onOpen={showCourse} />
+          </Screen>
         </View>
       ) : (
         <BackButtonHandler onPress={closeCourse} />
       )}
-      <View onLayout={handleDetailLayout} style={styles.detailPane}>
-        <CourseDetail
-          courseId={course.id}
-          segment={segment}
-          onSelectSegment={selectSegment}
-          width={detailSize?.width ?? width - LIST_PANE_WIDTH}
-          onBack={isWide ? undefined : closeCourse}
-        />
-      </View>
-    </Screen>
+      <Screen background="surface">
+        <View onLayout={handleDetailLayout} style={styles.detailPane}>
+          <CourseDetail
+            courseId={course.id}
+            segment={segment}
+            onSelectSegment={selectSegment}
+            width={detailSize?.width ?? width - LIST_PANE_WIDTH}
+            onBack={isWide ? undefined : closeCourse}
+          />
+        </View>
+      </Screen>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  splitView: { flexDirection: "row" },
+  splitView: { flex: 1, flexDirection: "row" },
   listPane: { width: LIST_PANE_WIDTH, borderRightWidth: 1, borderColor: colors.border },
-  detailPane: { flex: 1, backgroundColor: colors.surface },
+  listScreen: { paddingRight: 0 },
+  detailPane: { flex: 1 },
 }));

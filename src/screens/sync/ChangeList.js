@@ -1,13 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
-import { RowGroupItem, SectionTitle } from "../../components";
+import { Card, EmptyState, RowGroupItem, SectionTitle } from "../../components";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
 import { ChangeRow } from "./ChangeRow";
 import { groupRefusedChanges } from "./groupRefusedChanges";
 import { RefusedChangeCard } from "./RefusedChangeCard";
-import { LockedTermNotice, ReopenedTermNotice } from "./TermLockNotices";
 
 // The default would keep a row in view and scroll a new conflict above it out of sight.
 const SCROLL_ANCHORING = { disabled: true };
@@ -34,8 +33,25 @@ function renderRow({ item: row }) {
   );
 }
 
+function EmptyQueue() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle style={styles.title}>{t("sync.sections.open")}</SectionTitle>
+      <Card>
+        <EmptyState
+          icon="file-tray-outline"
+          title={t("sync.empty.title")}
+          message={t("sync.empty.message")}
+          style={styles.emptyState}
+        />
+      </Card>
+    </>
+  );
+}
+
 /** Conflicts and rejections, then the open changes, newest first. */
-export function ChangeList({ refusedChanges, openChanges, header, emptyState }) {
+export function ChangeList({ refusedChanges, openChanges, header }) {
   const { t } = useTranslation();
   const { individual, reopened, locked } = groupRefusedChanges(refusedChanges);
   const rows = [
@@ -50,14 +66,8 @@ export function ChangeList({ refusedChanges, openChanges, header, emptyState }) 
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          <LockedTermNotice items={locked} />
-          <ReopenedTermNotice items={reopened} />
-        </View>
-      }
-      ListEmptyComponent={emptyState}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={EmptyQueue}
       contentContainerStyle={styles.content}
     />
   );
@@ -66,5 +76,6 @@ export function ChangeList({ refusedChanges, openChanges, header, emptyState }) 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   header: { gap: spacing.md, paddingTop: spacing.xs },
+  emptyState: { padding: spacing.sm },
   title: { marginTop: spacing.lg, marginBottom: spacing.sm },
 });

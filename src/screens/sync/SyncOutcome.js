@@ -1,6 +1,7 @@
 import { Banner, IconSquare, Intro, StatTile, StatTileRow } from "../../components";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useTranslation } from "../../i18n";
+import { TermLockNotices } from "./TermLockNotices";
 
 function describeOutcome({ summary, pendingCount, refusedCount }, t) {
   const incompleteTitle = t("sync.summary.incompleteTitle");
@@ -45,6 +46,7 @@ export function SyncOutcome({ summary, pendingCount, refusedChanges }) {
           <RefusalTile count={refusedCount - conflictCount} label={t("sync.summary.rejections")} />
         </StatTileRow>
       )}
+      <TermLockNotices refusedChanges={refusedChanges} />
       {courseCount === 0 && <Banner tone="neutral" message={t("sync.summary.noCourses")} />}
       {failedPhotoCount > 0 && (
         <Banner

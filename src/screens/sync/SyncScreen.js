@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Banner, EmptyState, Screen, ScrollContent, TabHeader } from "../../components";
+import { Banner, Screen, ScrollContent, SectionTitle, TabHeader } from "../../components";
 import { DAY_MS } from "../../domain/dates";
 import { isConnectionError } from "../../domain/errors";
 import { useChangeQueue } from "../../hooks/useChangeQueue";
@@ -13,6 +13,7 @@ import { spacing } from "../../theme";
 import { PairAgainButton } from "../pairing/PairAgainButton";
 import { ChangeList } from "./ChangeList";
 import { SyncStatusCard } from "./SyncStatusCard";
+import { TermLockNotices } from "./TermLockNotices";
 
 const STATUS_PANE_WIDTH = 400;
 
@@ -44,19 +45,12 @@ export function SyncScreen() {
       <SyncStatusCard pendingCount={openChanges.length} refusedChanges={refusedChanges} />
       <ErrorBanner />
       <PairAgainButton />
+      <TermLockNotices refusedChanges={refusedChanges} />
       {oldestOpenAt !== null && <ReminderBanner oldestOpenAt={oldestOpenAt} />}
       {flaggedCount > 0 && (
         <Banner tone="neutral" icon="flag-outline" message={t("sync.flaggedNotice", { count: flaggedCount })} />
       )}
     </>
-  );
-  const emptyState = (
-    <EmptyState
-      icon="file-tray-outline"
-      title={t("sync.empty.title")}
-      message={t("sync.empty.message")}
-      style={styles.emptyState}
-    />
   );
 
   return (
@@ -65,16 +59,12 @@ export function SyncScreen() {
       <View style={styles.panes}>
         {isWide && (
           <ScrollContent style={styles.statusPane} contentStyle={styles.statusContent}>
+            <SectionTitle style={styles.statusTitle}>{t("sync.sections.status")}</SectionTitle>
             {status}
           </ScrollContent>
         )}
         <View style={styles.listPane}>
-          <ChangeList
-            refusedChanges={refusedChanges}
-            openChanges={openChanges}
-            header={isWide ? null : status}
-            emptyState={emptyState}
-          />
+          <ChangeList refusedChanges={refusedChanges} openChanges={openChanges} header={isWide ? null : status} />
         </View>
       </View>
     </Screen>
@@ -84,7 +74,7 @@ export function SyncScreen() {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
   statusPane: { width: STATUS_PANE_WIDTH, flexGrow: 0 },
-  statusContent: { paddingRight: spacing.sm },
+  statusContent: { paddingRight: 0 },
   listPane: { flex: 1 },
-  emptyState: { paddingTop: 64 },
+  statusTitle: { marginTop: spacing.md, marginBottom: -spacing.xs },
 });

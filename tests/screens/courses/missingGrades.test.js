@@ -47,6 +47,22 @@ test("complete report grades that are synced need no action", async () => {
   expect(screen.queryByRole("button", { name: "Send" })).toBeNull();
 });
 
+test("rejected grades of a reopened term lead to the Sync tab and not to a second entry", async () => {
+  await renderApp({
+    prepare: async (device) => {
+      await completeMaths(device);
+      device.server.setTermLocked(true);
+      await device.runSync();
+      device.server.setTermLocked(false);
+      await device.runSync();
+    },
+  });
+
+  await pressButton("Review");
+
+  expect(await screen.findByRole("button", { name: "Reapply all" })).toBeOnTheScreen();
+});
+
 test("a locked term has no count of missing grades", async () => {
   await renderApp({
     prepare: ({ server, runSync }) => {
