@@ -14,6 +14,12 @@ scene("waiting for approval", async ({ app, page }) => {
   await app.openApp({ stage: "pending" });
   await page.getByRole("button", { name: app.t("pairing.approval.check") }).click();
   await app.captureScreen("waiting");
+  await app.setOffline(true);
+  await page.getByRole("button", { name: app.t("pairing.approval.check") }).click();
+  await page.getByRole("alert").waitFor();
+  await app.captureScreen("waiting-offline");
+  await page.getByRole("button", { name: app.t("pairing.cancel.action") }).click();
+  await app.captureScreen("cancel");
 });
 
 scene("revocation", async ({ app, page }) => {

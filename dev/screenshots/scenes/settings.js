@@ -7,6 +7,9 @@ scene("settings", async ({ app, page }) => {
     prepare: ({ actions }) => actions.setPartialGrade({ columnId: "maths-9b-5", studentId: "mia", value: "2-" }),
   });
   await app.captureScreen("overview");
+  await pressButton("settings.term.title");
+  await app.captureScreen("term");
+  await pressButton("common.close");
   await pressButton("settings.autoLock.title");
   await app.captureScreen("auto-lock");
   await pressButton("common.close");
