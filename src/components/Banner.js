@@ -7,6 +7,8 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// A banner above a list or the grid does not scroll, and must leave them room.
+const MAX_FONT_SCALE = 1.5;
 const ICON_BY_TONE = {
   neutral: "information-circle-outline",
   primary: "information-circle-outline",
@@ -25,12 +27,19 @@ export function Banner({ message, tone = "primary", icon = ICON_BY_TONE[tone], a
   return (
     <View style={[styles.banner, isStacked && styles.stackedBanner, { backgroundColor: colors[tint] }, style]}>
       <Icon name={icon} color={text} />
-      <Text role={isError ? "alert" : undefined} variant="metadata" weight="medium" color={text} style={styles.message}>
+      <Text
+        role={isError ? "alert" : undefined}
+        variant="metadata"
+        weight="medium"
+        color={text}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {actionLabel && (
         <Touchable onPress={onAction} style={[styles.action, isStacked && styles.stackedAction]}>
-          <Text variant="metadata" weight="bold" color={text} align="center">
+          <Text variant="metadata" weight="bold" color={text} align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {actionLabel}
           </Text>
         </Touchable>

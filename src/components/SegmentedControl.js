@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from "../theme";
+import { createThemedStyles, MAX_SIDE_BY_SIDE_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "../theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -20,7 +20,13 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="metadata" weight="semibold" color={isSelected ? "text" : "textSecondary"} align="center">
+              <Text
+                variant="metadata"
+                weight="semibold"
+                color={isSelected ? "text" : "textSecondary"}
+                align="center"
+                maxFontSizeMultiplier={MAX_SIDE_BY_SIDE_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>
@@ -37,7 +43,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderColor: "transparent",
     borderRadius: radii.control - 3,

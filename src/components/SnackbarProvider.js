@@ -4,7 +4,7 @@ import { Snackbar } from "react-native-paper";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useTranslation } from "../i18n";
-import { fonts, MAX_FORM_WIDTH, MIN_TOUCH_SIZE, spacing } from "../theme";
+import { fonts, MAX_FORM_WIDTH, MAX_SIDE_BY_SIDE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from "../theme";
 
 const DURATION_MS = 7000;
 // Clears the tab bar and a form's footer.
@@ -37,6 +37,7 @@ export function SnackbarProvider({ children }) {
   const undoAction = onUndo && {
     label: t("common.undo"),
     onPress: () => Promise.resolve(onUndo()).catch(actions.showError),
+    maxFontSizeMultiplier: MAX_SIDE_BY_SIDE_FONT_SCALE,
     labelStyle: styles.actionLabel,
     contentStyle: styles.action,
   };
@@ -50,6 +51,7 @@ export function SnackbarProvider({ children }) {
           visible
           duration={DURATION_MS}
           action={undoAction}
+          maxFontSizeMultiplier={MAX_SIDE_BY_SIDE_FONT_SCALE}
           onDismiss={dismissSnackbar}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}
