@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar, IconButton, IconSquare, Touchable } from "../../../components";
 import { formatFullName } from "../../../domain/names";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
+import { usePhotoUri } from "../../../hooks/usePhotoUri";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme";
@@ -33,6 +34,12 @@ const SelectionButtons = memo(function SelectionButtons({ hasPrevious, hasNext, 
   );
 });
 
+/** Decrypts a photo before it is shown, so that the initials do not flash after each key press. */
+function PhotoPreload({ student }) {
+  usePhotoUri(student);
+  return null;
+}
+
 function SelectionHeader({ entry, hasAvatar, hasDoneButton }) {
   const { t } = useTranslation();
   const { student, column, selection, studentIndex, studentCount } = entry;
@@ -46,6 +53,7 @@ function SelectionHeader({ entry, hasAvatar, hasDoneButton }) {
   return (
     <View style={styles.header}>
       {hasAvatar && <Avatar student={student} />}
+      {hasAvatar && <PhotoPreload student={entry.nextStudent} />}
       <View style={styles.titles}>
         <TableText variant="rowTitle" ellipsizeMode="middle">
           {formatFullName(student)}

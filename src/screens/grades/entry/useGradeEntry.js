@@ -57,6 +57,7 @@ export function useGradeEntry({ students, columns, getCell, storeEdit }) {
     ...edits,
     selection: column ? selection : null,
     student: column && editableStudents[studentIndex],
+    nextStudent: column && editableStudents[studentIndex + 1],
     // The only column of a table is also its column before a cell is selected.
     column: columns.length === 1 ? columns[0] : column,
     studentIndex,

@@ -1,5 +1,6 @@
 const ROW_HEIGHT = 48;
-const AVERAGE_WIDTH = 82;
+const AVERAGE_WIDTH = { narrowGrid: 82, wideGrid: 104 };
+const MIN_WIDE_GRID_WIDTH = 600;
 const NAME_WIDTH = { min: 112, max: 240, withAvatar: 160 };
 const COLUMN_WIDTH = { min: 54, preferred: 68, preferredForLongTitles: 100, max: 140 };
 const NAME_WIDTH_RATIO = 0.28;
@@ -11,7 +12,9 @@ const MIN_WIDENED_COLUMN_COUNT = 2;
  * visible, because a "2+" that is cut off reads as a "2".
  */
 export function calculateGridMetrics({ width, columnCount, hasLongTitles, scale }) {
-  const averageWidth = Math.round(AVERAGE_WIDTH * scale);
+  const averageWidth = Math.round(
+    AVERAGE_WIDTH[width >= MIN_WIDE_GRID_WIDTH * scale ? "wideGrid" : "narrowGrid"] * scale,
+  );
   const sharedWidth = width - averageWidth;
   const minColumnWidth = Math.round(COLUMN_WIDTH.min * scale);
   const preferredColumnWidth = COLUMN_WIDTH[hasLongTitles ? "preferredForLongTitles" : "preferred"] * scale;

@@ -40,7 +40,7 @@ export function useGridAxis({ itemCount, itemSize, visibleCount, overscanCount, 
   function handleLayout(event) {
     measureViewport(event);
     // A ScrollView that was hidden can lose its offset without a scroll event, and would then show unrendered items.
-    scrollToOffset(latestOffset.current);
+    if (latestOffset.current > 0) scrollToOffset(latestOffset.current);
   }
 
   const range = calculateRenderRange({
