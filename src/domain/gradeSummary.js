@@ -29,9 +29,14 @@ export function listStudentsWithoutReportGrade({ students, reportGrades }) {
   return students.filter((student) => !student.isFlagged && !reportGrades[student.id]?.value);
 }
 
-/** The { studentId, value } of each empty report grade whose suggestion is neither borderline nor unweighted. */
+/**
+ * The { studentId, value } of each empty report grade whose suggestion is neither borderline nor unweighted. A grade with
+ * a conflict or rejection is left out, because an edit would supersede the teacher's own value.
+ */
 export function listApplicableSuggestions(gradebook) {
   return listStudentsWithoutReportGrade(gradebook).flatMap((student) => {
+    const cell = gradebook.reportGrades[student.id];
+    if (cell?.hasConflict || cell?.hasRejection) return [];
     const { suggestion, caveats } = summarizeStudent(gradebook, student.id);
     return suggestion === null || caveats.length > 0 ? [] : { studentId: student.id, value: suggestion };
   });

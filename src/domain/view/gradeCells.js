@@ -1,5 +1,5 @@
 // The cells are { partialGrade: { courseId: { studentId: { columnId: cell } } }, reportGrade: { courseId: { studentId:
-// cell } } }. A grade without a record, an open change and a conflict has no cell.
+// cell } } }. A grade with neither a record nor a change has no cell.
 import { groupByKey } from "../collections";
 import { isOpenChange } from "../sync/changeQueue";
 import { getRecordKey, parseGradeRecordId } from "../sync/records";
@@ -7,14 +7,14 @@ import { getRecordKey, parseGradeRecordId } from "../sync/records";
 export const EMPTY_CELLS = { partialGrade: {}, reportGrade: {} };
 
 function buildCell({ record, changes = [], course, isTransferable }) {
+  if (!record && changes.length === 0) return undefined;
   const openChange = changes.findLast(isOpenChange);
-  const hasConflict = changes.some((change) => change.state === "conflict");
-  if (!record && !openChange && !hasConflict) return undefined;
   return {
     value: (openChange ?? record)?.payload?.value ?? null,
     version: record?.version ?? course.serverVersion,
     dirty: openChange !== undefined,
-    hasConflict,
+    hasConflict: changes.some((change) => change.state === "conflict"),
+    hasRejection: changes.some((change) => change.state === "rejected"),
     isTransferable,
   };
 }

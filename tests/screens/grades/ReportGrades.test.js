@@ -67,6 +67,23 @@ test("Use suggestions is not offered when only borderline averages remain", asyn
   expect(screen.queryByText("Use suggestions")).toBeNull();
 });
 
+test("Use suggestions keeps a grade that the term lock rejected", async () => {
+  async function rejectLenasGrade(device) {
+    await device.actions.setReportGrades("maths-9b", [{ studentId: "lena", value: "2+" }]);
+    device.server.setTermLocked(true);
+    await device.runSync();
+    device.server.setTermLocked(false);
+    await device.runSync();
+  }
+  const course = { columns: buildColumns({ lena: "1", emre: "2" }) };
+  await renderSegment("reportGrades", { course, prepare: rejectLenasGrade });
+
+  await pressButton("Use suggestions");
+
+  expect(getButton("Emre Demir, Report grade: 2, Not synced yet")).toBeOnTheScreen();
+  expect(getButton("Lena Albrecht, Report grade: no grade")).toBeOnTheScreen();
+});
+
 test("a confirmation replaces the actions after the last missing grade", async () => {
   await renderReportGrades();
 
