@@ -98,7 +98,7 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
           testID="grid-columns"
           horizontal
           style={[styles.columns, { left: metrics.nameWidth, right: metrics.averageWidth }]}
-          contentContainerStyle={{ width: columns.length * columnWidth }}
+          contentContainerStyle={{ width: columns.length * columnWidth, height: students.length * rowHeight }}
           snapToInterval={columnWidth}
           decelerationRate="fast"
           bounces={false}
