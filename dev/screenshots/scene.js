@@ -22,7 +22,7 @@ export const scene = test.extend({
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         const fileName = `${path.basename(testInfo.file, ".js")}-${name}.${sizeName}-${colorScheme}-${language}.png`;
-        await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
+        await page.screenshot({ path: path.join(screenshotDirectory, fileName), animations: "disabled" });
         const violations = await findAccessibilityViolations(page, { disabledRules: BROWSER_ONLY_RULES });
         expect.soft(violations, `accessibility violations in ${fileName}`).toEqual([]);
       }
