@@ -2,16 +2,14 @@ import { useState } from "react";
 
 import { Field, SelectField } from "../../components";
 import { createRoom, suggestRoomSize } from "../../domain/seating";
-import { useCourses } from "../../hooks/useCourses";
 import { useTranslation } from "../../i18n";
 import { openPlan } from "./navigation";
 import { PlanNameSheet } from "./PlanNameSheet";
 import { formatCapacity } from "./planTexts";
 import { RoomSizeFields } from "./RoomSizeFields";
 
-export function NewPlanSheet({ onClose }) {
+export function NewPlanSheet({ courses, onClose }) {
   const { t, formatCourseName } = useTranslation();
-  const courses = useCourses().filter((course) => !course.isFlagged);
   const [chosenCourseId, setChosenCourseId] = useState(null);
   const [chosenSize, setChosenSize] = useState(null);
   const course = courses.find(({ id }) => id === chosenCourseId) ?? courses[0];

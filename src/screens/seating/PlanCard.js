@@ -1,10 +1,9 @@
-import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Badge, Card, IconButton, Text, Touchable } from "../../components";
-import { selectGradebook } from "../../domain/view/selectors";
+import { useCourse } from "../../hooks/useCourse";
+import { useCourseStudents } from "../../hooks/useCourseStudents";
 import { useLayout } from "../../hooks/useLayout";
-import { useView } from "../../hooks/useView";
 import { useTranslation } from "../../i18n";
 import { MIN_TOUCH_SIZE, spacing, useTheme } from "../../theme";
 import { getSubjectAppearance } from "../courses/subjectAppearance";
@@ -14,12 +13,12 @@ import { RoomThumbnail } from "./RoomThumbnail";
 
 const THUMBNAIL_HEIGHT = { phone: 116, tablet: 168 };
 
-const PlanSummary = memo(function PlanSummary({ plan, gradebook, onOpenMenu }) {
+export function PlanCard({ plan, onOpenMenu }) {
   const { t, formatCourseName } = useTranslation();
-  const { course } = gradebook;
+  const course = useCourse(plan.courseId);
   const thumbnailHeight = THUMBNAIL_HEIGHT[useLayout().isTablet ? "tablet" : "phone"];
   const { accent } = getSubjectAppearance(useTheme(), course.subject);
-  const students = gradebook.students.filter((student) => !student.isFlagged);
+  const students = useCourseStudents(plan.courseId).filter((student) => !student.isFlagged);
   const details = [
     formatCourseName(course),
     formatSeatedCount(plan, students, t),
@@ -61,17 +60,6 @@ const PlanSummary = memo(function PlanSummary({ plan, gradebook, onOpenMenu }) {
       )}
     </Card>
   );
-});
-
-function selectPlanWithGradebook(view, planId) {
-  const plan = view.plans.find(({ id }) => id === planId);
-  return { plan, gradebook: plan && selectGradebook(view, plan.courseId) };
-}
-
-/** The list stays mounted below the editor. An edit there renders only its course's cards, at low priority. */
-export function PlanCard({ planId, onOpenMenu }) {
-  const { plan, gradebook } = useDeferredValue(useView((view) => selectPlanWithGradebook(view, planId)));
-  return plan ? <PlanSummary plan={plan} gradebook={gradebook} onOpenMenu={onOpenMenu} /> : null;
 }
 
 const styles = StyleSheet.create({

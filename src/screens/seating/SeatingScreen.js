@@ -3,8 +3,10 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, EmptyState, Screen, ScrollContent, SectionTitle, TabHeader } from "../../components";
+import { useCourses } from "../../hooks/useCourses";
 import { useIncomingShares } from "../../hooks/useIncomingShares";
 import { useLayout } from "../../hooks/useLayout";
+import { usePlans } from "../../hooks/usePlans";
 import { useTerms } from "../../hooks/useTerms";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
@@ -13,7 +15,6 @@ import { NewPlanSheet } from "./NewPlanSheet";
 import { PlanCard } from "./PlanCard";
 import { PlanMenu } from "./PlanMenu";
 import { IncomingShareCard } from "./sharing/IncomingShareCard";
-import { usePlanList } from "./usePlanList";
 
 const MIN_CARD_WIDTH = { phone: 150, tablet: 260 };
 const CELL_PADDING = spacing.md / 2;
@@ -61,11 +62,13 @@ export function SeatingScreen() {
   const { t, formatTerm } = useTranslation();
   const { width, fontScale, isTablet } = useLayout();
   const { selectedTerm } = useTerms();
-  const { planIds, hasCourses } = usePlanList();
+  const courses = useCourses().filter((course) => !course.isFlagged);
+  const plans = usePlans();
   const shares = useIncomingShares();
   const [isCreating, setIsCreating] = useState(false);
   const [menuPlan, setMenuPlan] = useState(null);
-  const isEmpty = planIds.length === 0 && shares.length === 0;
+  const hasCourses = courses.length > 0;
+  const isEmpty = plans.length === 0 && shares.length === 0;
   const columnCount = Math.max(
     Math.floor(width / (MIN_CARD_WIDTH[isTablet ? "tablet" : "phone"] * Math.max(fontScale, 1))),
     1,
@@ -82,23 +85,22 @@ export function SeatingScreen() {
         <NoPlans hasCourses={hasCourses} onCreate={() => setIsCreating(true)} />
       ) : (
         <FlashList
-          data={planIds}
+          data={plans}
           numColumns={columnCount}
-          keyExtractor={(planId) => planId}
+          keyExtractor={(plan) => plan.id}
           renderItem={({ item }) => (
             <View style={styles.planCell}>
-              {/* Without the key, a recycled cell would first show the deferred value of another plan. */}
-              <PlanCard key={item} planId={item} onOpenMenu={setMenuPlan} />
+              <PlanCard plan={item} onOpenMenu={setMenuPlan} />
             </View>
           )}
           ListHeaderComponent={
-            shares.length > 0 ? <IncomingShares shares={shares} hasPlans={planIds.length > 0} /> : null
+            shares.length > 0 ? <IncomingShares shares={shares} hasPlans={plans.length > 0} /> : null
           }
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
         />
       )}
-      {isCreating && hasCourses && <NewPlanSheet onClose={() => setIsCreating(false)} />}
+      {isCreating && hasCourses && <NewPlanSheet courses={courses} onClose={() => setIsCreating(false)} />}
       {menuPlan && <PlanMenu plan={menuPlan} onClose={() => setMenuPlan(null)} />}
     </Screen>
   );

@@ -22,11 +22,7 @@ const LAYOUT = [
   ["student-1", "student-2"],
   ["student-3", null],
 ];
-const HALL = { id: "7a2e3d4c-5b6a-4f79-9081-a2b3c4d5e6f7", name: "Hall", layout: LAYOUT };
-const SCHOOL = {
-  students: STUDENTS,
-  courses: [buildCourseWithPlan(LAYOUT), { id: "physics-9b", name: "Physics 9b", plans: [HALL] }],
-};
+const SCHOOL = { students: STUDENTS, courses: [buildCourseWithPlan(LAYOUT)] };
 
 const listLabelledProps = () =>
   screen.getAllByLabelText(/./, { includeHiddenElements: true }).map((element) => element.props);
@@ -78,13 +74,13 @@ test("a panel that becomes lower renders no seat", async () => {
   expect(labels.filter(isSeatLabel)).toEqual([]);
 });
 
-test("a swap renders no other course's card in the list below the editor", async () => {
+test("a swap does not render the list below the editor", async () => {
   await renderApp({ school: SCHOOL, route: "/seating" });
   await pressButton(/^Room 204,/);
   setViewportSize(VIEWPORT);
 
   const labels = await listRenderedLabels(() => dragStudent("student-1", getSeatCenter(1)));
 
-  expect(labels).toContain("Room 204, Maths 9b, 3 of 9 seated, Not synced");
-  expect(labels.filter((label) => label.includes("Hall"))).toEqual([]);
+  expect(labels).toContain("Student1 Test, row 1, seat 2");
+  expect(labels.filter((label) => label.startsWith("Room 204,"))).toEqual([]);
 });
