@@ -1,8 +1,10 @@
+import { failNextEdits } from "../failNextEdits";
+import { openSegment } from "../openSegment";
 import { scene } from "../scene";
-import { failNextEdits } from "../sceneSetups";
 
 scene("absences", async ({ app, page }) => {
-  await app.openApp({ route: "/courses/maths-9b?segment=absences" });
+  await app.openApp();
+  await openSegment(app, "Maths 9b", "absences");
   await page.getByRole("checkbox", { name: "Lena Albrecht" }).click();
   await page.getByRole("checkbox", { name: "Tim Berger" }).click();
   await app.captureScreen("roll-call");

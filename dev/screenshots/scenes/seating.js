@@ -1,8 +1,8 @@
 import { DEMO_PLAN_IDS } from "../../fake-server/demo/buildDemoSchool";
 import { createRoom, fillSeats } from "../../../src/domain/seating";
 import { dragElement } from "../../playwright/dragElement";
+import { failNextEdits } from "../failNextEdits";
 import { scene } from "../scene";
-import { failNextEdits, unassignCourse } from "../sceneSetups";
 
 function clickControl({ page, t }, role, textKey, values) {
   return page.getByRole(role, { name: t(textKey, values) }).click();
@@ -15,6 +15,17 @@ const LONG_PLAN = {
   name: "Science laboratory 3 in the new building, set up for group experiments",
   sharedFrom: null,
 };
+
+/** A plan that is saved after the upload and before the end of the download stays pending in the flagged course. */
+async function savePlanWhileCourseIsRemoved({ actions, server, runSync }, plan) {
+  server.setCourseAccess({ courseId: plan.courseId, hasAccess: false });
+  const pausedDownload = server.pauseNextResponse("/sync/download");
+  const sync = runSync();
+  const resumeDownload = await pausedDownload;
+  await actions.savePlan(plan);
+  resumeDownload();
+  await sync;
+}
 
 scene("plan list", async ({ app, page }) => {
   await app.openApp({ route: "/seating" });
@@ -101,6 +112,6 @@ scene("long names", async ({ app, page }) => {
 });
 
 scene("plan of a flagged course", async ({ app }) => {
-  await app.openApp({ route: `/plans/${DEMO_PLAN_IDS.classroom}`, prepare: unassignCourse });
+  await app.openApp({ route: `/plans/${LONG_PLAN.id}`, prepare: savePlanWhileCourseIsRemoved, argument: LONG_PLAN });
   await app.captureScreen("read-only");
 });

@@ -1,3 +1,4 @@
+import { openSegment } from "../openSegment";
 import { scene } from "../scene";
 
 async function hideStudentDetails({ server, runSync }) {
@@ -12,7 +13,8 @@ async function removeStudentWithPendingGrade({ actions, server, runSync }) {
 }
 
 scene("students", async ({ app, page }) => {
-  await app.openApp({ route: "/courses/maths-q1?segment=students" });
+  await app.openApp();
+  await openSegment(app, "Maths Q1", "students");
   await app.captureScreen("list");
   await page.getByRole("searchbox").fill("Quentin");
   await app.captureScreen("no-matches");

@@ -1,13 +1,16 @@
+import { openSegment } from "../openSegment";
 import { scene } from "../scene";
 
 scene("warnings", async ({ app, page }) => {
-  await app.openApp({ route: "/courses/maths-9b?segment=warnings" });
+  await app.openApp();
+  await openSegment(app, "Maths 9b", "warnings");
   await page.getByRole("button", { name: app.t("warnings.createFor", { name: "Tim Berger" }) }).click();
   await page.getByRole("textbox", { name: app.t("warnings.fields.reason") }).fill("The project was not handed in.");
   await app.captureScreen("form");
   await page.getByRole("button", { name: app.t("common.save") }).click();
   await app.captureScreen("second-notice");
   await page.getByRole("button", { name: app.t("warnings.second.confirm") }).click();
+  await page.getByText(app.t("warnings.saved")).waitFor();
   await app.captureScreen("list");
   await page.getByRole("button", { name: app.t("courses.status.pending") }).click();
   await app.captureScreen("form-edit");

@@ -10,7 +10,7 @@ import { Text } from "../Text";
 import { ChartNote } from "./ChartNote";
 
 const AXIS_LABEL_WIDTH = 22;
-const MIN_POINT_SPACING = 56;
+const MIN_POINT_SPACING = 54;
 const POINT_SIZE = 10;
 const VALUE_LABEL_WIDTH = 44;
 const OVERFLOW_TOP = 30;

@@ -32,6 +32,7 @@ export function AbsenceTotalRow({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A flagged student or course has no totals, because a sync has removed its synced entries.
   const isSelectable = !course.isFlagged && !student.isFlagged;
   const hasDetails = summary.entries.length > 0 || summary.externalTotal !== undefined;
   const checkboxProps = { role: "checkbox", "aria-checked": isChecked, hasChevron: false, onPress: onToggleChecked };
@@ -53,7 +54,7 @@ export function AbsenceTotalRow({
       <View style={styles.row}>
         <StudentRow
           student={student}
-          subtitle={<Totals hours={summary.hours} unexcusedHours={summary.unexcusedHours} />}
+          subtitle={isSelectable && <Totals hours={summary.hours} unexcusedHours={summary.unexcusedHours} />}
           leading={leading}
           style={styles.student}
           {...(isSelectable && checkboxProps)}

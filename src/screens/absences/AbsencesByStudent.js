@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Banner, Button, Text } from "../../components";
 import { useAbsenceSummaries } from "../../hooks/useAbsenceSummaries";
 import { useTranslation } from "../../i18n";
-import { createThemedStyles, MAX_FORM_WIDTH, spacing } from "../../theme";
+import { createThemedStyles, spacing } from "../../theme";
 import { BackButtonHandler } from "../courses/BackButtonHandler";
 import { SegmentList } from "../courses/SegmentList";
 import { SegmentToolbar } from "../courses/SegmentToolbar";
@@ -59,7 +59,7 @@ export function AbsencesByStudent({ course, students, isPane = false }) {
       {absentIds.length > 0 && (
         <View style={styles.footer}>
           <BackButtonHandler onPress={clearSelection} />
-          <Button label={t("common.cancel")} variant="secondary" onPress={clearSelection} />
+          <Button label={t("common.cancel")} variant="secondary" onPress={clearSelection} style={styles.cancelButton} />
           <Button
             label={t("absences.record", { count: absentIds.length })}
             onPress={openAbsenceForm}
@@ -83,12 +83,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "flex-end",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  recordButton: { maxWidth: MAX_FORM_WIDTH, flexGrow: 1, flexShrink: 1 },
+  cancelButton: { flexGrow: 1 },
+  recordButton: { flexGrow: 3, flexShrink: 1 },
 }));

@@ -28,7 +28,6 @@ export function StudentAbsences({ course, student, summary: { entries, externalT
         />
       )}
       {isEditable && <AddRow label={t("absences.add")} onPress={() => openNewAbsence(course.id, [student.id])} />}
-      {!isEditable && entries.length === 0 && <ListRow title={t("absences.empty.title")} titleColor="textSubtle" />}
     </RowGroup>
   );
 }

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { Avatar, Icon, Text } from "../../components";
 import { getInitials } from "../../domain/names";
-import { createThemedStyles, radii } from "../../theme";
+import { createThemedStyles, radii, spacing } from "../../theme";
 import { MAX_SEAT_FONT_SCALE } from "./roomLayout";
 
 const MIN_SIZE_WITH_NAME = { width: 44, height: 54 };
@@ -23,9 +23,9 @@ function Occupant({ student, width, height }) {
     <>
       <Avatar student={student} size={Math.round(Math.min(width * 0.7, height * 0.5))} />
       {isLarge ? (
-        <View style={styles.names}>
+        <View style={[styles.names, styles.fullName]}>
           <Text variant="metadata" weight="semibold" {...NAME_PROPS} style={styles.name}>
-            {student.firstName}
+            {student.givenName}
           </Text>
           <Text variant="caption" weight="regular" color="textSecondary" {...NAME_PROPS} style={styles.name}>
             {student.lastName}
@@ -79,6 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.errorSolid,
   },
   names: { maxWidth: "100%", alignItems: "center", paddingHorizontal: 1 },
+  fullName: { paddingHorizontal: spacing.sm },
   nameRow: { flexDirection: "row", gap: 2 },
   name: { maxWidth: "100%", flexShrink: 1 },
   // The suffix tells two students apart, so the given name is truncated first.

@@ -1,19 +1,21 @@
 import { StyleSheet, View } from "react-native";
 
-import { SectionTitle, StatTile, StatTileRow } from "../../components";
+import { Banner, SectionTitle, StatTile, StatTileRow } from "../../components";
 import { formatAverage } from "../../domain/grades";
 import { summarizeStudent } from "../../domain/gradeSummary";
 import { useAbsenceSummaries } from "../../hooks/useAbsenceSummaries";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
 import { StudentAbsences } from "../absences/StudentAbsences";
+import { openSyncTab } from "../courses/navigation";
 import { StudentWarnings } from "../warnings/StudentWarnings";
 import { StudentContacts } from "./StudentContacts";
 import { StudentGrades } from "./StudentGrades";
 import { StudentProfile } from "./StudentProfile";
 
-/** Everything about a student in one course, as the content of a scroll view. */
-export function StudentDetails({ gradebook, student, hasTwoColumns = false }) {
+const TWO_COLUMN_CHART_HEIGHT = 280;
+
+function CurrentDetails({ gradebook, student, hasTwoColumns }) {
   const { t, locale } = useTranslation();
   const { course } = gradebook;
   const absenceSummary = useAbsenceSummaries(course.id)[student.id];
@@ -39,16 +41,44 @@ export function StudentDetails({ gradebook, student, hasTwoColumns = false }) {
             value={t("absences.hours", { hours: absenceSummary.unexcusedHours })}
           />
         </StatTileRow>
-        {hasSubject && <StudentGrades gradebook={gradebook} studentId={student.id} />}
+        {hasSubject && (
+          <StudentGrades
+            gradebook={gradebook}
+            studentId={student.id}
+            chartHeight={hasTwoColumns ? TWO_COLUMN_CHART_HEIGHT : undefined}
+          />
+        )}
       </View>
       <View style={sectionStyle}>
-        {!student.isFlagged && !course.isFlagged && <StudentContacts student={student} />}
+        <StudentContacts student={student} />
         <SectionTitle>{t("courses.segments.absences")}</SectionTitle>
         <StudentAbsences course={course} student={student} summary={absenceSummary} />
         {hasSubject && <StudentWarnings course={course} student={student} />}
       </View>
     </View>
   );
+}
+
+/** A sync has removed the student's records, so totals of zero would be wrong. */
+function OutOfScopeDetails({ student }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.section}>
+      <StudentProfile student={student} />
+      <Banner
+        tone="neutral"
+        message={t("students.outOfScope")}
+        actionLabel={t("students.showChanges")}
+        onAction={openSyncTab}
+      />
+    </View>
+  );
+}
+
+/** Everything about a student in one course, as the content of a scroll view. */
+export function StudentDetails({ gradebook, student, hasTwoColumns = false }) {
+  if (student.isFlagged || gradebook.course.isFlagged) return <OutOfScopeDetails student={student} />;
+  return <CurrentDetails gradebook={gradebook} student={student} hasTwoColumns={hasTwoColumns} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
 import { BadgeRow } from "../courses/BadgeRow";
 
-export function StudentGrades({ gradebook, studentId }) {
+export function StudentGrades({ gradebook, studentId, chartHeight }) {
   const { t } = useTranslation();
   const { course, columns, partialGrades, reportGrades } = gradebook;
   const { gradeScale } = course;
@@ -34,7 +34,12 @@ export function StudentGrades({ gradebook, studentId }) {
           />
         )}
       </View>
-      <GradeLineChart title={t("students.gradesOverTime")} points={points} gradeScale={gradeScale} />
+      <GradeLineChart
+        title={t("students.gradesOverTime")}
+        points={points}
+        gradeScale={gradeScale}
+        height={chartHeight}
+      />
       <BadgeRow>
         {grades
           .filter(({ value }) => isSpecialCode(value, gradeScale))

@@ -5,8 +5,10 @@ export function describeResults({ average, reportGrade }, gradeScale, { t, local
   const appendUnit = (value) => t(`warnings.result.${gradeScale}`, { value });
   const formatReportGrade = (value) => (isSpecialCode(value, gradeScale) ? value : appendUnit(formatGrade(value)));
   const facts = [
-    average === null ? t("grades.noAverage") : `${t("grades.average")} ${appendUnit(formatAverage(average, locale))}`,
-    reportGrade !== null && `${t("grades.report.title")} ${formatReportGrade(reportGrade)}`,
+    average === null
+      ? t("grades.noAverage")
+      : `${t("grades.average")}\u00a0${appendUnit(formatAverage(average, locale))}`,
+    reportGrade !== null && `${t("grades.report.title")}\u00a0${formatReportGrade(reportGrade)}`,
   ];
   return facts.filter(Boolean).join(" · ");
 }

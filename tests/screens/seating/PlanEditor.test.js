@@ -2,10 +2,21 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { State } from "react-native-gesture-handler";
 
+import { createRoom } from "../../../src/domain/seating";
 import { mockAndroidBackButton } from "../../support/mockAndroidBackButton";
+import { renderApp } from "../../support/renderApp";
 import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import { pressButton, pressControl } from "../../support/screenActions";
-import { dragStudent, getSeatCenter, listSeatLabels, PLAN_ID, pressSeat, renderEditor, VIEWPORT } from "./seatingSteps";
+import {
+  buildCourseWithPlan,
+  dragStudent,
+  getSeatCenter,
+  listSeatLabels,
+  PLAN_ID,
+  pressSeat,
+  renderEditor,
+  VIEWPORT,
+} from "./seatingSteps";
 
 const INITIAL_LABELS = [
   "Lena Albrecht, row 1, seat 1",
@@ -199,4 +210,23 @@ test("a tablet shows the same seats and unseated students", async () => {
   await renderEditor();
 
   expect(listSeatLabels()).toEqual(INITIAL_LABELS);
+});
+
+test("a plan that is saved while a download removes its course is read-only", async () => {
+  await renderApp({
+    school: { courses: [buildCourseWithPlan()] },
+    route: `/plans/${PLAN_ID}`,
+    prepare: async ({ actions, server, runSync }) => {
+      server.setCourseAccess({ courseId: "maths-9b", hasAccess: false });
+      const pausedDownload = server.pauseNextResponse("/sync/download");
+      const sync = runSync();
+      const resumeDownload = await pausedDownload;
+      await actions.savePlan({ ...createRoom(1, 1), id: PLAN_ID, courseId: "maths-9b", name: "Lab", sharedFrom: null });
+      resumeDownload();
+      await sync;
+    },
+  });
+
+  expect(screen.getByText(/its plan is read-only/)).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox")).toBeNull();
 });

@@ -123,3 +123,18 @@ test("a tablet with text at 200% opens the details as a screen", async () => {
   expect(screen.getByText("Sabine Keller")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Search students")).toBeNull();
 });
+
+test("a student who left the course has an explanation instead of totals of zero", async () => {
+  await renderSegment("students", {
+    prepare: async ({ actions, server, runSync }) => {
+      await actions.setPartialGrade({ columnId: "test-1", studentId: "mia", value: "2" });
+      server.setEnrollment({ courseId: "maths-9b", studentId: "mia", isEnrolled: false });
+      await runSync();
+    },
+  });
+
+  await pressButton(/^Mia Keller/);
+
+  expect(screen.getByText(/^Grades and absences are no longer on this device/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Absent:/)).toBeNull();
+});

@@ -7,16 +7,18 @@ import { getSeatOrigin, getSeatShape } from "../roomCoordinates";
 import { SeatFace } from "../SeatFace";
 
 const MIN_LIFTED_SIZE = { width: 56, height: 66 };
+// The occupant whom a drop would displace shows through the highlight.
+const TARGET_OPACITY = 0.7;
 const LIFT_TIMING = { duration: 120 };
 
-/** Outlines the seat under the finger, so that its occupant stays visible. It is a child of the room's scrolled content. */
+/** Highlights the seat under the finger. It is a child of the room's scrolled content. */
 export const DropTarget = memo(function DropTarget({ layout, targetIndex }) {
   const styles = useStyles();
   const animatedStyle = useAnimatedStyle(() => {
     const seatIndex = targetIndex.get();
     const { x, y } = getSeatOrigin(layout, seatIndex ?? 0);
     return {
-      opacity: seatIndex === null ? 0 : 1,
+      opacity: seatIndex === null ? 0 : TARGET_OPACITY,
       transform: [{ translateX: x }, { translateY: y }, { scale: 1.06 }],
     };
   });
@@ -68,6 +70,6 @@ export const LiftedTile = memo(function LiftedTile({ students, dragStore, layout
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { position: "absolute", top: 0, left: 0, pointerEvents: "none" },
-  target: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.pressed },
+  target: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
   lifted: { borderColor: colors.borderStrong, boxShadow: `0 10px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}` },
 }));

@@ -68,6 +68,7 @@ function getArrangement({ height, isLandscape, isTablet }, studentCount) {
 }
 
 export function UnseatedStudents({ students, markedIds, isRollCall = false, recordedHoursById, drag, onPress }) {
+  const { t } = useTranslation();
   const layout = useLayout();
   const styles = useStyles();
   const handlePress = useStableCallback((studentId) => !drag.isDragging() && onPress(studentId));
@@ -91,7 +92,17 @@ export function UnseatedStudents({ students, markedIds, isRollCall = false, reco
 
   return (
     <ScrollView horizontal={scrollsHorizontally} showsHorizontalScrollIndicator={false}>
-      <View style={[styles.chips, styles[arrangement]]}>{sortedStudents.map(renderChip)}</View>
+      <View style={[styles.chips, styles[arrangement]]}>
+        {/* Below the roll call's question, untitled chips would read as its answer. */}
+        {isRollCall && students.length > 0 && (
+          <View style={styles.title}>
+            <Text variant="label" color="textSubtle" maxFontSizeMultiplier={MAX_SEAT_FONT_SCALE}>
+              {t("seating.students.unseatedTitle")}
+            </Text>
+          </View>
+        )}
+        {sortedStudents.map(renderChip)}
+      </View>
     </ScrollView>
   );
 }
@@ -103,6 +114,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   twoRows: { height: 2 * MIN_TOUCH_SIZE + spacing.sm, flexWrap: "wrap" },
   wrappedRows: { flexDirection: "row", flexWrap: "wrap" },
   column: { flexDirection: "column" },
+  title: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   chipFrame: { maxWidth: "100%" },
   chip: {
     minHeight: MIN_TOUCH_SIZE,
