@@ -13,7 +13,13 @@ from pultino.database import JsonObject
 from pultino.roster.models import Course
 from pultino.school.models import SCHOOL_ID, School
 from pultino.school_system.absence_modes import get_absence_modes
-from pultino.school_system.models import AbsenceTotalState, LastExchange, TransferredAbsence, UnknownOutcome
+from pultino.school_system.models import (
+    AbsenceRevisions,
+    AbsenceTotalState,
+    LastExchange,
+    TransferredAbsence,
+    UnknownOutcome,
+)
 from pultino.school_system.protocol import FieldWrite
 from pultino.school_system.snapshot import AbsenceFields, Snapshot
 from pultino.school_system.student_totals import StudentTotals, TotalKey, TotalStates, merge_student_totals
@@ -41,10 +47,11 @@ def merge_absence_totals(session: Session, snapshot: Snapshot) -> list[FieldWrit
     fields = group_fields_by_student_id(snapshot)
     absences = load_absences_by_student_id(session, term_id)
     states = load_states_by_student_id(session, term_id)
+    last_revisions = dict(session.execute(select(AbsenceRevisions.student_id, AbsenceRevisions.revisions)).all())
     unresolved_student_ids = load_unresolved_student_ids(session, term_id)
     lost_hours_by_field_id = pop_lost_hours(session, term_id, unresolved_student_ids)
     is_restored = update_merged_epoch(session)
-    writes, state_rows, outcome_rows, transferred_rows = [], [], [], []
+    writes, state_rows, revision_rows, outcome_rows, transferred_rows = [], [], [], [], []
     for student in snapshot.students:
         totals = StudentTotals(
             term_id,
@@ -52,16 +59,19 @@ def merge_absence_totals(session: Session, snapshot: Snapshot) -> list[FieldWrit
             fields[student.id],
             sum_hours(absences[student.id]),
             states[student.id],
+            last_revisions.get(student.id, {}),
             has_unknown_outcome=student.id in unresolved_student_ids,
             is_restored=is_restored,
         )
         merged = merge_student_totals(totals, lost_hours_by_field_id)
         writes += merged.writes
         state_rows += build_changed_state_rows(term_id, student.id, totals.states, merged.states)
+        revision_rows += build_changed_revision_rows(student.id, totals)
         outcome_rows += build_unknown_outcome_rows(term_id, student.id, merged.unconfirmed_changes)
         if merged.is_complete:
             transferred_rows += build_transferred_rows(term_id, absences[student.id])
     upsert_rows(session, AbsenceTotalState, state_rows)
+    upsert_rows(session, AbsenceRevisions, revision_rows)
     insert_rows(session, UnknownOutcome, outcome_rows)
     upsert_rows(session, TransferredAbsence, transferred_rows)
     return writes
@@ -116,6 +126,7 @@ def load_states_by_student_id(session: Session, term_id: str) -> dict[str, Total
             row.transferred_hours,
             None if row.pending_revision is None else pending,
             row.unattributed_hours,
+            row.has_lost_office_edit,
         )
     return states
 
@@ -135,10 +146,16 @@ def build_changed_state_rows(
             "pending_transferred_hours": state.pending and state.pending.transferred_hours,
             "pending_revision": state.pending and state.pending.expected_revision,
             "unattributed_hours": state.unattributed_hours,
+            "has_lost_office_edit": state.has_lost_office_edit,
         }
         for key, state in new_states.items()
         if state != (old_states.get(key) or TotalState(state.field_id))
     ]
+
+
+def build_changed_revision_rows(student_id: str, totals: StudentTotals) -> list[JsonObject]:
+    revisions = {field.id: field.revision for fields in totals.fields_by_scope_id.values() for field in fields}
+    return [] if revisions == totals.last_revisions else [{"student_id": student_id, "revisions": revisions}]
 
 
 def build_transferred_rows(term_id: str, absences: list[EnteredAbsence]) -> list[JsonObject]:

@@ -124,7 +124,7 @@ class AbsenceTotalState(Base):
 
     scope_id is a course ID for a subject's total and the term ID for the term's total. transferred_hours is the
     part of total_hours that came from this server. The pending columns hold both as they are after the pending write.
-    unattributed_hours is that of TotalState.
+    unattributed_hours and has_lost_office_edit are those of TotalState.
     """
 
     __tablename__ = "absence_total_states"
@@ -140,6 +140,16 @@ class AbsenceTotalState(Base):
     pending_transferred_hours: Mapped[int | None]
     pending_revision: Mapped[Version | None]
     unattributed_hours: Mapped[int] = mapped_column(server_default="0")
+    has_lost_office_edit: Mapped[bool] = mapped_column(server_default=false())
+
+
+class AbsenceRevisions(Base):
+    """The revisions of a student's absence totals at the last merge, by field ID. They reveal what a restore lost."""
+
+    __tablename__ = "absence_revisions"
+
+    student_id: Mapped[CascadingStudentId] = mapped_column(primary_key=True)
+    revisions: Mapped[JsonObject]
 
 
 class TransferredAbsence(Base):
@@ -158,7 +168,7 @@ class UnknownOutcome(Base):
     """A change of a total from previous_hours to submitted_hours that found_hours may or may not include.
 
     course_id is null for the term's total. The next exchange repeats the change when is_resend_requested is true.
-    is_withheld marks a change that was not sent, because the total's unattributed hours may already include it.
+    is_withheld marks a change that was not sent, because it may have reached the total before a restore.
     """
 
     __tablename__ = "unknown_outcomes"

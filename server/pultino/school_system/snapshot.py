@@ -12,7 +12,7 @@ ValueT = TypeVar("ValueT")
 
 
 class Field(NamedTuple, Generic[ValueT]):
-    """One writable value. id is opaque, and revision changes whenever the value does."""
+    """One writable value. id is opaque. An edit in the school system sets revision to its time in milliseconds."""
 
     id: str
     value: ValueT

@@ -14,6 +14,7 @@ from pultino.school_system.total_merge import (
     UnconfirmedChange,
     add_unattributed_hours,
     plan_total,
+    settle_reverted_total,
     settle_total,
     subtract_transferred_hours,
     withhold_repeated_hours,
@@ -34,13 +35,17 @@ TotalStates = dict[TotalKey, TotalState]
 
 @dataclass(frozen=True)
 class StudentTotals:
-    """entered_hours sums the student's absences on this server by course. is_restored: states are from a backup."""
+    """entered_hours sums the student's absences on this server by course.
+
+    last_revisions has the revisions of the last merge by field ID. is_restored: they and states are from a backup.
+    """
 
     term_id: str
     mode: AbsenceMode
     fields_by_scope_id: Mapping[str, AbsenceFields]
     entered_hours: Mapping[TotalKey, int]
     states: TotalStates
+    last_revisions: Mapping[str, int]
     has_unknown_outcome: bool = False
     is_restored: bool = False
 
@@ -67,9 +72,11 @@ def merge_student_totals(totals: StudentTotals, lost_hours_by_field_id: Mapping[
     unconfirmed_changes = []
     for key, field in fields.items():
         stored_state = states.get(key) or TotalState(field.id)
-        state, sent_change = settle_total(stored_state, field)
+        revision_increase = field.revision - totals.last_revisions.get(field.id, field.revision)
+        settle_field = settle_reverted_total if revision_increase < 0 else settle_total
+        state, sent_change = settle_field(stored_state, field)
         if totals.is_restored:
-            state = add_unattributed_hours(state, stored_state)
+            state = add_unattributed_hours(state, stored_state, revision_increase)
         state, withheld_change = withhold_repeated_hours(state, server_hours[key])
         # This comes last, so that a change which the administrator sends again is not withheld again.
         if field.id in lost_hours_by_field_id:

@@ -5,6 +5,8 @@ from typing import NamedTuple
 from pultino.school_system.snapshot import Field
 
 MAX_TOTAL_HOURS = 999
+# A write advances a revision by 1. An edit in the school system advances it by far more than this.
+MAX_LOST_WRITE_COUNT = 100
 
 
 class PendingTotal(NamedTuple):
@@ -19,6 +21,7 @@ class TotalState(NamedTuple):
     """transferred_hours is the part of total_hours that came from this server.
 
     unattributed_hours is the part that arrived between a backup and its restore, from this server or from the office.
+    has_lost_office_edit means that the office edited the total in that time, so that any hours may have arrived.
     """
 
     field_id: str
@@ -26,6 +29,7 @@ class TotalState(NamedTuple):
     transferred_hours: int = 0
     pending: PendingTotal | None = None
     unattributed_hours: int = 0
+    has_lost_office_edit: bool = False
 
     @property
     def external_hours(self) -> int:
@@ -50,7 +54,7 @@ class UnconfirmedChange(NamedTuple):
 
 def settle_total(state: TotalState, field: Field[int]) -> tuple[TotalState, UnconfirmedChange | None]:
     """Update state from the field just read. An unconfirmed change counts as stored, so it is never added twice."""
-    sent_state = TotalState(field.id, field.value, state.sent_hours, None, state.unattributed_hours)
+    sent_state = build_sent_state(state, field)
     if state.field_id != field.id:
         # The office replaced the record, and may have copied the hours of the old one.
         if field.value == 0 or state.sent_hours <= 0:
@@ -66,26 +70,45 @@ def settle_total(state: TotalState, field: Field[int]) -> tuple[TotalState, Unco
     return sent_state, UnconfirmedChange(field.id, state.total_hours, state.pending.total_hours, field.value)
 
 
+def settle_reverted_total(state: TotalState, field: Field[int]) -> tuple[TotalState, UnconfirmedChange | None]:
+    """Like settle_total, after a restore of the school system. The change leads back to the last known total."""
+    known_hours = (state.pending or state).total_hours
+    has_lost_only_office_hours = state.sent_hours == 0 and field.value < known_hours
+    if field.value == known_hours or has_lost_only_office_hours:
+        return build_sent_state(state, field), None
+    return build_sent_state(state, field), UnconfirmedChange(field.id, field.value, known_hours, field.value)
+
+
+def build_sent_state(state: TotalState, field: Field[int]) -> TotalState:
+    return state._replace(field_id=field.id, total_hours=field.value, transferred_hours=state.sent_hours, pending=None)
+
+
 def subtract_transferred_hours(state: TotalState, hours: int) -> TotalState:
     """Record that a change by hours, which counted as stored, never arrived."""
     pending = state.pending and state.pending._replace(transferred_hours=state.pending.transferred_hours - hours)
     return state._replace(transferred_hours=state.transferred_hours - hours, pending=pending)
 
 
-def add_unattributed_hours(state: TotalState, backup_state: TotalState) -> TotalState:
+def add_unattributed_hours(state: TotalState, backup_state: TotalState, revision_increase: int) -> TotalState:
     """Record how far the total has moved since the backup. The restore lost the writes that could explain it."""
     moved_hours = state.external_hours - backup_state.external_hours
-    return state._replace(unattributed_hours=state.unattributed_hours + moved_hours)
+    return state._replace(
+        unattributed_hours=state.unattributed_hours + moved_hours,
+        has_lost_office_edit=state.has_lost_office_edit or revision_increase > MAX_LOST_WRITE_COUNT,
+    )
 
 
 def withhold_repeated_hours(state: TotalState, server_hours: int) -> tuple[TotalState, UnconfirmedChange | None]:
-    """Count a change as stored as far as unattributed_hours covers it, since it may be a reapplied absence."""
-    lower_limit, upper_limit = sorted((0, state.unattributed_hours))
-    hours = min(max(server_hours - state.transferred_hours, lower_limit), upper_limit)
+    """Count a change as stored as far as it may be a reapplied absence that the total already includes."""
+    hours = server_hours - state.transferred_hours
+    if not state.has_lost_office_edit:
+        lower_limit, upper_limit = sorted((0, state.unattributed_hours))
+        hours = min(max(hours, lower_limit), upper_limit)
     if hours == 0 or state.pending:
         return state, None
     total_hours = state.total_hours
-    change = UnconfirmedChange(state.field_id, total_hours - hours, total_hours, total_hours, is_withheld=True)
+    previous_hours = max(total_hours - hours, 0)
+    change = UnconfirmedChange(state.field_id, previous_hours, previous_hours + hours, total_hours, is_withheld=True)
     return state._replace(transferred_hours=state.transferred_hours + hours), change
 
 

@@ -5,9 +5,9 @@ from alembic.runtime.migration import MigrationContext
 from sqlalchemy import make_url, select, text
 
 from pultino.migrations import create_alembic_config, load_metadata, migrate_database
-from pultino.school_system.models import CourseExchangeState
+from pultino.school_system.models import AbsenceTotalState, CourseExchangeState
 from pultino_dev.databases import create_missing_database, drop_database
-from tests.support.builders import create_course, create_term
+from tests.support.builders import create_course, create_student, create_term
 from tests.support.database import open_session_factory
 
 
@@ -38,3 +38,16 @@ def test_upgrade_keeps_the_exchange_state_of_a_course(initial_database_url):
 
         state = session.scalars(select(CourseExchangeState)).one()
         assert (state.course_id, state.results_digest, state.settled_version) == (course.id, "digest", 7)
+
+
+def test_upgrade_keeps_an_absence_total(initial_database_url):
+    with open_session_factory(initial_database_url) as session_factory, session_factory() as session:
+        key = {"term_id": create_term(session).id, "student_id": create_student(session).id}
+        values = "(:term_id, :student_id, 'hours', :term_id, 'field', 13, 3)"
+        session.execute(text(f"INSERT INTO absence_total_states VALUES {values}"), key)
+        session.commit()
+
+        migrate_database(initial_database_url)
+
+        state = session.scalars(select(AbsenceTotalState)).one()
+        assert (state.total_hours, state.transferred_hours, state.has_lost_office_edit) == (13, 3, False)

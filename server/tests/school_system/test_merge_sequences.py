@@ -115,7 +115,7 @@ class AbsenceMachine(CompareAndSetMachine):
             scope_id: AbsenceFields(*(self.fields[f"{scope_id} {measure}"] for measure in MEASURES))
             for scope_id in SCOPE_IDS
         }
-        totals = StudentTotals("term", self.mode, fields, self.entered_hours, self.states)
+        totals = StudentTotals("term", self.mode, fields, self.entered_hours, self.states, last_revisions={})
         merged = merge_student_totals(totals, self.lost_hours)
         self.lost_hours = Counter()
         for key, change in merged.unconfirmed_changes:

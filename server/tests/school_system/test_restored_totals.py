@@ -10,7 +10,7 @@ from tests.support.builders import save_record
 @pytest.fixture
 def earlier_absence(enter_absence, office, run_exchange):
     """1 excused hour that was added to the office's 10 before the backup."""
-    set_office_value(office.term_record, "fehlstundenGesamt", 10)
+    office.term_record.update(fehlstundenGesamt=10, tsFehlstundenGesamt="2020-09-01 09:00:00.0")
     absence = enter_absence(hours=1, excused=True)
     run_exchange()
     return absence
@@ -119,3 +119,103 @@ def test_total_that_has_not_moved_since_the_backup_takes_new_hours(
     run_exchange()
 
     assert (office.get_term_totals(), list_outcomes(session)) == ((13, 2), [])
+
+
+@pytest.mark.parametrize("office_totals", [(12, 1), (11, 0), (1, 0)])
+def test_reapplied_absence_is_listed_although_the_office_lowered_the_totals(
+    session, reapply_absence, office, office_totals
+):
+    set_office_value(office.term_record, "fehlstundenGesamt", office_totals[0])
+    set_office_value(office.term_record, "fehlstundenGesamtUnentschuldigt", office_totals[1])
+
+    reapply_absence()
+
+    assert office.get_term_totals() == office_totals
+    assert [(measure, after - before) for measure, before, after in list_outcomes(session)] == [
+        ("hours", 2),
+        ("unexcused_hours", 2),
+    ]
+
+
+def test_new_absence_is_added_to_a_lowered_total_when_sent_again(
+    session, restore_backup, resolve_outcomes, enter_absence, office, run_exchange
+):
+    set_office_value(office.term_record, "fehlstundenGesamt", 1)
+    restore_backup()
+    enter_absence(hours=2, excused=True)
+    run_exchange()
+
+    resolve_outcomes(is_included=False)
+
+    assert (office.get_term_totals(), list_outcomes(session)) == ((3, 0), [])
+
+
+def test_office_edit_after_the_first_exchange_withholds_nothing(
+    session, restore_backup, enter_absence, office, run_exchange
+):
+    restore_backup()
+    run_exchange()
+    set_office_value(office.term_record, "fehlstundenGesamt", 5)
+    enter_absence(hours=2, excused=True)
+
+    run_exchange()
+
+    assert (office.get_term_totals(), list_outcomes(session)) == ((7, 0), [])
+
+
+@pytest.fixture
+def restore_school_system(earlier_absence, office, run_exchange):
+    backup_record = dict(office.term_record)
+
+    def restore_and_exchange():
+        office.term_record.update(backup_record)
+        run_exchange()
+
+    return restore_and_exchange
+
+
+def test_hours_that_a_restored_school_system_lost_are_listed_once(
+    session, restore_school_system, enter_absence, office, run_exchange
+):
+    enter_absence(hours=2, excused=False)
+    run_exchange()
+
+    restore_school_system()
+    run_exchange()
+
+    assert office.get_term_totals() == (11, 0)
+    assert list_outcomes(session) == [("hours", 11, 13), ("unexcused_hours", 0, 2)]
+
+
+def test_lost_hours_are_added_when_sent_again(
+    session, restore_school_system, resolve_outcomes, enter_absence, office, run_exchange
+):
+    enter_absence(hours=2, excused=False)
+    run_exchange()
+    restore_school_system()
+    enter_absence(hours=4, excused=True)
+    run_exchange()
+
+    resolve_outcomes(is_included=False)
+
+    assert (office.get_term_totals(), list_outcomes(session)) == ((17, 2), [])
+
+
+def test_delete_that_a_restored_school_system_lost_is_listed(
+    session, earlier_absence, restore_school_system, teacher, run_exchange
+):
+    save_record(session, "absence", earlier_absence.id, earlier_absence.course_id, None, teacher)
+    run_exchange()
+
+    restore_school_system()
+
+    assert list_outcomes(session) == [("hours", 11, 10)]
+
+
+def test_total_without_hours_of_this_server_is_not_listed(session, restore_school_system, office, run_exchange):
+    set_office_value(office.term_record, "fehlstundenGesamtUnentschuldigt", 4)
+    run_exchange()
+
+    restore_school_system()
+
+    assert list_outcomes(session) == []
