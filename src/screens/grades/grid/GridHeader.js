@@ -10,7 +10,7 @@ import { TableText } from "../TableText";
 import { splitColumnTitle } from "./columnTitles";
 import { ScrollIndicator } from "./ScrollIndicator";
 
-const TWO_LINE_HEIGHT_RATIO = 1.25;
+const TWO_LINE_HEIGHT_RATIO = 4 / 3;
 
 const ColumnHeader = memo(function ColumnHeader({ column, isSelected, style }) {
   const { t } = useTranslation();
