@@ -89,6 +89,14 @@ test("a grid of 600 cells renders the 100 in and near the viewport", async () =>
   expect(screen.getAllByLabelText(/, Test \d+:/)).toHaveLength(100);
 });
 
+test("after the first selection, the last row is rendered before entry reaches it", async () => {
+  await renderSegment("partialGrades", LARGE_GRID);
+
+  await enterGrades("Student 1, Test 1");
+
+  expect(screen.getByLabelText("Student 30, Test 1: no grade")).toBeOnTheScreen();
+});
+
 test("scrolling renders the last cell of a large grid and removes the first", async () => {
   await renderSegment("partialGrades", LARGE_GRID);
 

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from "react";
+import { useMemo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -32,6 +32,10 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
   }, [width, columns, fontScale]);
   const { rowHeight, columnWidth } = metrics;
 
+  // Entry moves through all rows. They stay rendered from its start, so that no key press has to mount one.
+  const [hasEntryStarted, setHasEntryStarted] = useState(false);
+  if (selection && !hasEntryStarted) setHasEntryStarted(true);
+
   const selectedRowIndex = students.findIndex((student) => student.id === selection?.studentId);
   const rowScrollRef = useRef(null);
   const rowAxis = useGridAxis({
@@ -41,8 +45,7 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
     itemSize: rowHeight,
     lookaheadSize: rowHeight,
     visibleCount: Math.ceil((height - HEADERS_HEIGHT) / rowHeight),
-    // Entry moves through all rows. They are rendered when it starts, so that no key press has to mount one.
-    overscanCount: selection ? students.length : OVERSCAN_ROW_COUNT,
+    overscanCount: hasEntryStarted ? Infinity : OVERSCAN_ROW_COUNT,
     scrollToOffset: (y) => rowScrollRef.current?.scrollTo({ y, animated: false }),
   });
 

@@ -14,7 +14,8 @@ export function calculateRenderRange({ offset, itemSize, itemCount, visibleCount
 
 /**
  * The rows or the columns of the grid: which of them to render, and the handlers of their ScrollView. handleScroll takes
- * the offset. revealOptions are those of useScrollIntoView.
+ * the offset. An overscanCount of Infinity renders all items, and must not become finite again.
+ * revealOptions are those of useScrollIntoView.
  */
 export function useGridAxis({ itemCount, itemSize, visibleCount, overscanCount, scrollToOffset, ...revealOptions }) {
   const latestOffset = useRef(0);
@@ -32,9 +33,10 @@ export function useGridAxis({ itemCount, itemSize, visibleCount, overscanCount, 
   const handleScroll = useCallback(
     (offset) => {
       latestOffset.current = offset;
+      if (overscanCount === Infinity) return;
       startTransition(() => setRenderedOffset(Math.round(offset / itemSize) * itemSize));
     },
-    [itemSize],
+    [itemSize, overscanCount],
   );
 
   function handleLayout(event) {
