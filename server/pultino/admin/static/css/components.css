@@ -158,6 +158,9 @@
 }
 
 .banner a {
+  /* A touch target of 44 px that leaves the banner's height unchanged. */
+  margin-block: -12px;
+  padding-block: 12px;
   color: inherit;
   text-decoration: underline;
   white-space: nowrap;

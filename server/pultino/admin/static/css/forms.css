@@ -117,15 +117,8 @@ fieldset {
   background: var(--surface);
   color: var(--text);
   font: inherit;
-  /* A focused field and its label stay clear of the top bar. */
-  scroll-margin-top: 96px;
-}
-
-/* Safari on iOS zooms in on a field with smaller text. */
-@media (pointer: coarse) {
-  .input {
-    font-size: 1rem;
-  }
+  /* A focused field stays clear of the top bar, and its label and error stay in view. */
+  scroll-margin-block: 96px;
 }
 
 .input::placeholder {

@@ -76,6 +76,11 @@
     white-space: normal;
   }
 
+  /* Safari on an iPhone zooms in on a field with smaller text. */
+  .input {
+    font-size: 1rem;
+  }
+
   .filters {
     flex: 1 1 100%;
     min-width: 0;
@@ -102,6 +107,10 @@
     flex-direction: column;
     align-items: stretch;
     gap: 2px;
+  }
+
+  .date-filter .input {
+    padding-inline: 8px 4px;
   }
 
   .switch .nowrap {
@@ -169,12 +178,17 @@
     align-self: start;
   }
 
+  .list-table tbody tr > td:has(> .chips) {
+    flex-basis: 100%;
+  }
+
   .list-table td[data-label]::before {
     content: attr(data-label) / "";
     display: block;
     margin-bottom: 2px;
     color: var(--text-subtle);
     font-size: 0.75rem;
+    white-space: nowrap;
   }
 
   .list-table td > .chips {
@@ -206,6 +220,11 @@
   }
 
   .column-editor tbody tr > td.state-cell {
-    flex-grow: 1.8;
+    flex-grow: 2.4;
+  }
+
+  /* The message continues below the status. */
+  .column-editor .weight-cell .field-error {
+    width: 340%;
   }
 }

@@ -271,14 +271,16 @@ button.navigation-item {
   }
 }
 
-/* The whole menu fits on a small laptop. */
+/* The whole menu fits on a tablet in landscape and on a small laptop. */
+@media (max-height: 860px) {
+  .navigation-heading {
+    padding-block: 11px 3px;
+  }
+}
+
 @media (max-height: 780px) and (pointer: fine) {
   .sidebar {
     --control-height: 32px;
-  }
-
-  .navigation-heading {
-    padding-top: 12px;
   }
 }
 

@@ -132,7 +132,7 @@ td > .chips,
   }
 
   .column-editor .state-cell {
-    width: 160px;
+    width: 180px;
     min-width: 150px;
   }
 

@@ -70,7 +70,10 @@ document.addEventListener("submit", submitWithoutReload);
 document.addEventListener("click", ignoreRepeatedClick);
 document.addEventListener("keydown", moveFocusInMatrix);
 document.querySelector("[data-print]")?.addEventListener("click", () => window.print());
-document.querySelector("[aria-invalid='true']")?.focus();
+
+const invalidInput = document.querySelector("[aria-invalid='true']");
+invalidInput?.focus();
+invalidInput?.scrollIntoView({ block: "nearest" });
 
 const liveIndicator = document.querySelector("[data-live-topic]");
 if (liveIndicator) {
