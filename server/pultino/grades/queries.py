@@ -18,18 +18,16 @@ SELECT_COLUMNS = (
     .add_columns(PartialColumn.order, (PartialColumn.source == "school_system").label("is_transferable"))
     .order_by(PartialColumn.course_id, PartialColumn.order, PartialColumn.id)
 )
-GROUP_KEY = (PartialGrade.column_id, PartialGrade.version, PartialGrade.updated_at, PartialGrade.author_id)
-GRADE_GROUPS = (
-    select(*GROUP_KEY, func.json_object_agg(PartialGrade.student_id, PartialGrade.value).label("values_by_student_id"))
+# Comparing bytes is faster than the collation of a locale.
+COLUMN_ID = PartialGrade.column_id.collate("C").label("column_id")
+GROUP_KEY = (COLUMN_ID, PartialGrade.version, PartialGrade.updated_at, Teacher.display_name)
+VALUES_BY_STUDENT_ID = func.json_object_agg(PartialGrade.student_id, PartialGrade.value).label("values_by_student_id")
+SELECT_PARTIAL_GRADE_GROUPS = (
+    select_versioned_records(PartialGrade, ["updated_at"])
+    .add_columns(COLUMN_ID, VALUES_BY_STUDENT_ID)
     .where(match_enrollments(PartialGrade), match_subquery(PartialGrade.column_id, SELECT_VISIBLE_COLUMN_IDS))
     .group_by(*GROUP_KEY)
-    .subquery()
-)
-SELECT_PARTIAL_GRADE_GROUPS = (
-    select(*GRADE_GROUPS.c["column_id", "version", "updated_at", "values_by_student_id"])
-    .add_columns(Teacher.display_name.label("author"))
-    .outerjoin_from(GRADE_GROUPS, Teacher, Teacher.id == GRADE_GROUPS.c.author_id)
-    .order_by(GRADE_GROUPS.c.column_id, GRADE_GROUPS.c.version)
+    .order_by(*GROUP_KEY)
 )
 SELECT_REPORT_GRADES = (
     select_versioned_records(ReportGrade, ReportGradeSchema.model_fields)

@@ -19,7 +19,7 @@ class ColumnSchema(ApiModel):
 
 
 class PartialGradeGroupSchema(VersionedRecord):
-    """The grades of one column that one write stored. A download is an eighth of the size of one object per grade."""
+    """The grades of one column that one write stored."""
 
     column_id: str
     updated_at: datetime
