@@ -25,6 +25,8 @@ SCHEDULE_BY_JOB_NAME: dict[JobName, timedelta | crontab] = {
 # Scheduled messages expire, so that a worker does not run the whole backlog after an outage.
 SCHEDULED_MESSAGE_LIFETIME_SECONDS = 600
 CONCURRENT_RUN_RETRY_SECONDS = 20
+# Python keeps the memory of a large exchange, and the next one would add to it. Celery replaces such a process.
+MAX_RETAINED_KIBIBYTES = 170 * 1024
 
 
 @setup_logging.connect
@@ -50,6 +52,7 @@ def create_celery_app(settings: Settings) -> Celery:
     celery_app.conf.update(
         timezone=settings.time_zone.key,
         task_ignore_result=True,
+        worker_max_memory_per_child=MAX_RETAINED_KIBIBYTES,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         # The default scheduler keeps a state file, which these short intervals do not need.

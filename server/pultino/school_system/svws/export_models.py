@@ -1,7 +1,13 @@
 """The fields that we read from an ENM v2 export. Parsing drops all others, such as teachers' password hashes."""
 
-from pydantic import BaseModel, Field
-from pydantic.dataclasses import dataclass
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import starmap
+from typing import Annotated
+
+import pydantic
+from pydantic import BaseModel, Field, ValidateAs
+from pydantic_core import from_json, to_json
 
 from pultino.school_system.svws.revisions import INITIAL_REVISION, Revision
 from pultino.school_system.svws.types import GradeCode, OptionalDate, Text
@@ -52,16 +58,28 @@ class ExportGroup(BaseModel):
     teacher_ids: list[int] = Field(alias="idsLehrer")
 
 
-# An export has hundreds of thousands of cells, and a class with slots needs a fraction of a model's memory.
 @dataclass(slots=True)
 class ExportCell:
     id: int
-    column_type_id: int = Field(alias="artID")
-    grade: GradeCode = Field(None, alias="note")
-    grade_revision: Revision = Field(INITIAL_REVISION, alias="tsNote")
+    column_type_id: Annotated[int, Field(alias="artID")]
+    grade: Annotated[GradeCode, Field(alias="note")] = None
+    grade_revision: Annotated[Revision, Field(alias="tsNote")] = INITIAL_REVISION
 
 
-@dataclass(slots=True, kw_only=True)
+class PackedCells:
+    """An export has hundreds of thousands of cells, and as JSON arrays they need a quarter of the memory of objects."""
+
+    __slots__ = ("content",)
+
+    def __init__(self, cells: list[ExportCell]) -> None:
+        self.content = to_json([(cell.id, cell.column_type_id, cell.grade, cell.grade_revision) for cell in cells])
+
+    def __iter__(self) -> Iterator[ExportCell]:
+        return starmap(ExportCell, from_json(self.content))
+
+
+# A class with slots needs a fraction of a model's memory.
+@pydantic.dataclasses.dataclass(slots=True, kw_only=True)
 class ExportEnrollment:
     id: int
     group_id: int = Field(alias="lerngruppenID")
@@ -74,7 +92,7 @@ class ExportEnrollment:
     is_warned: bool | None = Field(None, alias="istGemahnt")
     warning_revision: Revision = Field(INITIAL_REVISION, alias="tsIstGemahnt")
     warning_issued_on: OptionalDate = Field(None, alias="mahndatum")
-    cells: list[ExportCell] = Field(alias="teilleistungen")
+    cells: Annotated[PackedCells, ValidateAs(list[ExportCell], PackedCells)] = Field(alias="teilleistungen")
 
 
 class ExportTermRecord(BaseModel):

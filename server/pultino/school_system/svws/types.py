@@ -16,7 +16,7 @@ def normalize_text(value: object) -> object:
 
 @lru_cache
 def normalize_grade_code(code: str | None) -> str | None:
-    """Return None for a blank. Through the cache, all equal codes of an export share one string."""
+    """Return None for a blank. An export has few distinct codes."""
     return (code or "").strip("\x00 ").upper() or None
 
 
