@@ -1,5 +1,5 @@
-import { DEMO_PLAN_IDS } from "../../fake-server/demo/buildDemoSchool";
 import { createRoom, fillSeats } from "../../../src/domain/seating";
+import { DEMO_PLAN_IDS } from "../../fake-server/demo/buildDemoSchool";
 import { dragElement } from "../../playwright/dragElement";
 import { failNextEdits } from "../failNextEdits";
 import { scene } from "../scene";

@@ -10,7 +10,8 @@ import { Text } from "../Text";
 import { ChartNote } from "./ChartNote";
 
 const AXIS_LABEL_WIDTH = 22;
-const MIN_POINT_SPACING = 54;
+const MIN_POINT_SPACING = 44;
+const MIN_SCROLLING_POINT_SPACING = 54;
 const POINT_SIZE = 10;
 const VALUE_LABEL_WIDTH = 44;
 const OVERFLOW_TOP = 30;
@@ -26,9 +27,10 @@ function Plot({ points, gradeScale, width, height }) {
     gradeScale,
   );
   const plotWidth = width - AXIS_LABEL_WIDTH;
-  const pointSpacing = Math.max(Math.floor(plotWidth / points.length), MIN_POINT_SPACING);
-  // A chart that scrolls opens at its latest value.
-  const visiblePointCount = Math.floor(plotWidth / pointSpacing);
+  const fitsWidth = plotWidth / points.length >= MIN_POINT_SPACING;
+  const visiblePointCount = fitsWidth ? points.length : Math.floor(plotWidth / MIN_SCROLLING_POINT_SPACING);
+  const pointSpacing = Math.floor(plotWidth / visiblePointCount);
+  // A chart that scrolls opens at its latest value. The left edge then cuts a point, which shows that there are more.
   const latestIndex = points.map((point) => point.hundredths !== null).lastIndexOf(true);
   const data = points.map(({ label, hundredths, valueText }) => ({
     label,
