@@ -56,7 +56,7 @@ export function AbsenceTotalRow({
           student={student}
           subtitle={isSelectable && <Totals hours={summary.hours} unexcusedHours={summary.unexcusedHours} />}
           leading={leading}
-          style={styles.student}
+          style={[styles.student, hasDetails && styles.besideButton]}
           {...(isSelectable && checkboxProps)}
         />
         {hasDetails && (
@@ -82,7 +82,8 @@ export function AbsenceTotalRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   checked: { backgroundColor: colors.primaryTint },
   row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
-  student: { flex: 1, paddingRight: 0 },
+  student: { flex: 1 },
+  besideButton: { paddingRight: 0 },
   invisible: { opacity: 0 },
   details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -7,6 +7,9 @@ import { formatCapacity } from "../planTexts";
 import { RoomSizeFields } from "../RoomSizeFields";
 import { PanelHeader } from "./PanelHeader";
 
+// On an upright tablet, the full width would separate each label from its stepper.
+const MAX_FIELDS_WIDTH = 440;
+
 export function SeatsPanel({ room, students, onChangeRoom }) {
   const { t } = useTranslation();
   return (
@@ -23,5 +26,5 @@ export function SeatsPanel({ room, students, onChangeRoom }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { paddingHorizontal: spacing.lg },
+  fields: { maxWidth: MAX_FIELDS_WIDTH, paddingHorizontal: spacing.lg },
 });
