@@ -9,7 +9,6 @@ import { BackButtonHandler } from "../courses/BackButtonHandler";
 import { SegmentList } from "../courses/SegmentList";
 import { SegmentToolbar } from "../courses/SegmentToolbar";
 import { AbsenceTotalRow } from "./AbsenceTotalRow";
-import { useAbsentSelection } from "./useAbsentSelection";
 
 function Guidance({ isDetailed }) {
   const { t } = useTranslation();
@@ -30,13 +29,13 @@ function Guidance({ isDetailed }) {
   );
 }
 
-/** isPane is true beside AbsencesByDate, which then shows the empty state. */
-export function AbsencesByStudent({ course, students, isPane = false }) {
+/** selection comes from useAbsentSelection. isPane is true beside AbsencesByDate, which then shows the empty state. */
+export function AbsencesByStudent({ course, students, selection, isPane = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const summaries = useAbsenceSummaries(course.id);
   const [expandedId, setExpandedId] = useState(null);
-  const { absentIds, toggleStudent, clearSelection, openAbsenceForm } = useAbsentSelection(course.id);
+  const { absentIds, toggleStudent, clearSelection, openAbsenceForm } = selection;
   const hasAbsences = Object.values(summaries).some((summary) => summary.hours > 0);
 
   return (

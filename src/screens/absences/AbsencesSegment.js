@@ -8,6 +8,7 @@ import { SegmentToolbar } from "../courses/SegmentToolbar";
 import { SplitSegment, useIsSplit } from "../courses/SplitSegment";
 import { AbsencesByDate } from "./AbsencesByDate";
 import { AbsencesByStudent } from "./AbsencesByStudent";
+import { useAbsentSelection } from "./useAbsentSelection";
 
 const GROUPINGS = ["student", "date"];
 
@@ -29,13 +30,15 @@ export function AbsencesSegment({ gradebook: { course, students }, width }) {
   const { t } = useTranslation();
   const isSplit = useIsSplit(width);
   const [grouping, setGrouping] = useState("student");
+  // It is kept here, so that it survives a change of the grouping and a rotation into or out of the two panes.
+  const selection = useAbsentSelection(course.id);
 
   if (isSplit) {
     return (
       <SplitSegment
         left={
           <GroupingPane grouping="student">
-            <AbsencesByStudent course={course} students={students} isPane />
+            <AbsencesByStudent course={course} students={students} selection={selection} isPane />
           </GroupingPane>
         }
         right={
@@ -59,7 +62,7 @@ export function AbsencesSegment({ gradebook: { course, students }, width }) {
         />
       </SegmentToolbar>
       {grouping === "student" ? (
-        <AbsencesByStudent course={course} students={students} />
+        <AbsencesByStudent course={course} students={students} selection={selection} />
       ) : (
         <AbsencesByDate course={course} students={students} onSelectStudents={() => setGrouping("student")} />
       )}

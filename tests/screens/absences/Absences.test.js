@@ -78,6 +78,16 @@ test("leaving the form without saving keeps the selection", async () => {
   expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
 });
 
+test("a look at the entries by date keeps the selection", async () => {
+  await renderSegment("absences");
+  await pressControl("checkbox", /Lena Albrecht/);
+
+  await pressControl("radio", "By date");
+  await pressControl("radio", "By student");
+
+  expect(screen.getByRole("checkbox", { name: /Lena Albrecht/ })).toBeChecked();
+});
+
 test("Android's back button clears the selection and stays in the course", async () => {
   await renderSegment("absences");
   const pressBackButton = mockAndroidBackButton();
