@@ -1,3 +1,4 @@
+import { failNextEdits } from "../failNextEdits";
 import { scene } from "../scene";
 
 async function pressButtons(page, ...names) {
@@ -37,13 +38,6 @@ async function removeAllStudents({ server, runSync }) {
   const { studentIds } = server.school.courses.find(({ id }) => id === "maths-9b");
   for (const studentId of [...studentIds]) server.setEnrollment({ courseId: "maths-9b", studentId, isEnrolled: false });
   await runSync();
-}
-
-/** Every edit draws an ID before it is stored, which makes that adapter the simplest point to inject a failure. */
-function failNextEdits({ adapters }) {
-  adapters.random.createUuid = () => {
-    throw Object.assign(new Error("injected storage failure"), { code: "storage_full" });
-  };
 }
 
 scene("partial grades", async ({ app, page }) => {
