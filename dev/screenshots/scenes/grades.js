@@ -64,7 +64,8 @@ scene("points and long names", async ({ app, page }) => {
 scene("large grid", async ({ app, page, viewport }) => {
   await app.openApp({ route: "/courses/physics-10a" });
   await page.getByTestId("grid-rows").evaluate((element) => element.scrollBy(0, 700));
-  await page.getByTestId("grid-columns").evaluate((element) => element.scrollBy(400, 0));
+  // The browser does not snap, so the distance is 7 of the 20 columns.
+  await page.getByTestId("grid-columns").evaluate((element) => element.scrollBy((element.scrollWidth * 7) / 20, 0));
   await pressButtons(page, /^Moritz Müller, Week 9:/);
   await app.captureScreen("scrolled");
   await page.setViewportSize({ width: viewport.height, height: viewport.width });

@@ -47,7 +47,7 @@ export function GradeEntryLayout({ entry, gradebook, width, isReadOnly, renderTa
       gradeScale={gradeScale}
       hasAvatar={hasPanel || (!isBeside && width >= MIN_WIDTH_FOR_AVATAR * fontScale)}
       hasDoneButton={!hasPanel}
-      style={hasPanel ? styles.keypadCard : styles.dockedKeypad}
+      style={[hasPanel && styles.keypadCard, !isBeside && styles.dockedKeypad]}
     />
   );
 
