@@ -14,7 +14,7 @@ class PartialColumn(Base):
 
     id: Mapped[str] = mapped_column(primary_key=True)
     course_id: Mapped[CourseId] = mapped_column(index=True)
-    title: Mapped[str]
+    title: Mapped[str] = mapped_column(index=True)
     weight_percent: Mapped[int]
     order: Mapped[int]
     source: Mapped[Source]

@@ -1,9 +1,10 @@
 import pytest
 from sqlalchemy import select
 
+from pultino.admin.queries.columns import list_column_titles
 from pultino.grades.models import PartialColumn
 from tests.support.admin_client import get_field_errors, get_field_value, get_row_titles, get_text
-from tests.support.builders import create_column, create_course, create_partial_grade
+from tests.support.builders import create_column, create_course, create_partial_grade, create_term
 
 EDIT_PATH = "/columns/edit?column=Test+1"
 
@@ -26,6 +27,14 @@ def list_values(session, field):
 @pytest.mark.usefixtures("column", "art_course")
 def test_courses_are_filtered_by_a_column(admin_client):
     assert get_row_titles(admin_client.open_page("/columns", column="Test 1")) == ["Maths 9b"]
+
+
+def test_each_title_in_use_in_the_term_is_listed_once(session, term, course, column, own_column):
+    create_column(session, course, title="Oral")
+    create_column(session, course, title="Archived", is_archived=True)
+    create_column(session, create_course(session, create_term(session)), title="Essay")
+
+    assert list_column_titles(session, term.id) == ["Oral", "Test 1"]
 
 
 @pytest.mark.usefixtures("column", "art_course")

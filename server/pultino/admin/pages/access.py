@@ -7,11 +7,13 @@ from pultino.admin.forms import SwitchValue
 from pultino.admin.listing import FilterValue, fetch_page
 from pultino.admin.queries.access import COURSE_TEACHER_NAMES, get_access_states, list_teachers
 from pultino.admin.queries.courses import CourseFilters, get_course_filter_choices, select_courses
-from pultino.admin.queries.teachers import list_active_teachers
+from pultino.admin.queries.teachers import select_active_teachers
 from pultino.admin.queries.terms import resolve_term_id
 from pultino.bulk import upsert_rows
 from pultino.roster.models import Course, CourseAssignment, Teacher
 from pultino.schemas import Identifier
+
+SELECT_TEACHER_NAMES = select_active_teachers().with_only_columns(Teacher.id, Teacher.display_name, Teacher.short_code)
 
 router = APIRouter(prefix="/access")
 
@@ -32,7 +34,7 @@ def show_access(context: AdminContext, filters: Annotated[AccessFilters, Query()
         page=page,
         filters=filters,
         choices=get_course_filter_choices(context.session),
-        active_teachers=list_active_teachers(context.session),
+        active_teachers=context.session.execute(SELECT_TEACHER_NAMES).all(),
         column_teachers=sorted(teachers, key=lambda teacher: teacher.id != filters.teacher),
         states=states,
     )

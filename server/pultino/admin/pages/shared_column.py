@@ -1,7 +1,5 @@
 """The column that the list of courses is filtered by, edited in all of these courses."""
 
-from collections.abc import Sequence
-
 from fastapi import APIRouter, Response
 from starlette.exceptions import HTTPException
 
@@ -10,42 +8,52 @@ from pultino.admin.errors import FormError
 from pultino.admin.forms import parse_form
 from pultino.admin.listing import fetch_page
 from pultino.admin.pages.columns import Filters
-from pultino.admin.queries.columns import ColumnFilters, select_filtered_columns, select_subject_courses
+from pultino.admin.queries.columns import (
+    ColumnFilters,
+    ColumnSummary,
+    select_subject_courses,
+    summarize_filtered_columns,
+)
 from pultino.admin.shared_columns import ColumnChange, change_columns
-from pultino.grades.models import PartialColumn
-from pultino.roster.models import Term
+from pultino.roster.models import Course, Term
 
 router = APIRouter(prefix="/columns/edit")
 
 
-def require_columns(context: RequestContext, filters: ColumnFilters) -> Sequence[PartialColumn]:
-    columns = context.session.scalars(select_filtered_columns(filters)).all()
-    if not columns:
+def require_columns(context: RequestContext, filters: ColumnFilters) -> ColumnSummary:
+    summary = summarize_filtered_columns(context.session, filters)
+    if not summary.column_count:
         raise HTTPException(404, f"no course that matches the filters has the column {filters.column!r}")
-    return columns
+    return summary
 
 
 @router.get("")
 def show_shared_column(context: AdminContext, filters: Filters) -> Response:
+    summary = require_columns(context, filters)
     return context.render_page(
         "columns_edit",
-        columns=require_columns(context, filters),
-        page=fetch_page(context.session, select_subject_courses(filters), page_number=1),
+        column_title=filters.column,
+        summary=summary,
+        page=fetch_page(context.session, select_subject_courses(filters), 1, summary.course_count),
         term=context.session.get_one(Term, filters.term),
     )
 
 
 @router.post("")
 def submit_shared_column(context: AdminContext, filters: Filters) -> Response:
-    columns = require_columns(context, filters)
+    summary = require_columns(context, filters)
+    course_ids = context.session.scalars(select_subject_courses(filters).with_only_columns(Course.id)).all()
     try:
         change = parse_form(ColumnChange, context.form)
-        change_columns(context.session, [column.course_id for column in columns], filters.column, change)
+        change_columns(context.session, course_ids, filters.column, change)
     except FormError as error:
         return show_shared_column(context.with_error(error), filters)
     # After a new title or a removal, the filter would match nothing.
     del context.next_query["column"]
     if change.state == "removed":
-        own_count = sum(column.source == "administrator" for column in columns)
-        return context.complete_action("shared_column_removed", "/columns", column=filters.column, count=own_count)
-    return context.complete_action("shared_column_changed", "/columns", column=filters.column, count=len(columns))
+        return context.complete_action(
+            "shared_column_removed", "/columns", column=filters.column, count=summary.own_count
+        )
+    return context.complete_action(
+        "shared_column_changed", "/columns", column=filters.column, count=summary.column_count
+    )

@@ -1,6 +1,6 @@
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from sqlalchemy import Select, exists, func, select
 from sqlalchemy.orm import Session
@@ -20,6 +20,14 @@ class ColumnFilters(CourseFilters):
     column: FilterValue = ""
 
 
+class ColumnSummary(NamedTuple):
+    column_count: int
+    own_count: int
+    course_count: int
+    min_weight_percent: int | None
+    max_weight_percent: int | None
+
+
 def select_subject_courses(filters: ColumnFilters) -> Select[Course]:
     statement = select_courses(filters).where(~IS_CLASS_TEACHER_COURSE)
     if filters.column:
@@ -34,9 +42,30 @@ def select_filtered_columns(filters: ColumnFilters) -> Select[PartialColumn]:
     return statement.join(courses, courses.c.id == PartialColumn.course_id)
 
 
+def summarize_filtered_columns(session: Session, filters: ColumnFilters) -> ColumnSummary:
+    statement = select_filtered_columns(filters).with_only_columns(
+        func.count(),
+        func.count().filter(PartialColumn.source == "administrator"),
+        func.count(PartialColumn.course_id.distinct()),
+        func.min(PartialColumn.weight_percent),
+        func.max(PartialColumn.weight_percent),
+    )
+    return ColumnSummary(*session.execute(statement).one())
+
+
 def list_column_titles(session: Session, term_id: str) -> list[str]:
-    titles = select(PartialColumn.title).join(Course).where(Course.term_id == term_id, ~PartialColumn.is_archived)
-    return sort_naturally(session.scalars(titles.distinct()))
+    """Step through the index from title to title. DISTINCT would read every column of the term."""
+    first_title = (
+        select(PartialColumn.title)
+        .join(Course)
+        .where(Course.term_id == term_id, ~PartialColumn.is_archived)
+        .order_by(PartialColumn.title)
+        .limit(1)
+    )
+    titles = select(first_title.scalar_subquery().label("title")).cte(recursive=True)
+    next_title = first_title.where(PartialColumn.title > titles.c.title).scalar_subquery()
+    all_titles = titles.union_all(select(next_title).where(titles.c.title.is_not(None)))
+    return sort_naturally(session.scalars(select(all_titles.c.title)))
 
 
 def get_columns_by_course_id(
