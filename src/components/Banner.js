@@ -59,5 +59,11 @@ const styles = StyleSheet.create({
   stackedBanner: { flexWrap: "wrap", rowGap: 0 },
   stackedAction: { width: "100%", maxWidth: "100%", alignItems: "flex-end" },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minWidth: MIN_TOUCH_SIZE, maxWidth: "40%", minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "40%",
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingLeft: spacing.xs,
+  },
 });

@@ -24,7 +24,14 @@ export function EmptyState({ icon, tone, title, message, actionLabel, actionIcon
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
   texts: { width: "100%", maxWidth: 340, gap: spacing.sm },
   action: { minWidth: 160, maxWidth: "100%" },
 });

@@ -56,8 +56,12 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
               </Text>
             )}
           </View>
-          <PendingBadge count={pendingCount} />
-          <RefusedBadge count={refusedCount} />
+          {pendingCount + refusedCount > 0 && (
+            <View style={styles.badges}>
+              <PendingBadge count={pendingCount} />
+              <RefusedBadge count={refusedCount} />
+            </View>
+          )}
         </View>
         {!isPane && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </View>
@@ -105,6 +109,7 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1 },
   titles: { flexGrow: 1, flexShrink: 1 },
+  badges: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
   flag: { alignSelf: "flex-start" },
   progressLabel: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   progressText: { flexShrink: 1 },

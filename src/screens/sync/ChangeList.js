@@ -76,6 +76,6 @@ export function ChangeList({ refusedChanges, openChanges, header }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   header: { gap: spacing.md, paddingTop: spacing.xs },
-  emptyState: { padding: spacing.sm },
+  emptyState: { paddingHorizontal: 0, paddingVertical: spacing.sm },
   title: { marginTop: spacing.lg, marginBottom: spacing.sm },
 });

@@ -13,8 +13,9 @@ function describeGrade({ entity, column }, { t }) {
 
 function describeAbsence({ payload, serverPayload }, { t, formatDate }) {
   const date = (payload ?? serverPayload)?.date;
+  const nonBreakingDate = date && formatDate(date, "short").replaceAll(" ", "\u00a0");
   return {
-    subject: date ? t("sync.entities.absenceOn", { date: formatDate(date, "short") }) : t("sync.entities.absence"),
+    subject: date ? t("sync.entities.absenceOn", { date: nonBreakingDate }) : t("sync.entities.absence"),
     describeValue: (absence) => ({
       text: t(absence.excused ? "sync.values.excusedHours" : "sync.values.hours", { hours: absence.hours }),
       detail: [formatDate(absence.date, "short"), absence.note].filter(Boolean).join(" · "),
