@@ -11,7 +11,7 @@ export function Intro({ title, message, children }) {
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
     </View>
@@ -20,5 +20,6 @@ export function Intro({ title, message, children }) {
 
 const styles = StyleSheet.create({
   intro: { alignItems: "center", gap: spacing.xs, padding: spacing.sm },
+  message: { maxWidth: 380 },
   title: { marginTop: spacing.md },
 });

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_FORM_WIDTH + spacing.lg,
     alignSelf: "center",
     paddingVertical: spacing.lg,
+    paddingRight: spacing.md,
   },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xl },
   fields: { gap: spacing.lg, paddingTop: spacing.sm },

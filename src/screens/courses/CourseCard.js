@@ -47,7 +47,7 @@ export const CourseCard = memo(function CourseCard({ course, isSelected, onOpen 
         <IconSquare icon={icon} solidColor={accent.solid} />
         <View style={[styles.wrappingRow, styles.details]}>
           <View style={styles.titles}>
-            <Text variant="headerTitle" weight="semibold" numberOfLines={3}>
+            <Text variant="headerTitle" weight="semibold" numberOfLines={4}>
               {formatCourseName(course)}
             </Text>
             {!course.isFlagged && (

@@ -12,11 +12,11 @@ test.each([
   ["Mia Keller, Maths 9b, Test 2: 3 → blank", { ...grade, payload: null }],
   ["Mia Keller, Maths 9b, Report grade: 0", { entity: "reportGrade", course, student, payload: { value: "0" } }],
   [
-    "Mia Keller, Maths 9b, Absence, 8 Jan: 2 h → 2 h excused",
+    "Mia Keller, Maths 9b, Absence, 8\u00a0Jan: 2 h → 2 h excused",
     { entity: "absence", course, student, serverPayload: absence, payload: { ...absence, excused: true } },
   ],
   [
-    "Mia Keller, Class 7a, Absence, 8 Jan: 2 h → deleted",
+    "Mia Keller, Class 7a, Absence, 8\u00a0Jan: 2 h → deleted",
     { entity: "absence", course: { name: "7a", subject: null }, student, serverPayload: absence },
   ],
   ["Mia Keller, Maths 9b, Warning: 5", { entity: "warning", course, student, payload: { grade: "5", reason: "" } }],
