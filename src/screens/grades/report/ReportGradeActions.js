@@ -22,7 +22,7 @@ export function ReportGradeActions({ gradebook, missingCount, isFiltered, onTogg
       t("grades.report.suggestionsApplied", { count: suggestions.length }),
       remainingCount > 0 && t("grades.report.remaining", { count: remainingCount }),
     ];
-    showSnackbar({ message: sentences.filter(Boolean).join(" "), onUndo: () => setReportGrades(courseId, blanks) });
+    showSnackbar({ message: sentences.filter(Boolean).join("\n"), onUndo: () => setReportGrades(courseId, blanks) });
   }
 
   if (missingCount === 0 && !isFiltered) {
