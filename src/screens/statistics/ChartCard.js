@@ -1,13 +1,23 @@
 import { StyleSheet, View } from "react-native";
 
 import { Card, Text } from "../../components";
+import { useLayout } from "../../hooks/useLayout";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme";
 
+// The title wraps down to this width before the action moves below it.
+const MIN_TITLE_WIDTH = 120;
+
 export function ChartCard({ title, action, style, children }) {
+  const { fontScale } = useLayout();
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="rowTitle" style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="rowTitle"
+          style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
           {title}
         </Text>
         {action}
@@ -26,5 +36,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     marginRight: -spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
 });
