@@ -29,9 +29,19 @@ async function submitFields(page, textById) {
   await page.keyboard.press("Enter");
 }
 
-adminScene("pages of a school", async ({ server, capturePages }) => {
+function waitForInvalidField(page) {
+  return page.locator("[aria-invalid]:focus").waitFor();
+}
+
+adminScene("pages of the menu", async ({ server, capturePages }) => {
   adminScene.slow();
-  await capturePages([...MENU_PAGES, ...listSubpages(await simulateSchoolDay(server))]);
+  await simulateSchoolDay(server);
+  await capturePages(MENU_PAGES);
+});
+
+adminScene("subpages", async ({ server, capturePages }) => {
+  adminScene.slow();
+  await capturePages(listSubpages(await simulateSchoolDay(server)));
 });
 
 adminScene("pages of a new installation", async ({ server, capturePages }) => {
@@ -49,7 +59,7 @@ adminScene("first import", async ({ admin, page, server, captureScreen }) => {
   await expect(page.locator("#certificate_pem")).toHaveValue(/BEGIN CERTIFICATE/);
   const { base_url, schema_name, username } = connection;
   await submitFields(page, { base_url, schema_name, username, password: "wrong" });
-  await page.locator(".field-error").waitFor();
+  await waitForInvalidField(page);
   await captureScreen("connection-refused");
 
   await submitFields(page, { password: server.svwsPassword });
@@ -66,7 +76,7 @@ adminScene("second administrator", async ({ admin, page, server, captureScreen }
   const passwords = { new_password: NEW_PASSWORD, repeated_password: NEW_PASSWORD };
   await admin.openPage("/administrators/new");
   await submitFields(page, { display_name: "Tom Winter", username: server.admin.username, ...passwords });
-  await page.locator(".field-error").waitFor();
+  await waitForInvalidField(page);
   await captureScreen("administrator-invalid");
 
   await submitFields(page, { username: "winter", ...passwords });
@@ -80,7 +90,7 @@ adminScene("second administrator", async ({ admin, page, server, captureScreen }
 adminScene("invalid columns", async ({ admin, page, captureScreen }) => {
   await admin.openPage("/columns/apply?state=without_columns");
   await submitFields(page, { "title-new-0": "Test 1", "weight_percent-new-0": "33,3", "title-new-1": "Oral" });
-  await page.locator(".field-error").first().waitFor();
+  await waitForInvalidField(page);
   await captureScreen("columns-invalid");
 });
 
@@ -103,6 +113,6 @@ adminScene("ended session", async ({ admin, page, context, server, captureScreen
   await captureScreen("login");
 
   await submitFields(page, { username: server.admin.username, password: "wrong" });
-  await page.locator(".field-error").waitFor();
+  await waitForInvalidField(page);
   await captureScreen("login-refused");
 });
