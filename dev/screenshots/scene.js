@@ -11,6 +11,13 @@ const BROWSER_ONLY_RULES = ["scrollable-region-focusable"];
 
 export { expect };
 
+/** Runs in the page. Playwright's option to disable animations would also end the one that shows a snackbar. */
+function finishTransitions() {
+  for (const animation of document.getAnimations()) {
+    if (animation instanceof CSSTransition) animation.finish();
+  }
+}
+
 export const scene = test.extend({
   screenshotDirectory: ["", { option: true }],
 
@@ -21,8 +28,9 @@ export const scene = test.extend({
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_DURATION_MS);
+        await page.evaluate(finishTransitions);
         const fileName = `${path.basename(testInfo.file, ".js")}-${name}.${sizeName}-${colorScheme}-${language}.png`;
-        await page.screenshot({ path: path.join(screenshotDirectory, fileName), animations: "disabled" });
+        await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
         const violations = await findAccessibilityViolations(page, { disabledRules: BROWSER_ONLY_RULES });
         expect.soft(violations, `accessibility violations in ${fileName}`).toEqual([]);
       }
