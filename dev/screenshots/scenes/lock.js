@@ -24,3 +24,16 @@ scene("unlock", async ({ app, page }) => {
   await page.getByRole("button", { name: app.t("lock.unlock.forgotPin") }).click();
   await app.captureScreen("forgot-pin");
 });
+
+async function recordNineWrongPins({ adapters }) {
+  const appLock = JSON.parse(await adapters.secureStore.getItem("appLock"));
+  await adapters.secureStore.setItem("appLock", JSON.stringify({ ...appLock, failedAttempts: 9 }));
+}
+
+scene("tenth wrong PIN", async ({ app, page }) => {
+  await app.openApp({ isLocked: true, prepare: recordNineWrongPins });
+  await app.captureScreen("last-attempt");
+  await app.enterPin("000000");
+  await expect(page.getByRole("heading", { name: app.t("lock.unlock.title") })).toBeHidden();
+  await app.captureScreen("wiped");
+});
