@@ -25,6 +25,12 @@ scene("students", async ({ app, page }) => {
   await app.captureScreen("detail-records");
 });
 
+scene("student opened from the list", async ({ app, page }) => {
+  await app.openApp({ route: "/courses/maths-9b?segment=students" });
+  await page.getByRole("button", { name: /^Tim Berger/ }).click();
+  await app.captureScreen("opened");
+});
+
 scene("student details not shared", async ({ app }) => {
   await app.openApp({ route: "/courses/maths-q1/students/oluwaseun", prepare: hideStudentDetails });
   await app.captureScreen("not-shared");

@@ -14,13 +14,12 @@ import { StudentRow } from "./StudentRow";
 
 const LIST_PANE_WIDTH = "38%";
 
-/** shownStudentId is the student whose details stand beside the list, if any do. */
-function StudentList({ students, shownStudentId, onSelect }) {
+/** With isPane, the details of the student with shownStudentId stand beside the list. */
+function StudentList({ students, isPane = false, shownStudentId, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState("");
   const hasSeveralClasses = new Set(students.map((student) => student.classLabel)).size > 1;
-  const isPane = shownStudentId !== undefined;
 
   function handleStudentPress(studentId) {
     Keyboard.dismiss();
@@ -61,20 +60,30 @@ function StudentList({ students, shownStudentId, onSelect }) {
 }
 
 export function StudentsSegment({ gradebook, width }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { course, students } = gradebook;
   const isSplit = useIsSplit(width);
   const [selectedId, setSelectedId] = useState(null);
   if (!isSplit) return <StudentList students={students} onSelect={(studentId) => openStudent(course.id, studentId)} />;
 
-  const student = students.find(({ id }) => id === selectedId) ?? students[0];
+  // No student is preselected, because others in the classroom can see the contacts and notes.
+  const student = students.find(({ id }) => id === selectedId);
   return (
     <SplitSegment
       leftWidth={LIST_PANE_WIDTH}
-      left={<StudentList students={students} shownStudentId={student.id} onSelect={setSelectedId} />}
+      left={<StudentList students={students} isPane shownStudentId={student?.id} onSelect={setSelectedId} />}
       right={
-        <ScrollContent key={student.id} style={styles.details} contentStyle={styles.detailsContent}>
-          <StudentDetails gradebook={gradebook} student={student} />
+        <ScrollContent key={student?.id} style={styles.details} contentStyle={styles.detailsContent}>
+          {student ? (
+            <StudentDetails gradebook={gradebook} student={student} />
+          ) : (
+            <EmptyState
+              icon="person-outline"
+              title={t("students.choose.title")}
+              message={t("students.choose.message")}
+            />
+          )}
         </ScrollContent>
       }
     />

@@ -115,6 +115,15 @@ test("a tablet shows the tapped student's details beside the list", async () => 
   expect(screen.getByText("Sabine Keller")).toBeOnTheScreen();
 });
 
+test("a tablet shows no student's details before a name is tapped", async () => {
+  setWindowSize(TABLET_SIZE);
+
+  await renderSegment("students", { school: { students: [MIA] } });
+
+  expect(screen.getByText("Choose a student")).toBeOnTheScreen();
+  expect(screen.queryByText("Sabine Keller")).toBeNull();
+});
+
 test("a tablet with text at 200% opens the details as a screen", async () => {
   setWindowSize({ ...TABLET_SIZE, fontScale: 2 });
 
