@@ -21,7 +21,7 @@ export function createTranslator(locale) {
     weekday: new Intl.DateTimeFormat(formatLocale, { weekday: "short", day: "numeric", month: "short" }),
   };
 
-  function t(key, values) {
+  function translateKey(key, values) {
     if (values) return i18n.t(key, values);
     // A lookup in i18n-js is too slow for every cell of a grid.
     if (!textsByKey.has(key)) textsByKey.set(key, i18n.t(key));
@@ -37,27 +37,28 @@ export function createTranslator(locale) {
     const today = new Date(now);
     const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
     const time = timeFormat.format(date);
-    if (formatCalendarDate(date) === formatCalendarDate(today)) return t("common.time.today", { time });
-    if (formatCalendarDate(date) === formatCalendarDate(yesterday)) return t("common.time.yesterday", { time });
+    if (formatCalendarDate(date) === formatCalendarDate(today)) return translateKey("common.time.today", { time });
+    if (formatCalendarDate(date) === formatCalendarDate(yesterday))
+      return translateKey("common.time.yesterday", { time });
     const dateFormat = date.getFullYear() === today.getFullYear() ? dateFormats.short : dateFormats.medium;
-    return t("common.time.earlier", { date: dateFormat.format(date), time });
+    return translateKey("common.time.earlier", { date: dateFormat.format(date), time });
   }
 
   function formatTerm(term) {
-    return t(`common.term.half${term.half}`, { schoolYear: term.schoolYear });
+    return translateKey(`common.term.half${term.half}`, { schoolYear: term.schoolYear });
   }
 
   function formatCourseName(course) {
-    return course.subject === null ? t("common.className", { name: course.name }) : course.name;
+    return course.subject === null ? translateKey("common.className", { name: course.name }) : course.name;
   }
 
   function formatError(error) {
     // A newer server can send a code that this version of the app does not know.
     const code = error.code in TRANSLATIONS[locale].errors ? error.code : "internal_error";
-    if (code !== "too_many_attempts") return t(`errors.${code}`);
+    if (code !== "too_many_attempts") return translateKey(`errors.${code}`);
     const retryAfterSeconds = error.details.retryAfterSeconds || DEFAULT_RETRY_AFTER_SECONDS;
-    return t(`errors.${code}`, { count: Math.ceil(retryAfterSeconds / 60) });
+    return translateKey(`errors.${code}`, { count: Math.ceil(retryAfterSeconds / 60) });
   }
 
-  return { t, locale, formatDate, formatRelativeTime, formatTerm, formatCourseName, formatError };
+  return { t: translateKey, locale, formatDate, formatRelativeTime, formatTerm, formatCourseName, formatError };
 }
