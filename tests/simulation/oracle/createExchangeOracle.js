@@ -8,21 +8,23 @@ function listAddedRows(previousRows, nextRows) {
 /** Checks that the exchange overwrites no grade silently, on either side. states is the history, oldest first. */
 export function createExchangeOracle(states, trace) {
   const reconciledStates = new Set([states[0]]);
+  const settledStates = new Set([states[0]]);
   const authorIdsByKey = new Map();
   const recentlyImportedTotalKeys = new Set();
   const unresolvedOutcomes = [];
 
-  /** One side's values of a grade, since the last earlier reconciliation that ended with both sides equal. */
-  function listValuesSinceAgreement(side, key) {
+  /** One side's values of a grade, since the last of candidateStates in which both sides were equal. */
+  function listValuesSinceAgreement(side, key, candidateStates) {
     const isAgreed = (state) =>
-      reconciledStates.has(state) && getValue(state.serverValues, key) === getValue(state.schoolSystemGrades, key);
+      candidateStates.has(state) && getValue(state.serverValues, key) === getValue(state.schoolSystemGrades, key);
     return states.slice(states.findLastIndex(isAgreed)).map((state) => getValue(state[side], key));
   }
 
   function checkImports(previousState, nextState) {
     for (const key of listChangedKeys(previousState.schoolSystemGrades, nextState.schoolSystemGrades)) {
       const [replacedValue, value] = [previousState, nextState].map((state) => getValue(state.schoolSystemGrades, key));
-      const serverValues = listValuesSinceAgreement("serverValues", key);
+      // A failed reconciliation leaves its write pending, even if the server has since returned to the old value.
+      const serverValues = listValuesSinceAgreement("serverValues", key, settledStates);
       trace.addLine(`  the school system takes ${value} for ${key}`);
       assert(serverValues.includes(value), `The school system received the outdated value ${value} for ${key}`);
       assert(serverValues.includes(replacedValue), `Unseen overwrite of the office's ${replacedValue} in ${key}`);
@@ -43,7 +45,9 @@ export function createExchangeOracle(states, trace) {
     if (hasLateConflict) trace.countEvent("late conflict");
     assert(value === getValue(nextState.schoolSystemGrades, key), `${value} for ${key} is not the school system's`);
     assert(
-      !authorId || hasLateConflict || listValuesSinceAgreement("schoolSystemGrades", key).includes(replacedValue),
+      !authorId ||
+        hasLateConflict ||
+        listValuesSinceAgreement("schoolSystemGrades", key, reconciledStates).includes(replacedValue),
       `Lost edit: the exchange replaced ${replacedValue} in ${key} without a late conflict for teacher ${authorId}`,
     );
     authorIdsByKey.delete(key);
@@ -55,7 +59,7 @@ export function createExchangeOracle(states, trace) {
     checkImports,
     recordWrite: ({ key, teacherId }) => authorIdsByKey.set(key, teacherId),
 
-    checkReconciliation(previousState, nextState) {
+    checkReconciliation(previousState, nextState, isSuccessful) {
       // An unknown outcome concerns the write that the previous reconciliation left pending.
       const outcomes = listAddedRows(previousState.unknownOutcomes, nextState.unknownOutcomes)
         .map((outcome) => ({ ...outcome, isIncluded: recentlyImportedTotalKeys.has(outcome.key) }))
@@ -68,6 +72,7 @@ export function createExchangeOracle(states, trace) {
         checkServerWrite(key, previousState, nextState);
       }
       reconciledStates.add(nextState);
+      if (isSuccessful) settledStates.add(nextState);
     },
   };
 }

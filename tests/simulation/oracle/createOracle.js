@@ -22,7 +22,8 @@ export async function createOracle(server, trace) {
     uploads,
     unresolvedOutcomes: exchange.unresolvedOutcomes,
     recordState,
-    checkReconciliation: async () => exchange.checkReconciliation(...(await recordState())),
+    checkReconciliation: async ({ isSuccessful }) =>
+      exchange.checkReconciliation(...(await recordState()), isSuccessful),
     checkDelayedImports: async () => exchange.checkImports(...(await recordState())),
 
     async checkUpload(changes) {

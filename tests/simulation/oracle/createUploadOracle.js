@@ -8,12 +8,13 @@ function describeChange(change) {
   return `${change.id} ${subject} = ${formatValue(change.payload)} over ${change.baseVersion}: ${change.result.status}`;
 }
 
-/** Checks that each write to PostgreSQL is an edit, applied once, over a value that its author has seen. */
+/** Checks that each write to PostgreSQL is an edit, applied once, over a value that its author has seen or entered. */
 export function createUploadOracle(trace) {
   const editsByChangeId = new Map();
   const lastSeenValues = new Map();
   const firstResults = new Map();
   const discardedChangeIds = new Set();
+  const lastWrittenEdits = new Map();
 
   function checkReplay({ id, result }) {
     trace.countEvent("replay");
@@ -39,8 +40,12 @@ export function createUploadOracle(trace) {
     assert(!discardedChangeIds.has(change.id), `Change ${change.id} was applied after its discard`);
     assert(getValue(nextState.serverValues, key) === value, `Lost edit: ${value} for ${key} is not in PostgreSQL`);
     if (previousValue === value) return null;
+    const lastEdit = lastWrittenEdits.get(key);
+    const isOwnValue =
+      lastEdit?.device === edit.device && lastEdit.index < edit.index && lastEdit.value === previousValue;
+    lastWrittenEdits.set(key, edit);
     assert(
-      seenValues.includes(previousValue),
+      seenValues.includes(previousValue) || isOwnValue,
       `Unseen overwrite: ${value} replaced ${previousValue} in ${key}, but its author saw only [${seenValues}]`,
     );
     return edit;
@@ -54,7 +59,8 @@ export function createUploadOracle(trace) {
 
     recordEdit(device, changeIds, { key, value, seenValues }) {
       lastSeenValues.set(`${device.name} ${key}`, [...seenValues, value]);
-      changeIds.forEach((id) => editsByChangeId.set(id, { key, value, seenValues, teacherId: device.teacher.id }));
+      const edit = { key, value, seenValues, device, index: editsByChangeId.size, teacherId: device.teacher.id };
+      changeIds.forEach((id) => editsByChangeId.set(id, edit));
     },
 
     recordDiscard: (changeId) => discardedChangeIds.add(changeId),

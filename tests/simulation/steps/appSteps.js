@@ -1,6 +1,6 @@
-import { TEST_PIN } from "../../../dev/testPin";
 // Steps that run, sync and terminate the app on one device.
 import assert from "node:assert/strict";
+import { TEST_PIN } from "../../../dev/testPin";
 import { createSecureItems } from "../../../src/db/secureItems";
 
 // A sync with an upload has about 90 operations.
@@ -9,9 +9,8 @@ const EXPECTED_SYNC_ERROR_CODES = ["timeout", "session_expired"];
 
 export async function runOperations({ oracle }, device, maxOperationCount = Infinity) {
   for (let index = 0; index < maxOperationCount && !device.isIdle(); index += 1) {
-    const previousView = device.getView();
     await device.runNextOperation();
-    if (device.getView() !== previousView) oracle.edits.checkDevice(device);
+    oracle.edits.checkDevice(device);
   }
 }
 

@@ -68,7 +68,7 @@ export async function runReconciliation({ server, oracle, trace }, { name: fault
     assert(faultName && errorCode === "server_error", `Reconciliation failed with errorCode ${errorCode}`);
     trace.countEvent(faultName);
   }
-  await oracle.checkReconciliation();
+  await oracle.checkReconciliation({ isSuccessful: !errorCode });
 }
 
 export function runFaultyReconciliation(simulation) {
