@@ -1,7 +1,10 @@
 // A date that is wrongly derived through UTC differs from the local one only outside UTC.
 process.env.TZ = "Europe/Berlin";
 
-const NODE_TEST_DIRECTORIES = "(domain|db|api|services|store|dev)";
+const NODE_TEST_DIRECTORIES = "domain|db|api|services|store|dev";
+// The screens' code is the same on both platforms, so Android runs only the tests that reach every screen and adapter.
+const ANDROID_TEST_DIRECTORIES = "{acceptance,adapters,components,screens/shell}";
+const IOS_TEST_DIRECTORIES = `!(${NODE_TEST_DIRECTORIES}|contract|simulation|release)`;
 const ES_MODULE_PACKAGE_PREFIXES = [
   "react-native",
   "@react-native",
@@ -23,33 +26,29 @@ const sharedOptions = {
   setupFilesAfterEnv: ["<rootDir>/tests/support/setUpDatabaseCleanup.js"],
 };
 
-function createNodeProject(displayName, directoryPattern) {
-  return { ...sharedOptions, displayName, testRegex: `/tests/${directoryPattern}/.*\\.test\\.js$` };
+function createProject(displayName, directoryPattern) {
+  return { ...sharedOptions, displayName, testMatch: [`<rootDir>/tests/${directoryPattern}/**/*.test.js`] };
 }
 
-function createNativeProject(platform) {
+function createNativeProject(platform, directoryPattern) {
   return {
-    ...sharedOptions,
-    displayName: platform,
+    ...createProject(platform, directoryPattern),
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
-    testMatch: ["<rootDir>/tests/**/*.test.js"],
-    testPathIgnorePatterns: [
-      `<rootDir>/tests/${NODE_TEST_DIRECTORIES}/`,
-      "<rootDir>/tests/(contract|simulation|release)/",
-    ],
     setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, "<rootDir>/tests/support/setUpNativeModules.js"],
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
+  // Each file of screen tests leaves memory behind, and collecting a large heap slows the later files.
+  workerIdleMemoryLimit: "700MB",
   projects: [
-    createNodeProject("node", NODE_TEST_DIRECTORIES),
-    createNativeProject("ios"),
-    createNativeProject("android"),
-    createNodeProject("contract", "contract"),
-    createNodeProject("simulation", "simulation"),
-    createNodeProject("release", "release"),
+    createProject("node", `@(${NODE_TEST_DIRECTORIES})`),
+    createNativeProject("ios", IOS_TEST_DIRECTORIES),
+    createNativeProject("android", ANDROID_TEST_DIRECTORIES),
+    createProject("contract", "contract"),
+    createProject("simulation", "simulation"),
+    createProject("release", "release"),
   ],
 };
