@@ -8,9 +8,9 @@ from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from pultino.auth.tokens import Caller
-from pultino.bulk import bind_columns, get_table, insert_rows, match_given_rows
+from pultino.bulk import bind_columns, get_table, insert_rows, select_given_rows
 from pultino.database import JsonObject
-from pultino.queries import fetch_rows, select_columns
+from pultino.queries import fetch_rows, match_subquery, select_columns
 from pultino.sync.models import ChangeResult, ChangeStatus, Entity, RejectionCode
 from pultino.sync.schemas import ChangeResultSchema
 from pultino.sync.upload.changes import ChangeRejectedError
@@ -49,8 +49,10 @@ class Outcome:
         )
 
 
+GIVEN_CHANGE_IDS = select_given_rows(get_table(ChangeResult), ["change_id"])
+# For a device that the statistics lack, a join would parse the given IDs again for each of its stored results.
 SELECT_OUTCOMES = select_columns(ChangeResult, [field.name for field in fields(Outcome)]).where(
-    ChangeResult.device_id == bindparam("device_id"), match_given_rows(get_table(ChangeResult), ["change_id"])
+    ChangeResult.device_id == bindparam("device_id"), match_subquery(ChangeResult.change_id, GIVEN_CHANGE_IDS)
 )
 
 
