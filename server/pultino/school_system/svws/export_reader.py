@@ -8,9 +8,11 @@ import ijson
 from pultino.school_system.errors import SchoolSystemError
 from pultino.school_system.svws.client import SvwsClient, convert_validation_error, iterate_limited_chunks
 from pultino.school_system.svws.export_models import Export, ExportStudent
+from pultino.school_system.svws.json_depth import limit_nesting_depth
 
 EXPORT_PATH = "enm/v2/alle"
 MAX_EXPORT_BYTES = 1024**3
+MAX_EXPORT_DEPTH = 32
 STUDENT_PREFIX = "schueler.item"
 ROOT_PROPERTY_NAMES = {field.alias for field in Export.model_fields.values()}
 
@@ -21,8 +23,9 @@ def fetch_export(client: SvwsClient, max_student_count: int | None = None) -> Ex
         client.open_response(EXPORT_PATH, error_codes={403: "read_permission_missing"}) as response,
         convert_validation_error(EXPORT_PATH),
     ):
+        chunks = limit_nesting_depth(iterate_limited_chunks(response, MAX_EXPORT_BYTES), MAX_EXPORT_DEPTH)
         try:
-            return parse_export(iterate_limited_chunks(response, MAX_EXPORT_BYTES), max_student_count)
+            return parse_export(chunks, max_student_count)
         except (ijson.JSONError, UnicodeDecodeError):
             # The parser's error quotes student data, so it must not become the cause.
             raise SchoolSystemError("unexpected_response", f"the response of {EXPORT_PATH} is not JSON") from None

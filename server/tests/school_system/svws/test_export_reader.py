@@ -20,6 +20,10 @@ def serve_export(interceptor):
     return set_response
 
 
+def list_results(snapshot):
+    return [course.build_results() for course in snapshot.courses]
+
+
 def test_export_is_not_held_in_memory(connector, office, serve_export):
     for _ in range(400):
         office.add_classmate(column_types=[])["fachbezogeneBemerkungen"] = "x" * 100_000
@@ -40,7 +44,10 @@ def test_order_of_the_properties_does_not_matter(connector, office, serve_export
     expected_snapshot = connector.fetch_snapshot()
     serve_export(to_json(dict(reversed(office.school.export.items()))))
 
-    assert connector.fetch_snapshot() == expected_snapshot
+    snapshot = connector.fetch_snapshot()
+
+    assert snapshot == expected_snapshot
+    assert list_results(snapshot) == list_results(expected_snapshot)
 
 
 @pytest.mark.parametrize("content", [b"", b"[]", b"<h1>Portal</h1>", b'{"schueler": {"item": 1}}', b'"\\udc00"'])
@@ -62,6 +69,14 @@ def test_export_that_ends_after_a_student_is_refused(connector, office, serve_ex
     serve_export(to_json(office.school.export).removesuffix(b"]}"))
 
     with pytest.raises(SchoolSystemError, match="unexpected_response"):
+        connector.fetch_snapshot()
+
+
+def test_deeply_nested_export_is_refused(connector, office, serve_export):
+    office.student["unknown"] = "placeholder"
+    serve_export(to_json(office.school.export).replace(b'"placeholder"', b"[" * 1000 + b"]" * 1000))
+
+    with pytest.raises(SchoolSystemError, match="nesting depth exceeds"):
         connector.fetch_snapshot()
 
 
