@@ -3,11 +3,12 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import cache
+from typing import Any
 from uuid import uuid4
 
 import psycopg
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import ClauseElement, MetaData, delete, make_url, select, text, tuple_
+from sqlalchemy import ClauseElement, Column, MetaData, Table, delete, make_url, select, text, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -70,6 +71,10 @@ def restore_database_snapshot(session: Session) -> None:
     session.connection().exec_driver_sql(build_restore_script())
 
 
+def list_writable_columns(table: Table) -> list[Column[Any]]:
+    return [column for column in table.columns if column.computed is None]
+
+
 @cache
 def build_restore_script() -> str:
     """Write only the rows that differ, which is several times faster than reloading every table."""
@@ -80,7 +85,10 @@ def build_restore_script() -> str:
         added_keys = select(*table.primary_key).except_(select(*snapshots[table].primary_key))
         statements.append(delete(table).where(tuple_(*table.primary_key).in_(added_keys)))
     for table in tables:
-        upsert = insert(table).from_select(table.columns.keys(), select(snapshots[table]).except_(select(table)))
-        statements.append(upsert.on_conflict_do_update(constraint=table.primary_key, set_=upsert.excluded))
+        columns = list_writable_columns(table)
+        changed_rows = select(*list_writable_columns(snapshots[table])).except_(select(*columns))
+        upsert = insert(table).from_select(columns, changed_rows)
+        new_values = {column: upsert.excluded[column.name] for column in columns}
+        statements.append(upsert.on_conflict_do_update(constraint=table.primary_key, set_=new_values))
     dialect = make_url("postgresql://").get_dialect()()
     return ";".join(str(statement.compile(dialect=dialect)) for statement in statements)

@@ -1,7 +1,7 @@
 from datetime import date
 from typing import Annotated, Literal
 
-from sqlalchemy import ForeignKey, false, true
+from sqlalchemy import Computed, ForeignKey, Index, false, func, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pultino.database import Base, JsonObject, SortableName, Version
@@ -53,6 +53,11 @@ class Course(Base):
     is_active: Mapped[bool] = mapped_column(server_default=true())
 
 
+# Padding sorts year group 9 before 10.
+COURSE_ORDER = (func.lpad(Course.year_group, 8, "0"), Course.subject.nulls_first(), Course.name, Course.id)
+Index("ix_courses_order", Course.term_id, *COURSE_ORDER)
+
+
 class CourseAssignment(Base):
     """A teacher has access when access_override is true, or when it is null and is_imported is true."""
 
@@ -71,6 +76,9 @@ class Student(Base):
     first_name: Mapped[SortableName]
     last_name: Mapped[SortableName] = mapped_column(index=True)
     class_label: Mapped[str]
+    search_text: Mapped[str] = mapped_column(
+        Computed("fold_stored_text(first_name || ' ' || last_name || ' ' || class_label)", persisted=True)
+    )
     date_of_birth: Mapped[date | None]
     contacts: Mapped[list[JsonObject]] = mapped_column(server_default="[]")
     photo_version: Mapped[str | None]
