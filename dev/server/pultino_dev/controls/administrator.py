@@ -10,6 +10,7 @@ from pultino.devices.service import approve_device, issue_pairing_code, revoke_d
 from pultino.roster.models import CourseAssignment, Term
 from pultino.schemas import ApiModel
 from pultino.school.models import SCHOOL_ID, School
+from pultino.school_system.models import SchoolSystemConnection
 from pultino.school_system.unknown_outcomes import resolve_unknown_outcome
 from pultino.sync.restore import finish_restore
 from pultino_dev.controls.dependencies import ControlSession
@@ -85,6 +86,12 @@ def empty_school(session: ControlSession) -> None:
         if table.name not in ("administrators", "admin_sessions", "job_runs"):
             session.execute(delete(table))
     session.add(School(id=SCHOOL_ID))
+
+
+@router.post("/corrupt-certificate")
+def corrupt_certificate(session: ControlSession) -> None:
+    """Store a certificate that cannot be parsed, so that the School system page raises an unhandled error."""
+    session.execute(update(SchoolSystemConnection).values(certificate_pem="corrupt"))
 
 
 @router.post("/finish-restore")
