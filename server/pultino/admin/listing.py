@@ -71,15 +71,16 @@ def fetch_page(session: Session, statement: AnySelect, page_number: int, total_c
     return Page(rows, page_number, total_count)
 
 
-def fold_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
-    return func.lower(func.unaccent(text).collate("und-x-icu"))
+def match_folded_text(search: str, folded_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    """folded_text is a result of the database function fold_text, which removes case and diacritics."""
+    # In a subquery, a word is folded once, and not once per row.
+    folded_words = [select(func.fold_text(word)).scalar_subquery() for word in search.replace(",", " ").split()]
+    return and_(true(), *(func.strpos(folded_text, word) > 0 for word in folded_words))
 
 
 def match_search(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
     """Match rows in whose columns every word of search occurs, ignoring case and diacritics."""
-    row_text = fold_text(func.concat_ws(" ", *columns))
-    words = search.replace(",", " ").split()
-    return and_(true(), *(func.strpos(row_text, fold_text(word)) > 0 for word in words))
+    return match_folded_text(search, func.fold_text(func.concat_ws(" ", *columns)))
 
 
 def sort_naturally(labels: Iterable[str | None]) -> list[str]:

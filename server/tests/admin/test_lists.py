@@ -29,6 +29,18 @@ def test_search_ignores_case_diacritics_and_word_order(session, admin_client, la
     assert get_row_titles(admin_client.open_page("/students", search=search)) == [f"M{last_name[0]} {last_name}, Mia"]
 
 
+def test_search_finds_a_student_by_a_changed_name(session, admin_client, student):
+    builders.update_row(session, student, last_name="Özdemir")
+
+    assert get_row_titles(admin_client.open_page("/students", search="ozdemir")) == ["MÖ Özdemir, Mia"]
+
+
+def test_search_of_another_list_ignores_case_and_diacritics(session, admin_client):
+    builders.create_teacher(session, display_name="Petra Böhm", short_code="BÖH")
+
+    assert get_row_titles(admin_client.open_page("/pairing", search="BOHM")) == ["Petra Böhm BÖH"]
+
+
 @pytest.mark.usefixtures("student")
 @pytest.mark.parametrize("search", ["%", "_", "\\", "' OR 1=1 --"])
 def test_search_has_no_wildcards(admin_client, search):

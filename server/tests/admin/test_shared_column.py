@@ -45,6 +45,15 @@ def test_weight_changes_without_adding_the_column_to_other_courses(session, admi
     assert list_values(session, PartialColumn.weight_percent) == [0]
 
 
+@pytest.mark.usefixtures("column")
+def test_course_with_two_columns_of_the_title_counts_once(session, admin_client, course):
+    create_column(session, course)
+
+    response = admin_client.submit_form(EDIT_PATH, weight_percent="10")
+
+    assert get_text(response, "#flash") == "Column “Test 1” changed in 1 course."
+
+
 @pytest.mark.usefixtures("column", "own_column")
 def test_course_outside_the_filters_is_unchanged(session, admin_client):
     admin_client.submit_form(f"{EDIT_PATH}&subject=Art", state="hidden")
@@ -82,7 +91,7 @@ def test_title_of_another_column_is_refused(session, admin_client, art_course):
 
 
 @pytest.mark.usefixtures("column", "own_column")
-def test_removal_spares_an_imported_column(session, admin_client):
+def test_removal_keeps_an_imported_column(session, admin_client):
     response = admin_client.submit_form(EDIT_PATH, state="removed")
 
     assert get_text(response, "#flash") == "Column “Test 1” removed from 1 course."

@@ -55,5 +55,5 @@ def submit_shared_column(context: AdminContext, filters: Filters) -> Response:
             "shared_column_removed", "/columns", column=filters.column, count=summary.own_count
         )
     return context.complete_action(
-        "shared_column_changed", "/columns", column=filters.column, count=summary.column_count
+        "shared_column_changed", "/columns", column=filters.column, count=summary.course_count
     )

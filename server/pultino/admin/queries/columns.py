@@ -37,7 +37,8 @@ def select_subject_courses(filters: ColumnFilters) -> Select[Course]:
 
 def select_filtered_columns(filters: ColumnFilters) -> Select[PartialColumn]:
     """Select the column with the title filters.column of each course that matches filters."""
-    courses = select_subject_courses(filters).order_by(None).subquery()
+    # The join applies the title, so a filter on it would read the same columns twice.
+    courses = select_subject_courses(filters.model_copy(update={"column": ""})).order_by(None).subquery()
     statement = select(PartialColumn).filter_by(title=filters.column, is_archived=False)
     return statement.join(courses, courses.c.id == PartialColumn.course_id)
 

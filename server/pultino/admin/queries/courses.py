@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import Select, SQLColumnExpression, func, select
+from sqlalchemy import Select, SQLColumnExpression, select
 from sqlalchemy.orm import Session
 
 from pultino.admin.listing import FilterValue, TermFilters, match_search, sort_naturally
 from pultino.admin.queries.terms import list_terms
-from pultino.roster.models import Course, Term
+from pultino.roster.models import COURSE_ORDER, Course, Term
 
 
 class CourseFilters(TermFilters):
@@ -35,8 +35,7 @@ def select_courses(filters: CourseFilters, *searched_texts: SQLColumnExpression[
         select(Course)
         .where(Course.term_id == filters.term, Course.is_active)
         .where(match_search(filters.search, Course.name, Course.subject, *searched_texts))
-        # Padding sorts year group 9 before 10.
-        .order_by(func.lpad(Course.year_group, 8, "0"), Course.subject.nulls_first(), Course.name, Course.id)
+        .order_by(*COURSE_ORDER)
     )
     if filters.year_group:
         statement = statement.where(Course.year_group == filters.year_group)

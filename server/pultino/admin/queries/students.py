@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, func, select, true
 from sqlalchemy.orm import Session
 
 from pultino.absences.models import Absence
-from pultino.admin.listing import AnyRow, FilterValue, ListFilters, match_search, sort_naturally
+from pultino.admin.listing import AnyRow, FilterValue, ListFilters, match_folded_text, sort_naturally
 from pultino.admin.queries.terms import NEWEST_FIRST
 from pultino.grades.models import PartialColumn, PartialGrade, ReportGrade
 from pultino.roster.models import Course, Enrollment, Student, Term
@@ -30,8 +30,7 @@ class StudentFilters(ListFilters):
 def select_students(filters: StudentFilters) -> Select[Student]:
     statement = (
         select(Student)
-        .where(CONDITION_BY_STATE[filters.state])
-        .where(match_search(filters.search, Student.first_name, Student.last_name, Student.class_label))
+        .where(CONDITION_BY_STATE[filters.state], match_folded_text(filters.search, Student.search_text))
         .order_by(Student.last_name, Student.first_name, Student.id)
     )
     return statement.where(Student.class_label == filters.class_label) if filters.class_label else statement
