@@ -34,7 +34,7 @@ async def limit_password_checks(form: SubmittedForm) -> AsyncIterator[FormData]:
     yield form
 
 
-# Anyone can start a password check, and each takes 64 MiB. Waiting requests hold no database connection.
+# Anyone can start a password check, and each takes 12 MiB. Waiting requests hold no database connection.
 LimitedForm = Annotated[FormData, Depends(limit_password_checks, scope="function", max_concurrency=2)]
 
 

@@ -16,7 +16,7 @@ function replaceRegions(nextDocument, selector) {
       continue;
     }
     const { scrollLeft, scrollTop } = region.querySelector(".table-scroller") ?? {};
-    region.replaceChildren(...(nextDocument.getElementById(region.id)?.childNodes ?? []));
+    region.replaceChildren(...(nextRegion?.childNodes ?? []));
     region.querySelector(".table-scroller")?.scrollTo(scrollLeft, scrollTop);
   }
   if (focusedId) {
