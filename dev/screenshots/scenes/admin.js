@@ -102,6 +102,11 @@ adminScene("error pages", async ({ server, capturePages }) => {
   ]);
 });
 
+adminScene("server error", async ({ server, capturePages }) => {
+  await server.postJson("/corrupt-certificate");
+  await capturePages([{ name: "server-error", path: "/school-system" }]);
+});
+
 adminScene("ended session", async ({ admin, page, context, server, captureScreen }) => {
   await admin.openPage("/licence");
   await context.clearCookies();
