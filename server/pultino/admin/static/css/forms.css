@@ -206,6 +206,10 @@ textarea.input {
   gap: 8px;
 }
 
+.filter-options {
+  display: contents;
+}
+
 .filters .search {
   width: 260px;
 }

@@ -95,6 +95,31 @@
     max-width: 100%;
   }
 
+  /* Three or more filters share one row, which scrolls to the card's edges. */
+  .filter-options:has(> :nth-child(3)) {
+    display: flex;
+    flex: 1 1 100%;
+    gap: 8px;
+    margin: -4px -16px;
+    padding: 4px 16px;
+    overflow-x: auto;
+    scroll-padding-inline: 16px;
+
+    .select {
+      flex: 1 0 auto;
+      max-width: 75%;
+    }
+
+    select {
+      field-sizing: content;
+    }
+
+    /* A filter that the page's address sets comes first, where it is visible. */
+    .select:has([selected]:not([value=""])) {
+      order: -1;
+    }
+  }
+
   .date-range {
     flex: 1 1 100%;
     gap: 8px;
