@@ -3,6 +3,7 @@ import { Redirect } from "expo-router";
 import { MessageScreen, navigateBack } from "../../components";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { useIsDeviceUnknown } from "../../hooks/useIsDeviceUnknown";
+import { useLockStore } from "../../hooks/useLockStore";
 import { useSyncStore } from "../../hooks/useSyncStore";
 import { useTranslation } from "../../i18n";
 import { ApprovalScreen } from "./ApprovalScreen";
@@ -13,10 +14,13 @@ export function PairingScreen({ linkedAddress, linkedCode }) {
   const { t } = useTranslation();
   const device = useDeviceStore((state) => state.device);
   const isDeviceUnknown = useIsDeviceUnknown();
+  const isUnlocked = useLockStore((state) => state.status === "unlocked");
   const hasSynced = useSyncStore((state) => state.lastSyncAt !== null);
 
   if (device.status === "pending") return <ApprovalScreen device={device} secondaryAction={<CancelPairingButton />} />;
   if (device.status !== "approved") return <PairingForm linkedAddress={linkedAddress} linkedCode={linkedCode} />;
+  // lastSyncAt is loaded at the unlock. A redirect before that would drop the code of a link that launched the app.
+  if (!isUnlocked) return null;
   if (isDeviceUnknown) return <Redirect href={{ pathname: "/pair-again", params: { code: linkedCode } }} withAnchor />;
   if (!hasSynced) return <Redirect href="/sign-in" withAnchor />;
   return (

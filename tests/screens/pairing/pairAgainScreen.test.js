@@ -1,11 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { openRoute, renderApp } from "../../support/renderApp";
+import { openRoute, renderApp, unlockApp } from "../../support/renderApp";
 import { enterPendingGrade, fillField, pressButton, submitCredentials } from "../../support/screenActions";
 
-function renderUnknownDevice(route) {
+const PAIRING_LINK = "/pair?server=school.example&code=AB12-CD34-EF56";
+
+function renderUnknownDevice(route, { isLocked } = {}) {
   return renderApp({
     route,
+    isLocked,
     prepare: async (device) => {
       await enterPendingGrade(device);
       device.server.school.devices = [];
@@ -55,8 +58,16 @@ test("a scanned QR code fills in the form", async () => {
   await renderUnknownDevice("/sync");
   await screen.findByRole("button", { name: "Pair again" });
 
-  await openRoute("/pair?server=school.example&code=AB12-CD34-EF56");
+  await openRoute(PAIRING_LINK);
 
   expect(await screen.findByLabelText("Pairing code")).toHaveDisplayValue("AB12-CD34-EF56");
   expect(screen.getByText(/unsent changes stay on this device/)).toBeVisible();
+});
+
+test("a QR code that launches the app fills in the form after the unlock", async () => {
+  await renderUnknownDevice(PAIRING_LINK, { isLocked: true });
+
+  await unlockApp();
+
+  expect(await screen.findByLabelText("Pairing code")).toHaveDisplayValue("AB12-CD34-EF56");
 });
