@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { Banner, Screen, ScrollContent, SectionTitle, TabHeader } from "../../components";
@@ -29,6 +30,9 @@ function ErrorBanner() {
   const { t, formatError } = useTranslation();
   const syncError = useSyncStore((state) => state.error);
   const statusCheckError = useDeviceStore((state) => state.statusCheckError);
+  const isFocused = useIsFocused();
+  // The sign-in above this tab shows the same error, which screen readers would announce twice.
+  if (!isFocused) return null;
   if (syncError) return <Banner tone="error" message={t("sync.stopped", { reason: formatError(syncError) })} />;
   if (!statusCheckError || isConnectionError(statusCheckError)) return null;
   return <Banner tone="error" message={formatError(statusCheckError)} />;

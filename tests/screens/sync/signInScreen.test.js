@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { renderApp } from "../../support/renderApp";
 import { enterPendingGrade, pressButton, submitCredentials } from "../../support/screenActions";
@@ -137,4 +138,27 @@ test("every sync asks for the credentials again", async () => {
 
   expect(await screen.findByLabelText("Username")).toHaveDisplayValue("");
   expect(screen.getByLabelText("Password")).toHaveDisplayValue("");
+});
+
+test("the next sign-in does not announce the previous sync's result", async () => {
+  const { submitSignIn } = await openSignIn();
+  await submitSignIn();
+  await pressButton("Done");
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton("Sync now");
+
+  await screen.findByLabelText("Username");
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test("a screen reader announces a sync's error once", async () => {
+  const { server } = await openSignIn();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await submitCredentials({ ...server.getCredentials(), password: "mistyped-password" });
+
+  await screen.findByRole("alert");
+  const messages = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(messages.filter((message) => message.includes("Wrong username or password"))).toHaveLength(1);
 });
