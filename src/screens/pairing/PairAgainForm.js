@@ -1,10 +1,11 @@
 import { useState } from "react";
 
-import { Banner, Button, DetailRow, FormScreen, RowGroup, StackHeader, Text } from "../../components";
+import { Banner, DetailRow, FormScreen, RowGroup, StackHeader, Text } from "../../components";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useTranslation } from "../../i18n";
 import { formatPairingErrors } from "./formatPairingErrors";
 import { PairingCodeField } from "./PairingCodeField";
+import { PairingFooter } from "./PairingFooter";
 
 export function PairAgainForm({ device, linkedCode, onSubmit }) {
   const { t, formatError } = useTranslation();
@@ -21,12 +22,7 @@ export function PairAgainForm({ device, linkedCode, onSubmit }) {
     if (!pairing.isRunning) pairing.runAction(pairingCode);
   }
 
-  const footer = (
-    <>
-      {errors.form && <Banner tone="error" message={errors.form} />}
-      <Button label={t("pairing.submit")} isLoading={pairing.isRunning} onPress={submitForm} />
-    </>
-  );
+  const footer = <PairingFooter error={errors.form} isLoading={pairing.isRunning} onSubmit={submitForm} />;
   return (
     <FormScreen header={<StackHeader title={t("pairing.again.title")} />} footer={footer}>
       <Text color="textSecondary">{t("pairing.again.intro")}</Text>

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Banner, BrandMark, Button, FormScreen, Intro, TextField } from "../../components";
+import { BrandMark, FormScreen, Intro, TextField } from "../../components";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { useLockStore } from "../../hooks/useLockStore";
@@ -9,6 +9,7 @@ import { useTranslation } from "../../i18n";
 import { SetPinScreen } from "../lock/SetPinScreen";
 import { formatPairingErrors } from "./formatPairingErrors";
 import { PairingCodeField } from "./PairingCodeField";
+import { PairingFooter } from "./PairingFooter";
 
 export function PairingForm({ linkedAddress, linkedCode }) {
   const { t, formatError } = useTranslation();
@@ -35,12 +36,7 @@ export function PairingForm({ linkedAddress, linkedCode }) {
   }
 
   if (isSettingPin) return <SetPinScreen onPinSet={startPairing} />;
-  const footer = (
-    <>
-      {errors.form && <Banner tone="error" message={errors.form} />}
-      <Button label={t("pairing.submit")} isLoading={pairing.isRunning} onPress={submitForm} />
-    </>
-  );
+  const footer = <PairingFooter error={errors.form} isLoading={pairing.isRunning} onSubmit={submitForm} />;
   return (
     <FormScreen footer={footer} contentStyle={styles.content}>
       <Intro title={t("pairing.title")} message={t(linkedAddress ? "pairing.linkIntro" : "pairing.intro")}>

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import { useState } from "react";
 
 import { Banner, Button, ConfirmDialog, useSnackbar } from "../../components";
 import { useChangeQueue } from "../../hooks/useChangeQueue";
 import { useDeviceStore } from "../../hooks/useDeviceStore";
 import { useTranslation } from "../../i18n";
+import { openSignIn } from "../courses/navigation";
 import { SettingRow } from "./SettingRow";
 
 function UnpairDialog({ onClose }) {
@@ -13,9 +13,9 @@ function UnpairDialog({ onClose }) {
   const unpairAndWipe = useDeviceStore((state) => state.unpairAndWipe);
   const { openChanges, refusedChanges } = useChangeQueue();
 
-  function openSignIn() {
+  function syncBeforeWipe() {
     onClose();
-    router.navigate("/sign-in");
+    openSignIn();
   }
 
   function confirmWipe() {
@@ -38,7 +38,7 @@ function UnpairDialog({ onClose }) {
       {openChanges.length > 0 && (
         <>
           <Banner tone="pending" message={t("settings.unpair.unsentChanges", { count: openChanges.length })} />
-          <Button icon="sync-outline" label={t("settings.unpair.syncFirst")} onPress={openSignIn} />
+          <Button icon="sync-outline" label={t("settings.unpair.syncFirst")} onPress={syncBeforeWipe} />
         </>
       )}
     </ConfirmDialog>
