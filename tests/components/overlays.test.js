@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { BottomSheet, ConfirmDialog, OverlayHost, SnackbarProvider, Text } from "../../src/components";
 import { TabScene } from "../../src/screens/shell/TabScene";
+import { mockAndroidBackButton } from "../support/mockAndroidBackButton";
 
 const WINDOW_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
@@ -25,6 +26,8 @@ function TestTab({ children }) {
 function renderInTab(overlay) {
   return renderAsync(overlay, { wrapper: TestTab });
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ["sheet", BottomSheet],
@@ -56,4 +59,14 @@ test("a dialog dismisses the keyboard", async () => {
   await renderInTab(<ConfirmDialog title="Discard what you entered?" />);
 
   expect(dismissSpy).toHaveBeenCalledTimes(1);
+});
+
+test("Android's back button cancels a dialog", async () => {
+  const pressBackButton = mockAndroidBackButton();
+  const onCancel = jest.fn();
+  await renderInTab(<ConfirmDialog title="Discard what you entered?" onCancel={onCancel} />);
+
+  await pressBackButton();
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
 });

@@ -81,13 +81,20 @@ test("the dark appearance changes the colors", async () => {
   expect(await screen.findByText("Lock now")).toHaveStyle({ color: darkTheme.colors.text });
 });
 
-test("Unpair and wipe states the unsent changes, and Cancel keeps them", async () => {
+test("Unpair and wipe states the unsent changes", async () => {
   await renderSettings({ prepare: enterThreeGrades });
 
   await pressButton("Unpair and wipe");
 
   expect(await screen.findByText("3 unsent changes will be lost.")).toBeOnTheScreen();
+});
+
+test("cancelling Unpair and wipe keeps the unsent changes", async () => {
+  await renderSettings({ prepare: enterThreeGrades });
+  await pressButton("Unpair and wipe");
+
   await pressButton("Cancel");
+
   expect(await screen.findByRole("tab", { name: "Sync, 3 pending" })).toBeVisible();
 });
 
