@@ -7,6 +7,9 @@ import { useStackOptions } from "../../src/screens/shell/useStackOptions";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
+// From iOS 26 a swipe anywhere on the screen goes back by default, which competes with a horizontal scroll or drag.
+const EDGE_SWIPE_ONLY_OPTIONS = { fullScreenGestureEnabled: false };
+
 export default function MainLayout() {
   const stackOptions = useStackOptions();
   const isUnlocked = useLockStore((state) => state.status === "unlocked");
@@ -19,7 +22,11 @@ export default function MainLayout() {
     <SnackbarProvider>
       <ConfirmationProvider>
         <OverlayHost>
-          <Stack screenOptions={stackOptions} />
+          <Stack screenOptions={stackOptions}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="courses/[courseId]/index" options={EDGE_SWIPE_ONLY_OPTIONS} />
+            <Stack.Screen name="plans/[planId]" options={EDGE_SWIPE_ONLY_OPTIONS} />
+          </Stack>
         </OverlayHost>
       </ConfirmationProvider>
     </SnackbarProvider>

@@ -1,19 +1,15 @@
 import { useCallback } from "react";
-import { View } from "react-native";
 
-import { Banner, EmptyState, ScrollContent, StackHeader, useSnackbarDismissal } from "../../components";
+import { Banner, EmptyState, ScrollContent, useSnackbarDismissal } from "../../components";
 import { useGradebook } from "../../hooks/useGradebook";
-import { useLayout } from "../../hooks/useLayout";
 import { useTranslation } from "../../i18n";
-import { createThemedStyles } from "../../theme";
 import { AbsencesSegment } from "../absences/AbsencesSegment";
 import { PartialGradesSegment } from "../grades/PartialGradesSegment";
 import { ReportGradesSegment } from "../grades/ReportGradesSegment";
 import { StudentsSegment } from "../students/StudentsSegment";
 import { WarningsSegment } from "../warnings/WarningsSegment";
-import { CourseSyncButton } from "./CourseSyncButton";
+import { CourseHeader } from "./CourseHeader";
 import { openSyncTab } from "./navigation";
-import { SegmentTabs } from "./SegmentTabs";
 import { SegmentToolbar } from "./SegmentToolbar";
 
 const SEGMENT_COMPONENTS = {
@@ -29,8 +25,6 @@ const CLASS_LAYOUT = { segments: ["students", "absences"], defaultSegment: "stud
 /** `segment` is { name, filter }, and `width` the available width. Beside the course list there is no onBack. */
 export function CourseDetail({ courseId, segment, onSelectSegment, width, onBack }) {
   const { t, formatCourseName } = useTranslation();
-  const { isTablet, isLandscape } = useLayout();
-  const styles = useStyles();
   const gradebook = useGradebook(courseId);
   const selectSegment = useCallback((name) => onSelectSegment({ name }), [onSelectSegment]);
   // The Undo of another course's entry would appear to belong to this one.
@@ -41,25 +35,21 @@ export function CourseDetail({ courseId, segment, onSelectSegment, width, onBack
   const segmentName = segments.includes(segment.name) ? segment.name : defaultSegment;
   const Segment = SEGMENT_COMPONENTS[segmentName];
   const subtitleKey = segmentName === "reportGrades" ? "courses.reportGradeProgress" : "courses.studentCount";
-  const hasSingleRowHeader = isLandscape && !isTablet;
 
   return (
     <>
-      <View style={[styles.header, hasSingleRowHeader && styles.singleRowHeader]}>
-        <StackHeader
-          title={formatCourseName(course)}
-          subtitle={
-            !course.isFlagged &&
-            t(subtitleKey, { count: course.studentCount, reportGradeCount: course.reportGradeCount })
-          }
-          hasBackButton={onBack !== undefined}
-          onBack={onBack}
-          style={hasSingleRowHeader && styles.singleRowTitle}
-        >
-          {!course.isFlagged && <CourseSyncButton course={course} />}
-        </StackHeader>
-        <SegmentTabs segments={segments} selectedSegment={segmentName} onSelect={selectSegment} />
-      </View>
+      <CourseHeader
+        courseId={courseId}
+        title={formatCourseName(course)}
+        subtitle={
+          !course.isFlagged && t(subtitleKey, { count: course.studentCount, reportGradeCount: course.reportGradeCount })
+        }
+        hasSyncButton={!course.isFlagged}
+        segments={segments}
+        selectedSegment={segmentName}
+        onSelect={selectSegment}
+        onBack={onBack}
+      />
       {course.isFlagged && (
         <SegmentToolbar>
           <Banner
@@ -86,9 +76,3 @@ export function CourseDetail({ courseId, segment, onSelectSegment, width, onBack
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  header: { borderBottomWidth: 1, borderColor: colors.border },
-  singleRowHeader: { flexDirection: "row" },
-  singleRowTitle: { width: 340 },
-}));

@@ -1,16 +1,17 @@
 import { StyleSheet } from "react-native";
 
 import { PendingBadge, RefusedBadge, Touchable } from "../../components";
+import { useCourse } from "../../hooks/useCourse";
 import { useTranslation } from "../../i18n";
 import { MIN_TOUCH_SIZE } from "../../theme";
 import { openSignIn, openSyncTab } from "./navigation";
 import { useRefusedCount } from "./useRefusedCount";
 
 /** The sync state in a course's header. It opens the sign-in, or the Sync tab if a change needs a decision. */
-export function CourseSyncButton({ course }) {
+export function CourseSyncButton({ courseId }) {
   const { t } = useTranslation();
-  const { pendingCount } = course;
-  const refusedCount = useRefusedCount([course]);
+  const pendingCount = useCourse(courseId)?.pendingCount ?? 0;
+  const refusedCount = useRefusedCount([{ id: courseId }]);
   if (pendingCount === 0 && refusedCount === 0) return null;
 
   const labelParts = [

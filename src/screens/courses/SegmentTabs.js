@@ -34,7 +34,7 @@ export const SegmentTabs = memo(function SegmentTabs({ segments, selectedSegment
         key={segment}
         role="tab"
         aria-selected={isSelected}
-        onPress={() => onSelect(segment)}
+        onPress={() => !isSelected && onSelect(segment)}
         onLayout={(event) => storeTabCenter(segment, event.nativeEvent.layout)}
         style={styles.tab}
       >

@@ -1,8 +1,5 @@
 import { router } from "expo-router";
 
-// From iOS 26 a swipe anywhere on the screen goes back by default, which competes with a horizontal scroll or drag.
-export const EDGE_SWIPE_ONLY_OPTIONS = { fullScreenGestureEnabled: false };
-
 // navigate, unlike push, opens a screen only once on a double tap.
 
 /** segment is { name, filter }. Without it the course opens on its default segment. */

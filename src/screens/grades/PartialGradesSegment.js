@@ -41,7 +41,16 @@ export function PartialGradesSegment({ gradebook, width }) {
       isReadOnly={course.isFlagged}
       renderTable={(tableWidth) => (
         <>
-          <GradeGrid gradebook={gradebook} width={tableWidth} selection={entry.selection} onSelect={entry.selectCell} />
+          <GradeGrid
+            courseId={course.id}
+            gradeScale={course.gradeScale}
+            students={students}
+            columns={columns}
+            width={tableWidth}
+            isReadOnly={course.isFlagged}
+            selectionStore={entry.selectionStore}
+            onSelect={entry.selectCell}
+          />
           <StatusLegend
             listRecords={() => [...columns, ...Object.values(partialGrades).flatMap(Object.values)]}
             entry={entry}

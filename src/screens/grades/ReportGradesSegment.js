@@ -61,9 +61,8 @@ export function ReportGradesSegment({ gradebook, width, initialFilter }) {
           students={visibleStudents}
           column={column}
           width={tableWidth}
-          selection={entry.selection}
+          entry={entry}
           isReadOnly={isReadOnly}
-          onSelect={entry.selectCell}
         />
         <StatusLegend listRecords={() => Object.values(reportGrades)} entry={entry} />
       </>

@@ -32,6 +32,13 @@ export function SummaryCell({ student, summary, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: "center", justifyContent: "center" },
-  caveat: { lineHeight: 14 },
+  cell: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "baseline",
+    justifyContent: "center",
+    columnGap: 6,
+  },
+  caveat: { width: "100%", textAlign: "center", lineHeight: 14 },
 });

@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useRef } from "react";
+
+import { useStableCallback } from "../../hooks/useStableCallback";
 
 /** The offset nearest to `offset` at which the item is fully visible, with `lookaheadSize` after it if that fits. */
 export function calculateRevealOffset({ index, itemSize, lookaheadSize, offset, viewportSize }) {
@@ -7,29 +9,34 @@ export function calculateRevealOffset({ index, itemSize, lookaheadSize, offset, 
 }
 
 /**
- * Keeps the item at `index` (-1 for none) of a list of equally sized items visible whenever `selection` or the
- * viewport changes. Returns the list's onLayout handler. The scroll is immediate, because an animation would fall
- * behind rapid taps.
+ * Keeps the selected item of a list of equally sized items visible whenever the selection or the viewport changes,
+ * without a render. findIndex(selection) gives the item's index, or -1. Returns the list's onLayout handler. The scroll
+ * is immediate, because an animation would fall behind rapid taps.
  */
 export function useScrollIntoView({
-  selection,
-  index,
+  selectionStore,
+  findIndex,
   itemSize,
   lookaheadSize = 0,
   dimension = "height",
   getOffset,
   scrollToOffset,
 }) {
-  const [viewportSize, setViewportSize] = useState(0);
+  const viewportSize = useRef(0);
 
-  const revealItem = useEffectEvent(() => {
-    if (index < 0 || viewportSize === 0) return;
+  const revealItem = useStableCallback(() => {
+    const index = findIndex(selectionStore.getState());
+    if (index < 0 || viewportSize.current === 0) return;
     const offset = getOffset();
-    const revealOffset = calculateRevealOffset({ index, itemSize, lookaheadSize, offset, viewportSize });
+    const sizes = { itemSize, lookaheadSize, viewportSize: viewportSize.current };
+    const revealOffset = calculateRevealOffset({ index, offset, ...sizes });
     if (revealOffset !== offset) scrollToOffset(revealOffset);
   });
 
-  useEffect(() => revealItem(), [selection, index, itemSize, viewportSize]);
+  useEffect(() => selectionStore.subscribe(revealItem), [selectionStore, revealItem]);
 
-  return (event) => setViewportSize(event.nativeEvent.layout[dimension]);
+  return function handleLayout(event) {
+    viewportSize.current = event.nativeEvent.layout[dimension];
+    revealItem();
+  };
 }

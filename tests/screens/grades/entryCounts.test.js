@@ -69,6 +69,16 @@ test.each([
   expect(new Set(renderedLabels.map((label) => label.split(",")[0]))).toEqual(new Set(["Student 5", "Student 6"]));
 });
 
+test("a tap does not render the grid's scroll views", async () => {
+  await renderSegment("partialGrades", { school: { students: STUDENTS } });
+  await enterGrades("Student 5, Test 1");
+  const previousProps = screen.getByTestId("grid-rows").props;
+
+  await act(async () => fireEvent.press(getKey("2-")));
+
+  expect(screen.getByTestId("grid-rows").props).toBe(previousProps);
+});
+
 test("a tap does not render the covered course list or tab bar", async () => {
   await renderSegment("partialGrades", { route: "/" });
   await pressButton(/^Maths 9b/);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar, IconButton, IconSquare, Touchable } from "../../../components";
 import { formatFullName } from "../../../domain/names";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { usePhotoUri } from "../../../hooks/usePhotoUri";
+import { usePhotoPreload } from "../../../hooks/usePhotoPreload";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme";
@@ -34,12 +34,6 @@ const SelectionButtons = memo(function SelectionButtons({ hasPrevious, hasNext, 
   );
 });
 
-/** Decrypts a photo before it is shown, so that the initials do not flash after each key press. */
-function PhotoPreload({ student }) {
-  usePhotoUri(student);
-  return null;
-}
-
 function SelectionHeader({ entry, hasAvatar, hasDoneButton }) {
   const { t } = useTranslation();
   const { student, column, selection, studentIndex, studentCount } = entry;
@@ -49,11 +43,12 @@ function SelectionHeader({ entry, hasAvatar, hasDoneButton }) {
   const moveSelection = useStableCallback(entry.moveSelection);
   const closeKeypad = useStableCallback(entry.closeKeypad);
   useAnnouncement(selection.isAtEnd ? positionText : formatFullName(student));
+  // Otherwise the initials would flash after each key press.
+  usePhotoPreload(hasAvatar ? entry.nextStudent : undefined);
 
   return (
     <View style={styles.header}>
       {hasAvatar && <Avatar student={student} />}
-      {hasAvatar && <PhotoPreload student={entry.nextStudent} />}
       <View style={styles.titles}>
         <TableText variant="rowTitle" ellipsizeMode="middle">
           {formatFullName(student)}

@@ -1,23 +1,33 @@
-import { useCallback } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { createStore, useStore } from "zustand";
 
 import { playErrorHaptic, playLightHaptic, useSnackbar } from "../../../components";
 import { useGradeEdits } from "./useGradeEdits";
-import { useSelection } from "./useSelection";
 
 /**
  * The state and actions of keypad entry. `students` are the rows in order, getCell({ studentId, columnId }) reads a
  * cell, and storeEdit({ studentId, columnId, value }) resolves when the value is stored.
+ *
+ * The state of selectionStore is the selected cell, { studentId, columnId, isAtEnd }, or null. Actions read the store and
+ * not the rendered `selection`, so that two taps within one frame reach two cells.
  */
 export function useGradeEntry({ students, columns, getCell, storeEdit }) {
   const { hideSnackbar } = useSnackbar();
-  const { selection, setSelection, getSelection } = useSelection();
+  const [selectionStore] = useState(() => createStore(() => null));
+  const { getState: getSelection, setState: setSelection } = selectionStore;
+  const selection = useStore(selectionStore);
   const { applyEdit, undoLastEdit, ...edits } = useGradeEdits({ getCell, storeEdit, onFailure: interruptEntry });
 
   const editableStudents = students.filter((student) => !student.isFlagged);
   const findStudentIndex = (studentId) => editableStudents.findIndex((student) => student.id === studentId);
   const studentIndex = findStudentIndex(selection?.studentId);
-  // A sync can remove the selected student or column.
   const column = studentIndex < 0 ? undefined : columns.find(({ id }) => id === selection.columnId);
+
+  // A sync can remove the selected student or column.
+  const isSelectionStale = selection !== null && !column;
+  useEffect(() => {
+    if (isSelectionStale) setSelection(null);
+  }, [isSelectionStale, setSelection]);
 
   const selectCell = useCallback(
     (studentId, columnId) => {
@@ -55,6 +65,7 @@ export function useGradeEntry({ students, columns, getCell, storeEdit }) {
 
   return {
     ...edits,
+    selectionStore,
     selection: column ? selection : null,
     student: column && editableStudents[studentIndex],
     nextStudent: column && editableStudents[studentIndex + 1],

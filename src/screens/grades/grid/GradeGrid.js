@@ -1,16 +1,17 @@
-import { useMemo, useRef, useState } from "react";
+import { memo, useMemo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { useStore } from "zustand";
 
 import { useLayout } from "../../../hooks/useLayout";
 import { getTableScale } from "../TableText";
 import { isLongTitle } from "./columnTitles";
 import { GridBackground } from "./GridBackground";
+import { GridColumn } from "./GridColumn";
 import { GridHeader } from "./GridHeader";
 import { calculateGridMetrics } from "./gridMetrics";
 import { GridRow } from "./GridRow";
-import { GridRowCells } from "./GridRowCells";
 import { useGridAxis } from "./useGridAxis";
 
 // The course title, the tabs and the column titles above the first row.
@@ -21,26 +22,41 @@ const OVERSCAN_COLUMN_COUNT = 2;
 /**
  * Names and averages are outside the horizontal ScrollView, and the header is outside the vertical one, so the pinned
  * parts never move. Only the rows and columns near the viewport are rendered. FlatList and FlashList do that for one
- * axis only.
+ * axis only. Columns and averages subscribe to their own grades and selection, so a key press renders no ScrollView.
  */
-export function GradeGrid({ gradebook, width, selection, onSelect }) {
-  const { course, students, columns, partialGrades } = gradebook;
+export const GradeGrid = memo(function GradeGrid({
+  courseId,
+  gradeScale,
+  students,
+  columns,
+  width,
+  isReadOnly,
+  selectionStore,
+  onSelect,
+}) {
   const { height, fontScale } = useLayout();
   const metrics = useMemo(() => {
     const hasLongTitles = columns.some(({ title }) => isLongTitle(title));
-    return calculateGridMetrics({ width, columnCount: columns.length, hasLongTitles, scale: getTableScale(fontScale) });
-  }, [width, columns, fontScale]);
+    return calculateGridMetrics({
+      width,
+      rowCount: students.length,
+      columnCount: columns.length,
+      hasLongTitles,
+      scale: getTableScale(fontScale),
+    });
+  }, [width, students.length, columns, fontScale]);
   const { rowHeight, columnWidth } = metrics;
+  const selectedColumnId = useStore(selectionStore, (selection) => selection?.columnId);
 
   // Entry moves through all rows. They stay rendered from its start, so that no key press has to mount one.
   const [hasEntryStarted, setHasEntryStarted] = useState(false);
-  if (selection && !hasEntryStarted) setHasEntryStarted(true);
+  if (selectedColumnId && !hasEntryStarted) setHasEntryStarted(true);
 
-  const selectedRowIndex = students.findIndex((student) => student.id === selection?.studentId);
+  const findRowIndex = (selection) => students.findIndex((student) => student.id === selection?.studentId);
   const rowScrollRef = useRef(null);
   const rowAxis = useGridAxis({
-    selection,
-    index: selectedRowIndex,
+    selectionStore,
+    findIndex: findRowIndex,
     itemCount: students.length,
     itemSize: rowHeight,
     lookaheadSize: rowHeight,
@@ -51,8 +67,8 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
 
   const columnScrollRef = useRef(null);
   const columnAxis = useGridAxis({
-    selection,
-    index: columns.findIndex((column) => column.id === selection?.columnId),
+    selectionStore,
+    findIndex: (selection) => columns.findIndex((column) => column.id === selection?.columnId),
     itemCount: columns.length,
     itemSize: columnWidth,
     dimension: "width",
@@ -69,12 +85,20 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
     scheduleOnRN(reportColumnOffset, contentOffset.x);
   });
 
-  const renderedStudents = students.slice(rowAxis.start, rowAxis.end);
-  const columnProps = { columns, columnStart: columnAxis.start, columnEnd: columnAxis.end, metrics };
+  const { start: rowStart, end: rowEnd } = rowAxis;
+  const { start: columnStart, end: columnEnd } = columnAxis;
+  const renderedStudents = useMemo(() => students.slice(rowStart, rowEnd), [students, rowStart, rowEnd]);
 
   return (
     <View style={styles.grid}>
-      <GridHeader {...columnProps} selectedColumnId={selection?.columnId} scrollX={scrollX} />
+      <GridHeader
+        columns={columns}
+        columnStart={columnStart}
+        columnEnd={columnEnd}
+        metrics={metrics}
+        selectedColumnId={selectedColumnId}
+        scrollX={scrollX}
+      />
       <ScrollView
         ref={rowScrollRef}
         testID="grid-rows"
@@ -83,17 +107,16 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
         onScroll={(event) => rowAxis.handleScroll(event.nativeEvent.contentOffset.y)}
         onLayout={rowAxis.handleLayout}
       >
-        <GridBackground selectedRowIndex={selectedRowIndex} metrics={metrics} />
+        <GridBackground selectionStore={selectionStore} findRowIndex={findRowIndex} metrics={metrics} />
         {renderedStudents.map((student, index) => (
           <GridRow
             key={student.id}
-            top={(rowAxis.start + index) * rowHeight}
-            courseId={course.id}
-            gradeScale={course.gradeScale}
+            courseId={courseId}
+            gradeScale={gradeScale}
             student={student}
             columns={columns}
-            cells={partialGrades[student.id]}
             metrics={metrics}
+            style={metrics.rowStyles[rowStart + index]}
           />
         ))}
         <Animated.ScrollView
@@ -110,24 +133,26 @@ export function GradeGrid({ gradebook, width, selection, onSelect }) {
           onScroll={handleColumnScroll}
           onLayout={columnAxis.handleLayout}
         >
-          {renderedStudents.map((student, index) => (
-            <GridRowCells
-              key={student.id}
-              {...columnProps}
-              top={(rowAxis.start + index) * rowHeight}
-              gradeScale={course.gradeScale}
-              student={student}
-              cells={partialGrades[student.id]}
-              selectedColumnId={student.id === selection?.studentId ? selection.columnId : null}
-              isReadOnly={course.isFlagged || student.isFlagged}
+          {columns.slice(columnStart, columnEnd).map((column, index) => (
+            <GridColumn
+              key={column.id}
+              courseId={courseId}
+              gradeScale={gradeScale}
+              column={column}
+              students={renderedStudents}
+              rowStart={rowStart}
+              rowStyles={metrics.rowStyles}
+              isReadOnly={isReadOnly}
+              selectionStore={selectionStore}
               onSelect={onSelect}
+              style={metrics.columnStyles[columnStart + index]}
             />
           ))}
         </Animated.ScrollView>
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },

@@ -1,16 +1,16 @@
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { createThemedStyles } from "../../../theme";
 
 /** The tints of the average column and the selected row. As one layer behind the rows, a new selection renders no row. */
-export function GridBackground({ selectedRowIndex, metrics: { averageWidth, rowHeight } }) {
+export function GridBackground({ selectionStore, findRowIndex, metrics: { averageWidth, rowStyles } }) {
   const styles = useStyles();
+  const selectedRowIndex = useStore(selectionStore, findRowIndex);
   return (
     <>
       <View style={[styles.averageColumn, { width: averageWidth }]} />
-      {selectedRowIndex >= 0 && (
-        <View style={[styles.selectedRow, { top: selectedRowIndex * rowHeight, height: rowHeight }]} />
-      )}
+      {selectedRowIndex >= 0 && <View style={[styles.selectedRow, rowStyles[selectedRowIndex]]} />}
     </>
   );
 }
@@ -25,5 +25,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  selectedRow: { position: "absolute", right: 0, left: 0, backgroundColor: colors.primaryTint },
+  selectedRow: { backgroundColor: colors.primaryTint },
 }));

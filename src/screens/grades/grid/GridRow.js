@@ -5,15 +5,17 @@ import { Avatar, Touchable } from "../../../components";
 import { formatAverage } from "../../../domain/grades";
 import { summarizeGrades } from "../../../domain/gradeSummary";
 import { formatFullName } from "../../../domain/names";
+import { usePartialGrades } from "../../../hooks/usePartialGrades";
 import { useTranslation } from "../../../i18n";
 import { createThemedStyles, spacing } from "../../../theme";
 import { openStudent } from "../../courses/navigation";
 import { SummaryCell } from "../SummaryCell";
 import { TableText } from "../TableText";
 
+const AVATAR_SIZE = 32;
 const FIGURE_SPACE = "\u2007";
 
-const StudentCell = memo(function StudentCell({ courseId, student, metrics }) {
+function StudentCell({ courseId, student, metrics }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const fullName = formatFullName(student);
@@ -21,58 +23,57 @@ const StudentCell = memo(function StudentCell({ courseId, student, metrics }) {
     <Touchable
       aria-label={student.isFlagged ? `${fullName}, ${t("students.leftCourse")}` : fullName}
       onPress={() => openStudent(courseId, student.id)}
-      style={[styles.student, { width: metrics.nameWidth }]}
+      style={[styles.student, metrics.hasAvatars && styles.studentWithAvatar, { width: metrics.nameWidth }]}
     >
-      {metrics.hasAvatars && <Avatar student={student} size={32} />}
-      <View style={styles.names}>
-        <TableText variant="rowTitle" style={styles.lastName}>
-          {student.lastName}
-        </TableText>
-        <TableText variant="metadata" color={student.isFlagged ? "failing" : "textSecondary"}>
-          {student.isFlagged ? t("students.leftCourse") : student.firstName}
-        </TableText>
-      </View>
+      {metrics.hasAvatars && (
+        <View style={styles.avatar}>
+          <Avatar student={student} size={AVATAR_SIZE} />
+        </View>
+      )}
+      <TableText variant="rowTitle" style={styles.lastName}>
+        {student.lastName}
+      </TableText>
+      <TableText variant="metadata" color={student.isFlagged ? "failing" : "textSecondary"}>
+        {student.isFlagged ? t("students.leftCourse") : student.firstName}
+      </TableText>
     </Touchable>
   );
-});
+}
 
-/** The pinned parts of a student's row: name and average. GridRowCells scrolls between them. */
-export const GridRow = memo(function GridRow({ top, courseId, gradeScale, student, columns, cells, metrics }) {
+function AverageCell({ courseId, gradeScale, student, columns, metrics }) {
   const { locale } = useTranslation();
-  const styles = useStyles();
+  const cells = usePartialGrades(courseId, (grades) => grades[student.id]);
   const summary = summarizeGrades(columns, cells, gradeScale);
   // Points have one or two digits. Padding aligns the decimal separators of all rows.
   const padding = gradeScale === "points0to15" ? FIGURE_SPACE : "";
 
   return (
-    <View style={[styles.row, { top, height: metrics.rowHeight }]}>
-      <StudentCell courseId={courseId} student={student} metrics={metrics} />
-      <SummaryCell student={student} summary={summary} style={{ width: metrics.averageWidth }}>
-        <View style={styles.values}>
-          <TableText variant="rowTitle" color={summary.isFailing ? "failing" : "text"} isTabular>
-            {formatAverage(summary.average, locale).padStart(5, padding)}
-          </TableText>
-          <TableText variant="label" weight="medium" color="textSecondary" isTabular>
-            {summary.suggestion?.padStart(2, padding)}
-          </TableText>
-        </View>
-      </SummaryCell>
+    <SummaryCell student={student} summary={summary} style={{ width: metrics.averageWidth }}>
+      <TableText variant="rowTitle" color={summary.isFailing ? "failing" : "text"} isTabular>
+        {formatAverage(summary.average, locale).padStart(5, padding)}
+      </TableText>
+      <TableText variant="label" weight="medium" color="textSecondary" isTabular>
+        {summary.suggestion?.padStart(2, padding)}
+      </TableText>
+    </SummaryCell>
+  );
+}
+
+/** The pinned parts of a student's row: name and average. The grade columns scroll between them. */
+export const GridRow = memo(function GridRow({ style, ...cellProps }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, style]}>
+      <StudentCell {...cellProps} />
+      <AverageCell {...cellProps} />
     </View>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    flexDirection: "row",
-    justifyContent: "space-between",
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  student: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingLeft: spacing.lg },
-  names: { flex: 1 },
+  row: { flexDirection: "row", justifyContent: "space-between", borderBottomWidth: 1, borderColor: colors.border },
+  student: { justifyContent: "center", paddingLeft: spacing.lg },
+  studentWithAvatar: { paddingLeft: spacing.lg + AVATAR_SIZE + spacing.sm },
+  avatar: { position: "absolute", top: 0, bottom: 0, left: spacing.lg, justifyContent: "center" },
   lastName: { fontSize: 14, lineHeight: 18 },
-  values: { flexDirection: "row", alignItems: "baseline", gap: 6 },
 }));

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 const ROW_HEIGHT = 48;
 const AVERAGE_WIDTH = { narrowGrid: 82, wideGrid: 104 };
 const MIN_WIDE_GRID_WIDTH = 600;
@@ -11,7 +13,7 @@ const MIN_WIDENED_COLUMN_COUNT = 2;
  * The sizes of the grid's parts in points. `scale` is the factor of the system's text size. Only whole columns are
  * visible, because a "2+" that is cut off reads as a "2".
  */
-export function calculateGridMetrics({ width, columnCount, hasLongTitles, scale }) {
+export function calculateGridMetrics({ width, rowCount, columnCount, hasLongTitles, scale }) {
   const averageWidth = Math.round(
     AVERAGE_WIDTH[width >= MIN_WIDE_GRID_WIDTH * scale ? "wideGrid" : "narrowGrid"] * scale,
   );
@@ -29,19 +31,26 @@ export function calculateGridMetrics({ width, columnCount, hasLongTitles, scale 
   const visibleColumnCount = Math.min(Math.floor(viewportWidth / minColumnWidth), maxColumnCount, columnCount);
   const columnWidth = Math.min(Math.floor(viewportWidth / visibleColumnCount), COLUMN_WIDTH.max);
   const nameWidth = sharedWidth - visibleColumnCount * columnWidth;
+  const rowHeight = Math.round(ROW_HEIGHT * scale);
   return {
-    rowHeight: Math.round(ROW_HEIGHT * scale),
+    rowHeight,
     nameWidth,
     averageWidth,
     columnWidth,
     visibleColumnCount,
-    columnStyles: Array.from({ length: columnCount }, (_, index) => ({
-      position: "absolute",
-      top: 0,
-      bottom: 0,
-      left: index * columnWidth,
-      width: columnWidth,
-    })),
+    rowStyles: Array.from({ length: rowCount }, (_, index) => [
+      styles.row,
+      { top: index * rowHeight, height: rowHeight },
+    ]),
+    columnStyles: Array.from({ length: columnCount }, (_, index) => [
+      styles.column,
+      { left: index * columnWidth, width: columnWidth },
+    ]),
     hasAvatars: nameWidth >= NAME_WIDTH.withAvatar * scale,
   };
 }
+
+const styles = StyleSheet.create({
+  row: { position: "absolute", left: 0, right: 0 },
+  column: { position: "absolute", top: 0, bottom: 0 },
+});

@@ -12,7 +12,7 @@ import { GradeCell } from "../GradeCell";
 import { SummaryCell } from "../SummaryCell";
 import { TableText } from "../TableText";
 
-/** `cellProps` are the props of the student's GradeCell. */
+/** `cellProps` are the props of the student's GradeCell. absenceHours is null if the absences are not on the device. */
 export const ReportGradeRow = memo(function ReportGradeRow({
   courseId,
   partialColumns,
@@ -27,7 +27,7 @@ export const ReportGradeRow = memo(function ReportGradeRow({
   const summary = summarizeGrades(partialColumns, partialCells, gradeScale);
   const facts = [
     summary.average !== null && t("grades.report.average", { average: formatAverage(summary.average, locale) }),
-    t("grades.report.absenceHours", { hours: absenceHours }),
+    absenceHours !== null && t("grades.report.absenceHours", { hours: absenceHours }),
   ];
 
   return (

@@ -38,7 +38,7 @@ function TableHeader({ metrics }) {
 }
 
 /** `students` are the rows to show, and `column` describes the report grade as a column. */
-export function ReportGradeTable({ gradebook, students, column, width, selection, isReadOnly, onSelect }) {
+export function ReportGradeTable({ gradebook, students, column, width, entry, isReadOnly }) {
   const { course, columns, partialGrades, reportGrades } = gradebook;
   const absenceSummaries = useAbsenceSummaries(course.id);
   const { fontScale } = useLayout();
@@ -46,8 +46,8 @@ export function ReportGradeTable({ gradebook, students, column, width, selection
   const styles = useStyles();
   const listRef = useRef(null);
   const handleLayout = useScrollIntoView({
-    selection,
-    index: students.findIndex((student) => student.id === selection?.studentId),
+    selectionStore: entry.selectionStore,
+    findIndex: (selection) => students.findIndex((student) => student.id === selection?.studentId),
     itemSize: metrics.rowHeight,
     lookaheadSize: metrics.rowHeight,
     getOffset: () => listRef.current.getAbsoluteLastScrollOffset(),
@@ -60,15 +60,15 @@ export function ReportGradeTable({ gradebook, students, column, width, selection
         courseId={course.id}
         partialColumns={columns}
         partialCells={partialGrades[student.id]}
-        absenceHours={absenceSummaries[student.id].hours}
+        absenceHours={course.isFlagged ? null : absenceSummaries[student.id].hours}
         metrics={metrics}
         student={student}
         column={column}
         cell={reportGrades[student.id]}
         gradeScale={course.gradeScale}
-        isSelected={!isReadOnly && student.id === selection?.studentId}
+        isSelected={!isReadOnly && student.id === entry.selection?.studentId}
         isReadOnly={isReadOnly || student.isFlagged}
-        onSelect={onSelect}
+        onSelect={entry.selectCell}
       />
     );
   }
