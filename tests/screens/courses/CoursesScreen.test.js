@@ -3,13 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { DEFAULT_COURSE } from "../../../dev/fake-server/buildSchool";
 import { renderApp } from "../../support/renderApp";
 import { enterPendingGrade, pressButton, pressControl } from "../../support/screenActions";
-import { CLASS_COURSE, enterGrades, getButton, renderSegment } from "./courseSteps";
-
-async function unassignCourseWithPendingGrade({ actions, server, runSync }) {
-  await actions.setPartialGrade({ columnId: "test-1", studentId: "mia", value: "2" });
-  server.setCourseAccess({ courseId: "maths-9b", hasAccess: false });
-  await runSync();
-}
+import { CLASS_COURSE, enterGrades, getButton, renderSegment, unassignCourseWithPendingGrade } from "./courseSteps";
 
 async function rejectReportGrade({ actions, server, runSync }) {
   await actions.setReportGrades("maths-9b", [{ studentId: "mia", value: "2" }]);

@@ -33,3 +33,9 @@ export async function enterGrades(cellName, ...keys) {
 export function listServerPayloads(server, entity) {
   return server.listRecords(entity).map((record) => record.payload);
 }
+
+export async function unassignCourseWithPendingGrade({ actions, server, runSync }) {
+  await actions.setPartialGrade({ columnId: "test-1", studentId: "mia", value: "2" });
+  server.setCourseAccess({ courseId: "maths-9b", hasAccess: false });
+  await runSync();
+}

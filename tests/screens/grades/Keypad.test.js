@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { mockAndroidBackButton } from "../../support/mockAndroidBackButton";
 import { setAppState, unlockApp } from "../../support/renderApp";
@@ -69,6 +69,27 @@ test("a failed save can be repeated without entering the grade again", async () 
 
   expect(getButton("Lena Albrecht, Test 1: 2, Not synced yet")).toBeOnTheScreen();
   expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("a sync that removes the selected student ends the entry", async () => {
+  const { server } = await renderSegment("partialGrades");
+  await enterGrades("Mia Keller, Test 1");
+
+  server.setEnrollment({ courseId: "maths-9b", studentId: "mia", isEnrolled: false });
+  await runSync(server);
+  server.setEnrollment({ courseId: "maths-9b", studentId: "mia", isEnrolled: true });
+  await runSync(server);
+
+  expect(getButton(/^Mia Keller, Test 1/)).not.toBeExpanded();
+});
+
+test("a tap on the selected tab keeps the keypad open", async () => {
+  await renderSegment("reportGrades&filter=missing");
+  await enterGrades("Mia Keller, Report grade");
+
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Report grades" })));
+
+  expect(screen.getByLabelText("Keypad")).toBeOnTheScreen();
 });
 
 test("Done closes the keypad", async () => {

@@ -2,7 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
-import { buildColumns, enterGrades, getButton, renderSegment } from "../courses/courseSteps";
+import {
+  buildColumns,
+  enterGrades,
+  getButton,
+  renderSegment,
+  unassignCourseWithPendingGrade,
+} from "../courses/courseSteps";
 
 // Lena's average is 1.00, Emre's a borderline 2.50, and Mia's 3.00.
 const COURSE = {
@@ -19,6 +25,13 @@ test("a row shows the average, the absence hours, the suggestion and the final v
   expect(screen.getByText("Avg. 3.00 · 4 h absent")).toBeOnTheScreen();
   expect(screen.getByLabelText("Mia Keller, Average 3.00, suggestion 3")).toHaveTextContent("3");
   expect(getButton("Mia Keller, Report grade: 3+")).toBeOnTheScreen();
+});
+
+test("a course that is no longer assigned states no absence hours", async () => {
+  await renderSegment("reportGrades", { prepare: unassignCourseWithPendingGrade });
+
+  expect(getButton(/^Mia Keller, Report grade/)).toBeDisabled();
+  expect(screen.queryByText(/h absent/)).toBeNull();
 });
 
 test("a report grade from the keypad reaches the server", async () => {
