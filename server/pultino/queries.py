@@ -33,11 +33,17 @@ def match_subquery(expression: SQLColumnExpression[Any], subquery: AnySelect) ->
     return expression.in_(subquery).is_(True)
 
 
-def select_json_array(statement: AnySelect) -> Select[str]:
+def select_json_array(statement: AnySelect, omit_nulls: bool = False) -> Select[str]:
     """Select the statement's rows as the text of one JSON array of objects with camelCase keys."""
     fields = [column.label(to_camel(name)) for name, column in statement.selected_columns.items()]
     rows = statement.with_only_columns(*fields).subquery()
-    return select(func.coalesce(cast(func.array_to_json(func.array_agg(rows.table_valued())), Text), "[]"))
+    json_array = func.array_to_json(func.array_agg(rows.table_valued()))
+    return select(func.coalesce(cast(func.json_strip_nulls(json_array) if omit_nulls else json_array, Text), "[]"))
+
+
+def select_json_values(statement: Select[str]) -> Select[str]:
+    """Select the values of the statement's only column as the text of one JSON array."""
+    return select(cast(func.array_to_json(func.array(statement.scalar_subquery())), Text))
 
 
 def fetch_rows(session: Session, statement: Executable, **parameters: object) -> list[dict[str, Any]]:

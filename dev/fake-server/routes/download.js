@@ -1,5 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { groupByKey } from "../../../src/domain/collections";
 import { ApiError } from "../apiErrors";
 import { listRecords } from "../records";
 import {
@@ -23,14 +24,15 @@ function serializeRecords(school, records, getKeyFields) {
 }
 
 function groupPartialGrades(school, records) {
-  const groups = new Map();
-  for (const { columnId, version, updatedAt, authorId, studentId, payload } of records) {
-    const sharedFields = { columnId, version, updatedAt, author: getTeacherName(school, authorId) };
-    const key = JSON.stringify(sharedFields);
-    if (!groups.has(key)) groups.set(key, { ...sharedFields, valuesByStudentId: {} });
-    groups.get(key).valuesByStudentId[studentId] = payload.value;
-  }
-  return [...groups.values()];
+  const groups = groupByKey(records, ({ columnId, authorId }) => `${columnId}:${authorId}`);
+  return Object.values(groups).map((grades) => ({
+    columnId: grades[0].columnId,
+    author: getTeacherName(school, grades[0].authorId),
+    studentIds: grades.map((grade) => grade.studentId),
+    values: grades.map((grade) => grade.payload.value),
+    versions: grades.map((grade) => grade.version),
+    updatedAtSeconds: grades.map((grade) => Math.round(Date.parse(grade.updatedAt) / 1000)),
+  }));
 }
 
 function selectEnrolled(rows, courses) {

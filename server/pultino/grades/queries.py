@@ -1,6 +1,6 @@
 """Columns and grades as devices receive them."""
 
-from sqlalchemy import any_, func, select
+from sqlalchemy import BigInteger, any_, cast, func, select
 
 from pultino.grades.models import PartialColumn, PartialGrade, ReportGrade
 from pultino.grades.schemas import ReportGradeSchema
@@ -20,14 +20,20 @@ SELECT_COLUMNS = (
 )
 # Comparing bytes is faster than the collation of a locale.
 COLUMN_ID = PartialGrade.column_id.collate("C").label("column_id")
-GROUP_KEY = (COLUMN_ID, PartialGrade.version, PartialGrade.updated_at, Teacher.display_name)
-VALUES_BY_STUDENT_ID = func.json_object_agg(PartialGrade.student_id, PartialGrade.value).label("values_by_student_id")
+AUTHOR = select(Teacher.display_name).where(Teacher.id == PartialGrade.author_id).label("author")
+UPDATED_AT_SECONDS = cast(func.date_part("epoch", PartialGrade.updated_at), BigInteger)
+# The aggregates of a group read its rows in one order, so the arrays are parallel.
 SELECT_PARTIAL_GRADE_GROUPS = (
-    select_versioned_records(PartialGrade, ["updated_at"])
-    .add_columns(COLUMN_ID, VALUES_BY_STUDENT_ID)
+    select(
+        COLUMN_ID,
+        AUTHOR,
+        func.array_agg(PartialGrade.student_id).label("student_ids"),
+        func.array_agg(PartialGrade.value).label("values"),
+        func.array_agg(PartialGrade.version).label("versions"),
+        func.array_agg(UPDATED_AT_SECONDS).label("updated_at_seconds"),
+    )
     .where(match_enrollments(PartialGrade), match_subquery(PartialGrade.column_id, SELECT_VISIBLE_COLUMN_IDS))
-    .group_by(*GROUP_KEY)
-    .order_by(*GROUP_KEY)
+    .group_by(COLUMN_ID, PartialGrade.author_id)
 )
 SELECT_REPORT_GRADES = (
     select_versioned_records(ReportGrade, ReportGradeSchema.model_fields)

@@ -1,8 +1,6 @@
-from datetime import datetime
-
 from pydantic import Field
 
-from pultino.schemas import ApiModel, StorableText, VersionedRecord
+from pultino.schemas import ApiModel, Author, StorableText, VersionedRecord
 
 
 class GradePayload(ApiModel):
@@ -18,12 +16,15 @@ class ColumnSchema(ApiModel):
     is_transferable: bool = Field(description="False for a column that exists only on this server.")
 
 
-class PartialGradeGroupSchema(VersionedRecord):
-    """The grades of one column that one write stored."""
+class PartialGradeGroupSchema(ApiModel):
+    """One author's grades in one column. The arrays are parallel: the items at one index describe one grade."""
 
     column_id: str
-    updated_at: datetime
-    values_by_student_id: dict[str, str]
+    author: Author
+    student_ids: list[str]
+    values: list[str]
+    versions: list[int]
+    updated_at_seconds: list[int] = Field(description="Unix time of each grade's last write.")
 
 
 class ReportGradeSchema(VersionedRecord):

@@ -1,15 +1,16 @@
 """Teachers, terms, courses and students as devices receive them."""
 
 from collections.abc import Collection
-from typing import Any
+from typing import get_args
 
-from sqlalchemy import func, select
+from sqlalchemy import case, cast, func, literal, select
+from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
 from sqlalchemy.orm import Session
 
 from pultino.bulk import get_table
-from pultino.queries import TEACHER_ID, TERM_ID, fetch_rows, fetch_schemas, select_columns
+from pultino.queries import TEACHER_ID, TERM_ID, AnySelect, fetch_schemas, select_columns
 from pultino.roster.models import Course, Enrollment, Student, Teacher, Term
-from pultino.roster.schemas import CourseSchema, StudentSchema, TeacherSchema, TermSchema
+from pultino.roster.schemas import ContactKind, CourseSchema, TeacherSchema, TermSchema
 from pultino.roster.scope import SELECT_ASSIGNED_COURSE_IDS, SELECT_ENROLLED_STUDENT_IDS, SELECT_ENROLLMENTS
 from pultino.school.schemas import ExposureSchema
 
@@ -33,10 +34,11 @@ SELECT_STUDENT_IDS_BY_COURSE = SELECT_ENROLLMENTS.with_only_columns(
     Enrollment.course_id, func.array_agg(Enrollment.student_id)
 ).group_by(Enrollment.course_id)
 SELECT_STUDENTS = (
-    select(get_table(Student))
+    select(Student.id, Student.first_name, Student.last_name, Student.class_label)
     .where(Student.id.in_(SELECT_ENROLLED_STUDENT_IDS))
     .order_by(Student.last_name, Student.first_name, Student.id)
 )
+CONTACTS_OF_KINDS = cast("$[*] ? (@.kind == $kinds[*])", JSONPATH)
 
 
 def get_teacher(session: Session, teacher_id: str) -> TeacherSchema:
@@ -62,23 +64,15 @@ def get_student_ids_by_course(session: Session, course_ids: Collection[str]) -> 
     return {course_id: set(student_ids_by_course.get(course_id, ())) for course_id in course_ids}
 
 
-def list_students(session: Session, course_ids: Collection[str], exposure: ExposureSchema) -> list[StudentSchema]:
-    students = fetch_rows(session, SELECT_STUDENTS, course_ids=course_ids)
-    return [build_exposed_student(student, exposure) for student in students]
-
-
-def build_exposed_student(student: dict[str, Any], exposure: ExposureSchema) -> StudentSchema:
-    is_kind_exposed = {"phone": exposure.phone, "email": exposure.email, "guardian": exposure.guardian}
-    exposed_student = StudentSchema(
-        id=student["id"],
-        first_name=student["first_name"],
-        last_name=student["last_name"],
-        class_label=student["class_label"],
-    )
-    if exposure.date_of_birth and student["date_of_birth"]:
-        exposed_student["date_of_birth"] = student["date_of_birth"]
-    if exposure.photos and student["photo_version"] and not student["is_photo_withheld"]:
-        exposed_student["photo_version"] = student["photo_version"]
-    if contacts := [contact for contact in student["contacts"] if is_kind_exposed[contact["kind"]]]:
-        exposed_student["contacts"] = contacts
-    return exposed_student
+def select_exposed_students(exposure: ExposureSchema) -> AnySelect:
+    """A field that the school does not expose is not selected, and one without a value is null."""
+    statement: AnySelect = SELECT_STUDENTS
+    if exposure.date_of_birth:
+        statement = statement.add_columns(Student.date_of_birth)
+    if exposure.photos:
+        photo_version = case((~Student.is_photo_withheld, Student.photo_version))
+        statement = statement.add_columns(photo_version.label("photo_version"))
+    if kinds := [kind for kind in get_args(ContactKind) if getattr(exposure, kind)]:
+        contacts = func.jsonb_path_query_array(Student.contacts, CONTACTS_OF_KINDS, literal({"kinds": kinds}, JSONB))
+        statement = statement.add_columns(func.nullif(contacts, literal([], JSONB)).label("contacts"))
+    return statement

@@ -7,6 +7,8 @@ from typing_extensions import TypedDict
 from pultino.roster.models import CourseKind, GradeScale
 from pultino.schemas import ApiModel
 
+ContactKind = Literal["phone", "email", "guardian"]
+
 
 class TeacherSchema(ApiModel):
     id: str
@@ -33,12 +35,11 @@ class CourseSchema(ApiModel):
 
 
 class ContactSchema(ApiModel):
-    kind: Literal["phone", "email", "guardian"]
+    kind: ContactKind
     label: str = Field(description="The school's own text, such as a phone number's type. May be empty.")
     value: str
 
 
-# A download has hundreds of students, and a dictionary is much cheaper to create than a model.
 class StudentSchema(TypedDict):
     """A field that the school does not expose, or that has no value, is absent."""
 

@@ -1,7 +1,7 @@
 from pultino.schemas import ApiModel
 
 
-class ExposureSchema(ApiModel):
+class ExposureSchema(ApiModel, frozen=True):
     photos: bool
     date_of_birth: bool
     phone: bool

@@ -1,11 +1,8 @@
 """What the exchange contributes to a device's download."""
 
-from collections.abc import Collection
-from functools import cache
 from typing import Any
 
-from sqlalchemy import CompoundSelect, Select, Subquery, any_, case, func, select, union
-from sqlalchemy.orm import Session
+from sqlalchemy import Select, Subquery, any_, case, func, select, union
 
 from pultino.grades.models import PartialColumn
 from pultino.queries import COURSE_IDS
@@ -23,19 +20,15 @@ from pultino.school_system.undelivered_values import select_undelivered_values, 
 IS_REQUESTED_COURSE = Course.id == any_(COURSE_IDS)
 
 
-def list_untransferable_record_ids(session: Session, course_ids: Collection[str], is_past_term: bool) -> list[str]:
-    """List the records and empty cells that cannot reach the school system, except those of local columns."""
-    return sorted(session.scalars(select_untransferable_record_ids(is_past_term), {"course_ids": course_ids}))
-
-
-@cache
-def select_untransferable_record_ids(is_past_term: bool) -> CompoundSelect[str]:
+def select_untransferable_record_ids(is_past_term: bool) -> Select[str]:
+    """Select the records and empty cells that cannot reach the school system, except those of local columns."""
     withdrawn_notices = select_withdrawn_notices(build_course_filter(IS_REQUESTED_COURSE)).subquery()
     missing_cells = select_missing_cells(build_course_filter(IS_REQUESTED_COURSE, HAS_MISSING_CELLS))
     statements = [missing_cells.where(~PartialColumn.is_hidden), select_enrolled_record_ids(withdrawn_notices)]
     if is_past_term:
         statements.append(select_past_term_record_ids())
-    return union(*statements)
+    [record_id] = union(*statements).subquery().c
+    return select(record_id).order_by(record_id)
 
 
 def select_past_term_record_ids() -> Select[str]:

@@ -75,15 +75,12 @@ class DownloadHead(ApiModel):
     terms: list[TermSchema]
     exposure: ExposureSchema
     courses: list[CourseSchema]
-    students: list[StudentSchema]
     plans: list[PlanSchema]
     offered_shares: list[OfferedShareSchema]
-    untransferable_record_ids: list[str] = Field(
-        description="Records and empty cells that cannot reach the school system, beyond those of a local column."
-    )
 
 
 class Download(DownloadHead):
+    students: list[StudentSchema]
     enrollments: list[EnrollmentSchema]
     columns: list[ColumnSchema]
     partial_grade_groups: list[PartialGradeGroupSchema]
@@ -93,3 +90,6 @@ class Download(DownloadHead):
     external_absence_totals: list[ExternalAbsenceTotalSchema]
     warnings: list[WarningSchema]
     late_conflicts: list[LateConflictSchema]
+    untransferable_record_ids: list[str] = Field(
+        description="Records and empty cells that cannot reach the school system, beyond those of a local column."
+    )

@@ -1,9 +1,9 @@
 import pytest
+from pydantic.alias_generators import to_camel
 from sqlalchemy import text
 
 from pultino.school_system.models import AbsenceTotalState
-from pultino.sync.download import SELECT_JSON_LISTS
-from pultino.sync.schemas import Download
+from pultino.sync.schemas import Download, DownloadHead
 from pultino_dev.downloads import list_partial_grades
 from tests.support import builders
 from tests.support.changes import build_grade_change
@@ -30,7 +30,9 @@ def test_lists_that_postgresql_encodes_have_exactly_the_declared_fields(
     download = device_client.download_term()
 
     expected_download = Download.model_validate(download).model_dump()
-    for name in [*SELECT_JSON_LISTS.selected_columns.keys(), "partialGradeGroups"]:
+    record_list_names = Download.model_fields.keys() - {*DownloadHead.model_fields, "untransferable_record_ids"}
+    assert download.keys() == expected_download.keys()
+    for name in map(to_camel, record_list_names):
         assert list_field_names(download[name]) == list_field_names(expected_download[name]) != []
 
 

@@ -77,4 +77,4 @@ def test_download_has_a_constant_statement_count(app, device_client, session, te
     with record_statements(app.state.session_factory) as statements:
         device_client.download_term()
 
-    assert len(statements) == 16
+    assert len(statements) == 13

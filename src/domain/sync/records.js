@@ -38,6 +38,20 @@ export function pickPayload(entity, source) {
   return Object.fromEntries(PAYLOAD_FIELDS[entity].map((field) => [field, source[field] ?? null]));
 }
 
+/** Expands the parallel arrays of a download's partialGradeGroups into one object per grade. */
+export function listPartialGrades(download) {
+  return download.partialGradeGroups.flatMap((group) =>
+    group.studentIds.map((studentId, index) => ({
+      columnId: group.columnId,
+      studentId,
+      value: group.values[index],
+      version: group.versions[index],
+      author: group.author,
+      updatedAt: new Date(group.updatedAtSeconds[index] * 1000).toISOString(),
+    })),
+  );
+}
+
 export function extractRecords(download) {
   function createRecord(entity, { id, version = 0, author = null, ...fields }) {
     const payload = pickPayload(entity, fields);
@@ -46,10 +60,8 @@ export function extractRecords(download) {
   }
 
   return [
-    ...download.partialGradeGroups.flatMap(({ columnId, valuesByStudentId, ...sharedFields }) =>
-      Object.entries(valuesByStudentId).map(([studentId, value]) =>
-        createRecord("partialGrade", { ...sharedFields, value, id: formatGradeRecordId(columnId, studentId) }),
-      ),
+    ...listPartialGrades(download).map(({ columnId, studentId, ...grade }) =>
+      createRecord("partialGrade", { ...grade, id: formatGradeRecordId(columnId, studentId) }),
     ),
     ...download.reportGrades.map(({ courseId, studentId, ...grade }) =>
       createRecord("reportGrade", { ...grade, id: formatGradeRecordId(courseId, studentId) }),

@@ -17,6 +17,17 @@ export function defineGradeTests(context) {
     expect(await context.server.readGrade("partialGrade", grade.recordId)).toEqual({ value: "2-", numericValue: 2.33 });
   });
 
+  test("a partial grade is downloaded with the time of its write", async () => {
+    const grade = describeRecord(device, "partialGrade");
+    const earliestTime = Date.now() - 1000;
+
+    await device.uploadChange(grade.buildUpsert());
+
+    const time = Date.parse((await grade.fetchRecord()).updatedAt);
+    expect(time).toBeGreaterThan(earliestTime);
+    expect(time).toBeLessThan(Date.now() + 1000);
+  });
+
   test("a points course takes 0 and refuses a tendency", async () => {
     const course = device.download.courses.find(({ gradeScale }) => gradeScale === "points0to15");
     const grade = describeRecord(device, "partialGrade", course.name);

@@ -1,14 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { buildPlanPayload } from "../../../dev/fake-server/buildSchool";
+import { listPartialGrades } from "../../../src/domain/sync/records";
 import { selectCourse } from "../../support/createApiDevice";
 
 export const RECORD_DATE = "2020-03-02";
-
-function listPartialGrades(download) {
-  return download.partialGradeGroups.flatMap(({ valuesByStudentId, ...sharedFields }) =>
-    Object.entries(valuesByStudentId).map(([studentId, value]) => ({ ...sharedFields, studentId, value })),
-  );
-}
 
 function describeRecordTypes({ course: { id: courseId }, columns, students: [{ id: studentId }] }) {
   const id = randomUUID();
