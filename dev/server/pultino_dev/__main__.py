@@ -10,6 +10,7 @@ from typing import Annotated
 
 import typer
 
+from pultino.garbage_collection import tune_garbage_collector
 from pultino.school_system.errors import SchoolSystemError
 from pultino_dev.certificates import issue_certificates
 from pultino_dev.controls.app import create_controls_app
@@ -57,6 +58,7 @@ def serve_environment(
     options = DevOptions(
         database_url, data_directory, api_port, svws_port, school_export, reconcile_seconds, lan_address
     )
+    tune_garbage_collector()
     with open_listener(proxy_port) as proxy_listener, run_dev_environment(options) as environment:
         description = describe_server(environment, f"http://localhost:{proxy_listener.getsockname()[1]}")
         controls_app = create_controls_app(environment) if test_controls else None
