@@ -6,13 +6,13 @@ const COLUMNS = [
   { id: "homework", weightPercent: 0 },
 ];
 
-function listSuggestions({ cells, reportGrade = null, isFlagged = false }) {
+function listSuggestions({ cells, reportGrade = { value: null }, isFlagged = false }) {
   return listApplicableSuggestions({
     course: { gradeScale: "grades1to6" },
     students: [{ id: "mia", isFlagged }],
     columns: COLUMNS,
     partialGrades: { mia: cells },
-    reportGrades: { mia: { value: reportGrade } },
+    reportGrades: { mia: reportGrade },
   });
 }
 
@@ -39,7 +39,9 @@ test.each([
   ["a borderline average", { cells: { test: { value: "2" }, oral: { value: "3" } } }],
   ["an unweighted average", { cells: { homework: { value: "2" } } }],
   ["a student without grades", { cells: undefined }],
-  ["a report grade that holds a special code", { cells: { test: { value: "2" } }, reportGrade: "NB" }],
+  ["a report grade that holds a special code", { cells: { test: { value: "2" } }, reportGrade: { value: "NB" } }],
+  ["a report grade with a conflict", { cells: { test: { value: "2" } }, reportGrade: { hasConflict: true } }],
+  ["a rejected report grade", { cells: { test: { value: "2" } }, reportGrade: { hasRejection: true } }],
   ["a student who left the course", { cells: { test: { value: "2" } }, isFlagged: true }],
 ])("no suggestion applies to %s", (_description, options) => {
   expect(listSuggestions(options)).toEqual([]);

@@ -27,6 +27,7 @@ function hasPayload(recordOrChange, payload) {
 /** Adds edits. Each supersedes its record's changes, except a sent one, whose outcome is unknown. */
 export function queueEdits(changes, edits, recordsByKey) {
   const editsByKey = indexRecords(edits);
+  // Comparing the IDs first avoids building a key for each change of a long queue.
   const recordIds = new Set(edits.map((edit) => edit.recordId));
   const isEdited = (change) => recordIds.has(change.recordId) && editsByKey.has(getRecordKey(change));
   const editedChanges = changes.filter(isEdited);
