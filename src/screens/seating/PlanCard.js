@@ -54,7 +54,7 @@ export function PlanCard({ plan, onOpenMenu }) {
           size={18}
           color="textSecondary"
           label={t("seating.menu.open", { name: plan.name })}
-          onPress={() => onOpenMenu(plan)}
+          onPress={() => onOpenMenu(plan.id)}
           style={[styles.menuButton, { top: thumbnailHeight }]}
         />
       )}

@@ -66,7 +66,8 @@ export function SeatingScreen() {
   const plans = usePlans();
   const shares = useIncomingShares();
   const [isCreating, setIsCreating] = useState(false);
-  const [menuPlan, setMenuPlan] = useState(null);
+  const [menuPlanId, setMenuPlanId] = useState(null);
+  const menuPlan = plans.find((plan) => plan.id === menuPlanId);
   const hasCourses = courses.length > 0;
   const isEmpty = plans.length === 0 && shares.length === 0;
   const columnCount = Math.max(
@@ -90,7 +91,7 @@ export function SeatingScreen() {
           keyExtractor={(plan) => plan.id}
           renderItem={({ item }) => (
             <View style={styles.planCell}>
-              <PlanCard plan={item} onOpenMenu={setMenuPlan} />
+              <PlanCard plan={item} onOpenMenu={setMenuPlanId} />
             </View>
           )}
           ListHeaderComponent={
@@ -101,7 +102,7 @@ export function SeatingScreen() {
         />
       )}
       {isCreating && hasCourses && <NewPlanSheet courses={courses} onClose={() => setIsCreating(false)} />}
-      {menuPlan && <PlanMenu plan={menuPlan} onClose={() => setMenuPlan(null)} />}
+      {menuPlan && <PlanMenu plan={menuPlan} onClose={() => setMenuPlanId(null)} />}
     </Screen>
   );
 }

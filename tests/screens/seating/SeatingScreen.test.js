@@ -1,8 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
-import { renderApp } from "../../support/renderApp";
-import { pressButton } from "../../support/screenActions";
-import { buildCourseWithPlan, listSeatLabels } from "./seatingSteps";
+import { clearSeats } from "../../../src/domain/seating";
+import { openRoute, renderApp } from "../../support/renderApp";
+import { fillField, pressButton, submitCredentials } from "../../support/screenActions";
+import { buildCourseWithPlan, listSeatLabels, PLAN_ID } from "./seatingSteps";
 
 async function openPlanMenu() {
   await renderApp({ school: { courses: [buildCourseWithPlan()] }, route: "/seating" });
@@ -12,7 +14,7 @@ async function openPlanMenu() {
 async function submitNewPlan(name) {
   await renderApp({ route: "/seating" });
   await pressButton("New plan");
-  fireEvent.changeText(screen.getByLabelText("Name"), name);
+  await fillField("Name", name);
   await pressButton("Create plan");
 }
 
@@ -44,12 +46,31 @@ test("a renamed plan is listed as not synced", async () => {
   await openPlanMenu();
 
   await pressButton("Rename");
-  fireEvent.changeText(screen.getByLabelText("Name"), "Room 112");
+  await fillField("Name", "Room 112");
   await pressButton("Save");
 
   expect(
     await screen.findByRole("button", { name: "Room 112, Maths 9b, 2 of 3 seated, Not synced" }),
   ).toBeOnTheScreen();
+});
+
+test("renaming keeps the seats that a download changed while the menu was open", async () => {
+  const { server } = await renderApp({ school: { courses: [buildCourseWithPlan()] }, route: "/seating" });
+  const payload = clearSeats(server.readPayload("seatingPlan", PLAN_ID));
+  server.writeRecord({ entity: "seatingPlan", recordId: PLAN_ID, payload, authorId: "weber" });
+  const pausedDownload = server.pauseNextResponse("/sync/download");
+  await openRoute("/sign-in");
+  await submitCredentials(server.getCredentials());
+  await act(async () => router.back());
+  await pressButton("More actions for Room 204");
+  await act(() => pausedDownload.then((resumeDownload) => resumeDownload()));
+  await screen.findByText("0 of 3 seated", { includeHiddenElements: true });
+
+  await pressButton("Rename");
+  await fillField("Name", "Room 112");
+  await pressButton("Save");
+
+  expect(await screen.findByRole("button", { name: /^Room 112, Maths 9b, 0 of 3 seated/ })).toBeOnTheScreen();
 });
 
 test("a duplicate opens with the same seats", async () => {
