@@ -1,48 +1,65 @@
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { Avatar, Icon, Text } from "../../components";
 import { getInitials } from "../../domain/names";
 import { createThemedStyles, radii, spacing } from "../../theme";
+import { calculateNameFontSize } from "./nameFontSize";
 import { MAX_SEAT_FONT_SCALE } from "./roomLayout";
 
-const MIN_SIZE_WITH_NAME = { width: 44, height: 54 };
-const MIN_WIDTH_WITH_LAST_NAME = 100;
+const MIN_WIDTH_WITH_NAME = 44;
+const MIN_HEIGHT_WITH_AVATAR = 54;
+const MIN_SIDE_WITH_LAST_NAME = 100;
+// The seat's widest border, on both sides.
+const NAME_INSET = 4;
 const NAME_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_SEAT_FONT_SCALE };
 
-function Occupant({ student, width, height }) {
+function FullName({ student }) {
   const styles = useStyles();
-  if (width < MIN_SIZE_WITH_NAME.width || height < MIN_SIZE_WITH_NAME.height) {
+  return (
+    <View style={[styles.names, styles.fullName]}>
+      <Text variant="metadata" weight="semibold" {...NAME_PROPS} style={styles.name}>
+        {student.givenName}
+      </Text>
+      <Text variant="caption" weight="regular" color="textSecondary" {...NAME_PROPS} style={styles.name}>
+        {student.lastName}
+      </Text>
+    </View>
+  );
+}
+
+function ShortName({ student, seatWidth }) {
+  const styles = useStyles();
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_SEAT_FONT_SCALE);
+  const fontSize = calculateNameFontSize(student.seatName, (seatWidth - NAME_INSET) / fontScale);
+  return (
+    <View style={[styles.names, styles.nameRow]}>
+      <Text variant="caption" {...NAME_PROPS} style={[styles.name, { fontSize }]}>
+        {student.givenName}
+      </Text>
+      {student.nameSuffix !== "" && (
+        <Text variant="caption" {...NAME_PROPS} style={[styles.nameSuffix, { fontSize }]}>
+          {student.nameSuffix}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Occupant({ student, width, height }) {
+  if (width < MIN_WIDTH_WITH_NAME) {
     return (
-      <Text variant="caption" allowFontScaling={false} numberOfLines={1} style={styles.name}>
-        {width < MIN_SIZE_WITH_NAME.width ? getInitials(student) : student.seatName}
+      <Text variant="caption" allowFontScaling={false} numberOfLines={1}>
+        {getInitials(student)}
       </Text>
     );
   }
-  const isLarge = Math.min(width, height) >= MIN_WIDTH_WITH_LAST_NAME;
+  const isLarge = Math.min(width, height) >= MIN_SIDE_WITH_LAST_NAME;
   return (
     <>
-      <Avatar student={student} size={Math.round(Math.min(width * 0.7, height * 0.5))} />
-      {isLarge ? (
-        <View style={[styles.names, styles.fullName]}>
-          <Text variant="metadata" weight="semibold" {...NAME_PROPS} style={styles.name}>
-            {student.givenName}
-          </Text>
-          <Text variant="caption" weight="regular" color="textSecondary" {...NAME_PROPS} style={styles.name}>
-            {student.lastName}
-          </Text>
-        </View>
-      ) : (
-        <View style={[styles.names, styles.nameRow]}>
-          <Text variant="caption" {...NAME_PROPS} style={styles.name}>
-            {student.givenName}
-          </Text>
-          {student.nameSuffix !== "" && (
-            <Text variant="caption" {...NAME_PROPS} style={styles.nameSuffix}>
-              {student.nameSuffix}
-            </Text>
-          )}
-        </View>
+      {height >= MIN_HEIGHT_WITH_AVATAR && (
+        <Avatar student={student} size={Math.round(Math.min(width * 0.7, height * 0.5))} />
       )}
+      {isLarge ? <FullName student={student} /> : <ShortName student={student} seatWidth={width} />}
     </>
   );
 }
@@ -78,10 +95,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.errorSolid,
   },
-  names: { maxWidth: "100%", alignItems: "center", paddingHorizontal: 1 },
+  names: { maxWidth: "100%", alignItems: "center" },
   fullName: { paddingHorizontal: spacing.sm },
   nameRow: { flexDirection: "row", gap: 2 },
   name: { maxWidth: "100%", flexShrink: 1 },
-  // The suffix tells two students apart, so the given name is truncated first.
+  // The suffix distinguishes two students, so the given name is truncated first.
   nameSuffix: { flexShrink: 0 },
 }));
