@@ -6,12 +6,12 @@ import { radii, spacing, useTheme } from "../../../theme";
 import { openIncomingShare } from "../navigation";
 import { RoomThumbnail } from "../RoomThumbnail";
 import { ShareAnswerButtons } from "./ShareAnswerButtons";
-import { useShareAnswer } from "./useShareAnswer";
+import { useShareDecline } from "./useShareDecline";
 
 export function IncomingShareCard({ share }) {
   const { t, formatRelativeTime } = useTranslation();
   const { accents } = useTheme();
-  const { declinePlan } = useShareAnswer(share);
+  const declinePlan = useShareDecline(share);
   const openPreview = () => openIncomingShare(share.id);
   return (
     <Card style={styles.card}>

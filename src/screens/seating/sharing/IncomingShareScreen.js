@@ -6,11 +6,13 @@ import { formatSeatedCount } from "../planTexts";
 import { RoomPreview } from "../RoomPreview";
 import { listSeatableStudents } from "../seatNames";
 import { ShareAnswerButtons } from "./ShareAnswerButtons";
-import { useShareAnswer } from "./useShareAnswer";
+import { useShareAcceptance } from "./useShareAcceptance";
+import { useShareDecline } from "./useShareDecline";
 
 function SharePreview({ share }) {
   const { t, formatCourseName } = useTranslation();
-  const { targets, target, chooseCourse, acceptPlan, declinePlan } = useShareAnswer(share, navigateBack);
+  const { targets, target, chooseCourse, acceptPlan } = useShareAcceptance(share, navigateBack);
+  const declinePlan = useShareDecline(share, navigateBack);
   const students = listSeatableStudents(target?.students ?? []);
   return (
     <FormScreen

@@ -3,11 +3,11 @@ import { useState } from "react";
 import {
   Banner,
   Button,
+  Field,
   FormScreen,
   navigateBack,
   SelectField,
   StackHeader,
-  Text,
   useSnackbar,
 } from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -61,21 +61,20 @@ function ShareForm({ plan }) {
         <Button icon="share-outline" label={t("seating.share.submit")} disabled={!colleague} onPress={offerPlan} />
       }
     >
-      <SelectField
-        label={t("seating.share.colleague")}
-        options={colleagues.map(({ id, displayName, shortCode }) => ({
-          value: id,
-          label: `${displayName} (${shortCode})`,
-        }))}
-        value={colleagueId}
-        onChange={setColleagueId}
-        placeholder={colleagues.length === 0 ? t("seating.share.noColleagues") : undefined}
-        disabled={colleagues.length === 0}
-        isSearchable
-      />
-      <Text variant="metadata" color="textSecondary">
-        {t("seating.share.explanation")}
-      </Text>
+      <Field hint={t("seating.share.explanation")}>
+        <SelectField
+          label={t("seating.share.colleague")}
+          options={colleagues.map(({ id, displayName, shortCode }) => ({
+            value: id,
+            label: `${displayName} (${shortCode})`,
+          }))}
+          value={colleagueId}
+          onChange={setColleagueId}
+          placeholder={colleagues.length === 0 ? t("seating.share.noColleagues") : undefined}
+          disabled={colleagues.length === 0}
+          isSearchable
+        />
+      </Field>
       {offers.map((offer) => (
         <OfferBanner key={offer.id} offer={offer} />
       ))}

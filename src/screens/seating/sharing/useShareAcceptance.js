@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useConfirmation, useSnackbar } from "../../../components";
+import { useSnackbar } from "../../../components";
 import { rankTargetCourses, retainStudents } from "../../../domain/seating";
 import { useEditActions } from "../../../hooks/useEditActions";
 import { useGradebooks } from "../../../hooks/useGradebooks";
@@ -9,15 +9,14 @@ import { useTranslation } from "../../../i18n";
 import { createPlanPayload } from "../planPayload";
 
 /**
- * The teacher's answer to a share. `targets` are the selected term's courses, and `target` is the chosen one, at first
- * the one with most students in common. onAnswer runs before the share disappears.
+ * `targets` are the selected term's courses for which `share` can be accepted. `target` is the chosen one, by default
+ * the one with most students in common. onAccept runs before the share is removed.
  */
-export function useShareAnswer(share, onAnswer) {
+export function useShareAcceptance(share, onAccept) {
   const { t, formatCourseName } = useTranslation();
   const { selectedTerm } = useTerms();
-  const { acceptShare, declineShare } = useEditActions();
+  const { acceptShare } = useEditActions();
   const { showSnackbar, showError } = useSnackbar();
-  const requestConfirmation = useConfirmation();
   const [chosenCourseId, chooseCourse] = useState(null);
   const rosters = useGradebooks()
     .filter(({ course }) => course.termId === selectedTerm?.id && !course.isFlagged)
@@ -32,24 +31,12 @@ export function useShareAnswer(share, onAnswer) {
       students.map((student) => student.id),
     );
     const message = t("seating.incoming.accepted", { name: share.name, courseName: formatCourseName(course) });
-    onAnswer?.();
+    onAccept();
     acceptShare(share.id, createPlanPayload({ ...room, courseId: course.id, sharedFrom: share.fromTeacherName })).then(
       () => showSnackbar({ message }),
       showError,
     );
   }
 
-  async function declinePlan() {
-    const isConfirmed = await requestConfirmation({
-      title: t("seating.incoming.declineTitle", { name: share.name }),
-      message: t("seating.incoming.declineMessage", { name: share.fromTeacherName }),
-      confirmLabel: t("seating.incoming.declineConfirm"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    onAnswer?.();
-    declineShare(share.id).catch(showError);
-  }
-
-  return { targets, target, chooseCourse, acceptPlan, declinePlan };
+  return { targets, target, chooseCourse, acceptPlan };
 }
