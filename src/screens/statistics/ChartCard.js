@@ -34,7 +34,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    marginRight: -spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
 });

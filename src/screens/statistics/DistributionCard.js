@@ -13,13 +13,16 @@ import { useBands } from "./useBands";
 
 const MIN_TABLE_WIDTH = 150;
 const MAX_TABLE_WIDTH = { phone: 240, tablet: 440 };
+const MAX_TABLE_FONT_SCALE = 1.8;
+const PIE_RADIUS = { smallPhone: 58, phone: 70, tablet: 100 };
+const SMALL_PHONE_WIDTH_LIMIT = 380;
 const NAME_WIDTH = 76;
 const COUNT_WIDTH = 24;
 const PERCENTAGE_WIDTH = 42;
 
 function getPieRadius({ width, isTablet }) {
-  if (isTablet) return 100;
-  return width < 380 ? 58 : 70;
+  if (isTablet) return PIE_RADIUS.tablet;
+  return width < SMALL_PHONE_WIDTH_LIMIT ? PIE_RADIUS.smallPhone : PIE_RADIUS.phone;
 }
 
 function BandBar({ color, fraction }) {
@@ -81,7 +84,7 @@ export function DistributionCard({ summary, gradeScale, onShowStudents, onEnterG
   const title = t("statistics.distribution.title");
   const hasGrades = summary.gradeCount > 0;
   const tableWidths = {
-    minWidth: MIN_TABLE_WIDTH * Math.min(layout.fontScale, 1.8),
+    minWidth: MIN_TABLE_WIDTH * Math.min(layout.fontScale, MAX_TABLE_FONT_SCALE),
     maxWidth: MAX_TABLE_WIDTH[layout.isTablet ? "tablet" : "phone"] * layout.fontScale,
   };
   const action = (
@@ -90,6 +93,7 @@ export function DistributionCard({ summary, gradeScale, onShowStudents, onEnterG
       isCompact
       label={t(hasGrades ? "statistics.distribution.showStudents" : "statistics.distribution.enterGrades")}
       onPress={hasGrades ? onShowStudents : onEnterGrades}
+      style={styles.action}
     />
   );
 
@@ -117,6 +121,8 @@ export function DistributionCard({ summary, gradeScale, onShowStudents, onEnterG
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Aligns the button's label with the card's content.
+  action: { marginRight: -spacing.md },
   chartRow: {
     flexGrow: 1,
     flexDirection: "row",

@@ -32,7 +32,12 @@ export function ResultsSheet({ course, sourceName, results, onClose }) {
       title={formatFullName(student)}
       leading={<Avatar student={student} size={32} />}
       trailing={
-        <Text variant="rowTitle" color={isFailingAverage(hundredths, course.gradeScale) ? "failing" : "text"} isTabular>
+        <Text
+          variant="rowTitle"
+          color={isFailingAverage(hundredths, course.gradeScale) ? "failing" : "text"}
+          isTabular
+          style={course.gradeScale === "grades1to6" && styles.grade}
+        >
           {formatGrade(value) || formatAverage(hundredths, locale)}
         </Text>
       }
@@ -67,5 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     backgroundColor: colors.surfaceMuted,
   },
+  // Aligns the digits of grades with and without a tendency.
+  grade: { minWidth: 20 },
   row: { minHeight: 48 },
 }));

@@ -10,7 +10,7 @@ import { useTranslation } from "../../i18n";
 import { ChartCard } from "./ChartCard";
 
 const AXES = ["columns", "terms"];
-const AXIS_CONTROL_WIDTH = 173;
+const AXIS_CONTROL_WIDTH = 160;
 const TABLET_CHART_HEIGHT = { landscape: 210, portrait: 380 };
 
 export function TrendCard({ gradebook, gradebooks }) {
