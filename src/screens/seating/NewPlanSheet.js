@@ -36,7 +36,7 @@ export function NewPlanSheet({ courses, onClose }) {
         onChange={setChosenCourseId}
       />
       <Field hint={formatCapacity(plan.seats.length, course.studentCount, t)}>
-        <RoomSizeFields size={size} onChange={setChosenSize} />
+        <RoomSizeFields size={size} onResize={(transformSize) => setChosenSize(transformSize(size))} />
       </Field>
     </PlanNameSheet>
   );

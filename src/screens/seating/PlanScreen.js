@@ -11,7 +11,7 @@ import { MissingPlanScreen } from "./MissingPlanScreen";
 import { RoomPreview } from "./RoomPreview";
 import { listSeatableStudents } from "./seatNames";
 
-/** A change is saved during the tap or drop. The editor then renders it in slices, between which input is handled. */
+/** A change is saved during the tap or drop. Its render is deferred, so that input can interrupt it. */
 function EditablePlan({ plan, courseName, students }) {
   const { changeRoom, undoChange, canUndo } = useRoomHistory(plan, students);
   const deferredPlan = useDeferredValue(plan);

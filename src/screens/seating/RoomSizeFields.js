@@ -6,7 +6,13 @@ import { MIN_ROOM_SIZE } from "../../domain/seating";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
 
-export function RoomSizeFields({ size, onChange }) {
+function addToSize({ rows, cols }, field, delta) {
+  const size = { rows, cols };
+  return { ...size, [field]: Math.min(Math.max(size[field] + delta, MIN_ROOM_SIZE), MAX_ROOM_SIZE) };
+}
+
+/** onResize receives a function from the latest size to the next, because the rendered `size` can be outdated. */
+export function RoomSizeFields({ size, onResize }) {
   const { t } = useTranslation();
   return (
     <View style={styles.fields}>
@@ -17,7 +23,7 @@ export function RoomSizeFields({ size, onChange }) {
           value={size[field]}
           min={MIN_ROOM_SIZE}
           max={MAX_ROOM_SIZE}
-          onChange={(value) => onChange({ rows: size.rows, cols: size.cols, [field]: value })}
+          onChange={(value) => onResize((latestSize) => addToSize(latestSize, field, value - size[field]))}
         />
       ))}
     </View>

@@ -1,7 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
-
-import { spacing } from "../../theme";
 
 // In units of the view box.
 const SEAT_PITCH = { x: 10, y: 9 };
@@ -36,7 +34,7 @@ export function RoomThumbnail({ room, accent, style }) {
   const freeSeats = room.seats.filter((seat) => seat.active && seat.studentId === null);
   const occupiedSeats = room.seats.filter((seat) => seat.studentId !== null);
   return (
-    <View aria-hidden style={[styles.thumbnail, { backgroundColor: accent.tint }, style]}>
+    <View aria-hidden style={[{ backgroundColor: accent.tint }, style]}>
       <Svg
         width="100%"
         height="100%"
@@ -49,7 +47,3 @@ export function RoomThumbnail({ room, accent, style }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { padding: spacing.md },
-});

@@ -2,14 +2,16 @@ const MAX_SUFFIX_LENGTH = 3;
 
 const getGivenName = (student) => student.firstName.split(" ")[0];
 
-/** The shortest start of the last name that tells the student from others with the same given name. */
+/** The shortest prefix of the last name that is unique among the students with the same given name. */
 function getNameSuffix(student, students) {
-  const namesakes = students.filter((other) => other !== student && getGivenName(other) === getGivenName(student));
-  if (namesakes.length === 0) return "";
+  const conflictingStudents = students.filter(
+    (other) => other !== student && getGivenName(other) === getGivenName(student),
+  );
+  if (conflictingStudents.length === 0) return "";
   let prefix = "";
   for (const letter of Array.from(student.lastName).slice(0, MAX_SUFFIX_LENGTH)) {
     prefix += letter;
-    if (!namesakes.some((other) => other.lastName.startsWith(prefix))) break;
+    if (!conflictingStudents.some((other) => other.lastName.startsWith(prefix))) break;
   }
   return `${prefix}.`;
 }

@@ -2,10 +2,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { State } from "react-native-gesture-handler";
 
+import { Stepper } from "../../../src/components";
 import { createRoom } from "../../../src/domain/seating";
 import { mockAndroidBackButton } from "../../support/mockAndroidBackButton";
 import { renderApp } from "../../support/renderApp";
-import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
+import { PHONE_SIZE, setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import { pressButton, pressControl } from "../../support/screenActions";
 import {
   buildCourseWithPlan,
@@ -111,6 +112,17 @@ test.each([
   expect(listSeatLabels()).toContain("Emre Demir, not seated");
 });
 
+test("a stepper's second tap counts before the first one is rendered", async () => {
+  await renderEditor();
+  await pressControl("radio", "Seats");
+  const { value, onChange } = screen.UNSAFE_getAllByType(Stepper)[0].props;
+
+  await act(async () => onChange(value + 1));
+  await act(async () => onChange(value + 1));
+
+  expect(screen.getByRole("switch", { name: "Free seat, row 4, seat 1" })).toBeOnTheScreen();
+});
+
 test.each([/Alphabetically/, /At random/])("the fill %s adds the unseated student and moves nobody", async (name) => {
   await renderEditor();
 
@@ -131,7 +143,7 @@ test.each(["Students", "Roll call"])("Android's back button clears the selection
   expect(screen.getByRole("checkbox", { name: /Lena Albrecht/ })).not.toBeChecked();
 });
 
-test("a screen reader announces that a student lost the seat", async () => {
+test("a screen reader announces that a student is unseated", async () => {
   await renderEditor();
   await pressSeat(/Lena Albrecht/);
 
@@ -189,7 +201,7 @@ test("after an offline launch a plan opens and is editable", async () => {
   await pressSeat(/Mia Keller/);
   await pressSeat(/Free seat/);
 
-  expect(screen.getByText("Maths 9b · 3 of 3 seated")).toBeOnTheScreen();
+  expect(screen.getByText("3 of 3 seated · Maths 9b")).toBeOnTheScreen();
 });
 
 test("the seat of a student with a pending grade who moved to another class is free", async () => {
@@ -210,6 +222,18 @@ test("a tablet shows the same seats and unseated students", async () => {
   await renderEditor();
 
   expect(listSeatLabels()).toEqual(INITIAL_LABELS);
+});
+
+test.each([
+  ["a phone", PHONE_SIZE, true],
+  ["a tablet in portrait", { width: 820, height: 1180 }, true],
+  ["a tablet in landscape", TABLET_SIZE, false],
+])("on %s the unseated list does not scroll towards the room", async (_, windowSize, expectedHorizontal) => {
+  setWindowSize(windowSize);
+
+  await renderEditor();
+
+  expect(screen.getByTestId("unseated-students")).toHaveProp("horizontal", expectedHorizontal);
 });
 
 test("a plan that is saved while a download removes its course is read-only", async () => {

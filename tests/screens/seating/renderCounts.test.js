@@ -66,7 +66,7 @@ test("seating a student renders that seat and no other unseated student", async 
   expect(labels.filter(isSeatLabel)).toEqual(["Student4 Test, row 2, seat 2"]);
 });
 
-test("a panel that becomes lower renders no seat", async () => {
+test("a change of the panel's height renders no seat", async () => {
   await renderEditor({ school: SCHOOL });
 
   const labels = await listRenderedLabels(() => setViewportSize({ ...VIEWPORT, height: VIEWPORT.height + 52 }));
@@ -74,7 +74,7 @@ test("a panel that becomes lower renders no seat", async () => {
   expect(labels.filter(isSeatLabel)).toEqual([]);
 });
 
-test("a swap does not render the list below the editor", async () => {
+test("a swap does not render the plan list behind the editor", async () => {
   await renderApp({ school: SCHOOL, route: "/seating" });
   await pressButton(/^Room 204,/);
   setViewportSize(VIEWPORT);

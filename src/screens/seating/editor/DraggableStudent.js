@@ -6,13 +6,13 @@ import { useStore } from "zustand";
 import { createThemedStyles } from "../../../theme";
 
 const LONG_PRESS_MS = 220;
-// Less than the distance at which either platform's scroll view takes the touch.
+// Less than the distance at which either platform's scroll view starts to scroll.
 const AXIS_THRESHOLD = [-6, 6];
 
 /**
- * Starts a drag without taking a scroll from the scroll views around it: a short hold always lifts the student, and so
- * does a movement along an axis that does not scroll. A null studentId disables the drag. While the
- * student is dragged, an outline with borderRadius stands in for children, which stay mounted.
+ * Starts a drag on a long press, or on a movement along an axis on which no enclosing scroll view scrolls. A null
+ * studentId disables the drag. During the drag, children stay mounted but hidden, and an outline with borderRadius is
+ * drawn instead.
  */
 export function DraggableStudent({
   studentId,
@@ -35,15 +35,15 @@ export function DraggableStudent({
         .onStart(onStart)
         .onUpdate(onUpdate)
         .onEnd(onEnd);
-    const heldPan = createPan().activateAfterLongPress(LONG_PRESS_MS).withTestId(`drag-${studentId}`);
-    if (scrollsHorizontally && scrollsVertically) return heldPan;
+    const longPressPan = createPan().activateAfterLongPress(LONG_PRESS_MS).withTestId(`drag-${studentId}`);
+    if (scrollsHorizontally && scrollsVertically) return longPressPan;
 
     const immediatePan = createPan();
     if (scrollsHorizontally) immediatePan.failOffsetX(AXIS_THRESHOLD);
     else immediatePan.activeOffsetX(AXIS_THRESHOLD);
     if (scrollsVertically) immediatePan.failOffsetY(AXIS_THRESHOLD);
     else immediatePan.activeOffsetY(AXIS_THRESHOLD);
-    return Gesture.Race(heldPan, immediatePan);
+    return Gesture.Race(longPressPan, immediatePan);
   }, [createDragCallbacks, scrollsHorizontally, scrollsVertically, studentId]);
 
   return (

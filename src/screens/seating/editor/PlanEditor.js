@@ -20,8 +20,6 @@ import { useRoomLayout } from "./useRoomLayout";
 import { useSeatAssignment } from "./useSeatAssignment";
 import { useSeatDrag } from "./useSeatDrag";
 
-const NO_BREAK_SPACE = "\u00a0";
-
 export const PlanEditor = memo(function PlanEditor({ plan, courseName, students, canUndo, changeRoom, undoChange }) {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
@@ -30,11 +28,11 @@ export const PlanEditor = memo(function PlanEditor({ plan, courseName, students,
   const studentsById = new Map(students.map((student) => [student.id, student]));
   const assignment = useSeatAssignment({ room: plan, changeRoom, studentsById });
   const rollCall = useRollCall(plan.courseId);
-  const view = useRoomLayout(plan, mode);
+  const geometry = useRoomLayout(plan, mode);
   const drag = useSeatDrag({
     room: plan,
     mode,
-    layout: view.layout,
+    layout: geometry.layout,
     onDropOnSeat: assignment.moveToSeat,
     onDropOnPanel: assignment.moveToUnseated,
   });
@@ -54,10 +52,10 @@ export const PlanEditor = memo(function PlanEditor({ plan, courseName, students,
     setMode(nextMode);
   });
 
-  function handleUndo() {
+  const handleUndo = useStableCallback(() => {
     assignment.clearSelection();
     undoChange();
-  }
+  });
 
   function renderSeat({ row, col, active, studentId }, seatIndex) {
     const { selection } = assignment;
@@ -71,10 +69,10 @@ export const PlanEditor = memo(function PlanEditor({ plan, courseName, students,
         active={active}
         student={studentsById.get(studentId)}
         mode={mode}
-        {...getSeatOrigin(view.layout, seatIndex)}
-        shape={view.seatShape}
-        scrollsHorizontally={view.layout.maxScrollX > 0}
-        scrollsVertically={view.layout.maxScrollY > 0}
+        {...getSeatOrigin(geometry.layout, seatIndex)}
+        shape={geometry.seatShape}
+        scrollsHorizontally={geometry.layout.maxScrollX > 0}
+        scrollsVertically={geometry.layout.maxScrollY > 0}
         isMarked={mode === "rollCall" ? rollCall.absentIds.includes(studentId) : isSelected}
         recordedHours={mode === "rollCall" ? rollCall.recordedHoursById.get(studentId) : undefined}
         dragSource={drag.source}
@@ -87,14 +85,14 @@ export const PlanEditor = memo(function PlanEditor({ plan, courseName, students,
     <Screen background="surface">
       <EditorHeader
         plan={plan}
-        subtitle={`${courseName} · ${formatSeatedCount(plan, students, t).replaceAll(" ", NO_BREAK_SPACE)}`}
+        subtitle={`${formatSeatedCount(plan, students, t)} · ${courseName}`}
         mode={mode}
         onChangeMode={handleModeChange}
         canUndo={canUndo}
         onUndo={handleUndo}
       />
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <RoomView view={view} drag={drag} students={students}>
+        <RoomView geometry={geometry} drag={drag} students={students}>
           {plan.seats.map(renderSeat)}
         </RoomView>
         <View style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}>

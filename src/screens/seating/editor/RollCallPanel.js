@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native";
 
 import { Button } from "../../../components";
-import { listUnseatedStudents } from "../../../domain/seating";
 import { useTranslation } from "../../../i18n";
 import { spacing } from "../../../theme";
 import { BackButtonHandler } from "../../courses/BackButtonHandler";
@@ -22,7 +21,8 @@ export function RollCallPanel({ room, students, rollCall, drag }) {
         }
       />
       <UnseatedStudents
-        students={listUnseatedStudents(room, students)}
+        room={room}
+        students={students}
         markedIds={absentIds}
         recordedHoursById={recordedHoursById}
         isRollCall

@@ -9,6 +9,8 @@ import { FrontMarker } from "../FrontMarker";
 import { FRONT_BAR_HEIGHT } from "../roomLayout";
 import { DropTarget, LiftedTile } from "./DragFeedback";
 
+const SCROLL_PROPS = { bounces: false, overScrollMode: "never", persistentScrollbar: true };
+
 const FrontBar = memo(function FrontBar({ layout, canZoom, toggleFlip, toggleZoom }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,12 +39,11 @@ const FrontBar = memo(function FrontBar({ layout, canZoom, toggleFlip, toggleZoo
   );
 });
 
-/** The scrolling room around the seats in `children`. view comes from useRoomLayout, drag from useSeatDrag. */
-export function RoomView({ view, drag, students, children }) {
+/** The scrolling room around the seats in `children`. geometry comes from useRoomLayout, drag from useSeatDrag. */
+export function RoomView({ geometry, drag, students, children }) {
   const styles = useStyles();
-  const { layout, canZoom, toggleFlip, toggleZoom, isMeasured, onViewportLayout } = view;
+  const { layout, canZoom, toggleFlip, toggleZoom, isMeasured, onViewportLayout } = geometry;
   const { viewportRef, targetIndex, touch, tileCenter, viewportOrigin } = drag;
-  const scrollProps = { bounces: false, overScrollMode: "never", persistentScrollbar: true };
   return (
     <View style={[styles.room, layout.isFlipped && styles.flipped]}>
       <FrontBar layout={layout} canZoom={canZoom} toggleFlip={toggleFlip} toggleZoom={toggleZoom} />
@@ -52,8 +53,8 @@ export function RoomView({ view, drag, students, children }) {
         onLayout={onViewportLayout}
         style={[styles.viewport, !isMeasured && styles.unmeasured]}
       >
-        <Animated.ScrollView {...drag.verticalScrollProps} {...scrollProps}>
-          <Animated.ScrollView {...drag.horizontalScrollProps} horizontal {...scrollProps}>
+        <Animated.ScrollView {...drag.verticalScrollProps} {...SCROLL_PROPS}>
+          <Animated.ScrollView {...drag.horizontalScrollProps} horizontal {...SCROLL_PROPS}>
             <View style={{ width: layout.contentWidth, height: layout.contentHeight }}>
               {children}
               <DropTarget layout={layout} targetIndex={targetIndex} />

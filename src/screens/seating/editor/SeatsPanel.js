@@ -7,19 +7,24 @@ import { formatCapacity } from "../planTexts";
 import { RoomSizeFields } from "../RoomSizeFields";
 import { PanelHeader } from "./PanelHeader";
 
-// On an upright tablet, the full width would separate each label from its stepper.
+// On a tablet in portrait, the full width would separate each label from its stepper.
 const MAX_FIELDS_WIDTH = 440;
 
 export function SeatsPanel({ room, students, onChangeRoom }) {
   const { t } = useTranslation();
+
+  function handleResize(transformSize) {
+    onChangeRoom((latestRoom) => {
+      const { rows, cols } = transformSize(latestRoom);
+      return resizeRoom(latestRoom, rows, cols);
+    });
+  }
+
   return (
     <>
       <PanelHeader title={formatCapacity(countActiveSeats(room), students.length, t)} hint={t("seating.seats.hint")} />
       <ScrollView contentContainerStyle={styles.fields}>
-        <RoomSizeFields
-          size={room}
-          onChange={({ rows, cols }) => onChangeRoom((latestRoom) => resizeRoom(latestRoom, rows, cols))}
-        />
+        <RoomSizeFields size={room} onResize={handleResize} />
       </ScrollView>
     </>
   );

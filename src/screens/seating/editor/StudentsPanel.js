@@ -81,7 +81,8 @@ export function StudentsPanel({ room, students, assignment, drag, onChangeRoom }
         </View>
       )}
       <UnseatedStudents
-        students={unseatedStudents}
+        room={room}
+        students={students}
         markedIds={[studentId]}
         drag={drag}
         onPress={assignment.selectStudent}

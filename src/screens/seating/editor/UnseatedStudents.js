@@ -1,8 +1,9 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Avatar, Icon, Text, Touchable } from "../../../components";
 import { compareNames, formatFullName } from "../../../domain/names";
+import { listUnseatedStudents } from "../../../domain/seating";
 import { useLayout } from "../../../hooks/useLayout";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { useTranslation } from "../../../i18n";
@@ -13,7 +14,8 @@ import { DraggableStudent } from "./DraggableStudent";
 import { appendRecordedHours, RecordedHours } from "./RecordedHours";
 
 const MIN_HEIGHT_FOR_TWO_ROWS = 760;
-const MAX_SINGLE_ROW_COUNT = 3;
+const MAX_TABLET_ROW_COUNT = 4;
+const CHIPS_PER_ROW = { phone: 3, tablet: 4 };
 
 const StudentChip = memo(function StudentChip({
   student,
@@ -61,20 +63,30 @@ const StudentChip = memo(function StudentChip({
   );
 });
 
-function getArrangement({ height, isLandscape, isTablet }, studentCount) {
-  if (isLandscape && isTablet) return "column";
-  if (isLandscape || isTablet) return "wrappedRows";
-  return height >= MIN_HEIGHT_FOR_TWO_ROWS && studentCount > MAX_SINGLE_ROW_COUNT ? "twoRows" : "row";
+function calculateRowCount({ height, isTablet }, chipCount) {
+  if (isTablet) return Math.min(Math.ceil(chipCount / CHIPS_PER_ROW.tablet), MAX_TABLET_ROW_COUNT);
+  return height >= MIN_HEIGHT_FOR_TWO_ROWS && chipCount > CHIPS_PER_ROW.phone ? 2 : 1;
 }
 
-export function UnseatedStudents({ students, markedIds, isRollCall = false, recordedHoursById, drag, onPress }) {
+function getArrangementStyle(layout, chipCount, styles) {
+  if (layout.isLandscape) return !layout.isTablet && styles.wrappedRows;
+  const rowCount = calculateRowCount(layout, chipCount);
+  if (rowCount <= 1) return styles.row;
+  return [styles.wrappedColumns, { height: rowCount * (MIN_TOUCH_SIZE + spacing.sm) - spacing.sm }];
+}
+
+/** The list scrolls at a right angle to the direction of the room, so that a drag towards it needs no long press. */
+export function UnseatedStudents({ room, students, markedIds, isRollCall = false, recordedHoursById, drag, onPress }) {
   const { t } = useTranslation();
   const layout = useLayout();
   const styles = useStyles();
   const handlePress = useStableCallback((studentId) => !drag.isDragging() && onPress(studentId));
-  const scrollsHorizontally = !layout.isLandscape && !layout.isTablet;
-  const sortedStudents = [...students].sort((first, second) => compareNames(first.seatName, second.seatName));
-  const arrangement = getArrangement(layout, students.length);
+  const scrollsHorizontally = !layout.isLandscape;
+  const sortedStudents = useMemo(
+    () => [...students].sort((first, second) => compareNames(first.seatName, second.seatName)),
+    [students],
+  );
+  const unseatedStudents = listUnseatedStudents(room, sortedStudents);
 
   const renderChip = (student) => (
     <StudentChip
@@ -91,17 +103,21 @@ export function UnseatedStudents({ students, markedIds, isRollCall = false, reco
   );
 
   return (
-    <ScrollView horizontal={scrollsHorizontally} showsHorizontalScrollIndicator={false}>
-      <View style={[styles.chips, styles[arrangement]]}>
+    <ScrollView
+      testID="unseated-students"
+      horizontal={scrollsHorizontally}
+      showsHorizontalScrollIndicator={layout.isTablet}
+    >
+      <View style={[styles.chips, getArrangementStyle(layout, unseatedStudents.length, styles)]}>
         {/* Below the roll call's question, untitled chips would read as its answer. */}
-        {isRollCall && students.length > 0 && (
+        {isRollCall && unseatedStudents.length > 0 && (
           <View style={styles.title}>
             <Text variant="label" color="textSubtle" maxFontSizeMultiplier={MAX_SEAT_FONT_SCALE}>
               {t("seating.students.unseatedTitle")}
             </Text>
           </View>
         )}
-        {sortedStudents.map(renderChip)}
+        {unseatedStudents.map(renderChip)}
       </View>
     </ScrollView>
   );
@@ -111,9 +127,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   row: { flexDirection: "row" },
   // Wrapped columns give all chips one parent, so that seating a student mounts none of the others again.
-  twoRows: { height: 2 * MIN_TOUCH_SIZE + spacing.sm, flexWrap: "wrap" },
+  wrappedColumns: { flexWrap: "wrap" },
   wrappedRows: { flexDirection: "row", flexWrap: "wrap" },
-  column: { flexDirection: "column" },
   title: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   chipFrame: { maxWidth: "100%" },
   chip: {
