@@ -66,13 +66,14 @@ export function RefusedChangeCard({ item }) {
   const { title, subtitle, ownValue, serverValue } = describeChange(item, translator);
   const isConflict = item.state === "conflict";
   const explanation = explainRefusal(item, translator);
-  const currentValue = isConflict || item.serverPayload ? serverValue : { text: "–" };
-  const isShort = [currentValue, ownValue].every(
+  const hasServerValue = isConflict || item.serverPayload !== null;
+  const isShort = (hasServerValue ? [serverValue, ownValue] : [ownValue]).every(
     ({ text, detail }) => text.length <= MAX_SHORT_VALUE_LENGTH && !detail,
   );
   const discardLabel =
     isConflict && isShort ? t("sync.refused.keepValue", { value: serverValue.text }) : t("sync.refused.discard");
   const reapplyLabel = isShort ? t("sync.refused.reapplyValue", { value: ownValue.text }) : t("sync.refused.reapply");
+  const ownValueBox = <ValueBox label={t("sync.refused.ownValue")} value={ownValue} isShort={isShort} />;
 
   function reapplyItem() {
     reapplyChange(item.id).then(() => showSnackbar({ message: t("sync.refused.reapplied") }), showError);
@@ -98,10 +99,14 @@ export function RefusedChangeCard({ item }) {
           {explanation}
         </Text>
       )}
-      <SplitRow
-        first={<ValueBox label={getServerValueLabel(item, t)} value={currentValue} isShort={isShort} />}
-        second={<ValueBox label={t("sync.refused.ownValue")} value={ownValue} isShort={isShort} />}
-      />
+      {hasServerValue ? (
+        <SplitRow
+          first={<ValueBox label={getServerValueLabel(item, t)} value={serverValue} isShort={isShort} />}
+          second={ownValueBox}
+        />
+      ) : (
+        ownValueBox
+      )}
       <SplitRow
         first={
           <Button

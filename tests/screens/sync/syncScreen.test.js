@@ -25,6 +25,12 @@ async function createTermLockRejection({ actions, server, runSync }) {
   await runSync();
 }
 
+async function createScopeRejection(device) {
+  await enterPendingGrade(device);
+  device.server.setCourseAccess({ courseId: "maths-9b", hasAccess: false });
+  await device.runSync();
+}
+
 function renderLongQueue(prepare) {
   const students = Array.from({ length: 300 }, (_, index) => ({
     id: `student-${index + 1}`,
@@ -177,12 +183,15 @@ test("Reapply all queues the rejections of a reopened term, except one with a ne
   expect(screen.getByLabelText("On the server: 4")).toBeOnTheScreen();
 });
 
+test("a rejection without a known server value shows only the own value", async () => {
+  await renderSyncTab(createScopeRejection);
+
+  expect(await screen.findByLabelText("Your value: 2−")).toBeOnTheScreen();
+  expect(screen.queryByText("On the server")).toBeNull();
+});
+
 test("discarding the change of a flagged course asks first", async () => {
-  await renderSyncTab(async (device) => {
-    await enterPendingGrade(device);
-    device.server.setCourseAccess({ courseId: "maths-9b", hasAccess: false });
-    await device.runSync();
-  });
+  await renderSyncTab(createScopeRejection);
 
   await pressButton("Discard mine");
 
