@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingLeft: spacing.lg,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   content: { paddingBottom: spacing.lg },
   paddedContent: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },

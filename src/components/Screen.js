@@ -30,6 +30,7 @@ export function ScrollContent({ maxWidth = MAX_CONTENT_WIDTH, contentStyle, ...s
  * tablet, and where it would leave them no height: in landscape and with enlarged text.
  */
 export function FormScreen({ header, footer, contentStyle, children, ...scrollViewProps }) {
+  const { colors } = useTheme();
   const { isTablet, isLandscape, fontScale } = useLayout();
   const isFooterPinned = !isTablet && !isLandscape && fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
   return (
@@ -41,7 +42,11 @@ export function FormScreen({ header, footer, contentStyle, children, ...scrollVi
           {children}
           {!isFooterPinned && footer}
         </ScrollContent>
-        {isFooterPinned && footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {isFooterPinned && footer && (
+          <View style={[styles.footerBar, { borderColor: colors.border }]}>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -59,5 +64,6 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xl },
   fields: { gap: spacing.lg, paddingTop: spacing.sm },
+  footerBar: { borderTopWidth: 1 },
   footer: { maxWidth: MAX_FORM_WIDTH, gap: spacing.sm, paddingVertical: spacing.md },
 });
