@@ -1,6 +1,9 @@
 import { DAY_MS } from "../../../src/domain/dates";
 import { scene } from "../scene";
 
+// The first sync draws and stores every portrait of the demo school.
+const FIRST_SYNC_TIMEOUT_MS = 90_000;
+
 async function submitPassword({ page, t }, password) {
   await page.getByLabel(t("sync.signIn.username")).fill("weber");
   await page.getByLabel(t("sync.signIn.password"), { exact: true }).fill(password);
@@ -20,7 +23,7 @@ scene("sign-in", async ({ app, page }) => {
   await submitPassword(app, "weber-password");
   await app.captureScreen("progress");
   await app.evaluateInPreview((preview) => preview.pausedResponse.then((resumeResponse) => resumeResponse()));
-  await page.getByText(app.t("sync.summary.title")).waitFor();
+  await page.getByText(app.t("sync.summary.title")).waitFor({ timeout: FIRST_SYNC_TIMEOUT_MS });
   await app.captureScreen("summary");
 });
 
