@@ -32,7 +32,7 @@ export function PairAgainForm({ device, linkedCode, onSubmit }) {
         onChangeText={updateCode}
         onSubmitEditing={submitForm}
       />
-      <Banner tone="success" message={t("pairing.again.dataKept")} />
+      <Banner icon="shield-checkmark-outline" message={t("pairing.again.dataKept")} />
       <RowGroup>
         <DetailRow label={t("pairing.teacher")} value={device.teacherName} />
         <DetailRow label={t("pairing.serverAddress")} value={device.serverUrl} />

@@ -79,7 +79,7 @@ export function SignInForm({ username, onChangeUsername }) {
       <TextField
         ref={passwordFieldRef}
         label={t("sync.signIn.password")}
-        hint={t("sync.signIn.passwordHint")}
+        hint={t(canRetry ? "sync.signIn.retryHint" : "sync.signIn.passwordHint")}
         value={password}
         error={hasSubmitted && password === "" ? t("sync.signIn.passwordRequired") : null}
         onChangeText={setPassword}

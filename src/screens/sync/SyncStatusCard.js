@@ -13,7 +13,7 @@ import { SyncButton } from "./SyncButton";
 function selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt }) {
   if (isSyncing) return { name: "syncing", icon: "sync", color: "brand" };
   if (pendingCount > 0) return { name: "pending", icon: "cloud-upload", color: "pendingSolid", count: pendingCount };
-  if (refusedCount > 0) return { name: "refused", icon: "git-compare", color: "errorSolid", count: refusedCount };
+  if (refusedCount > 0) return { name: "refused", icon: "alert-circle", color: "errorSolid", count: refusedCount };
   if (lastSyncAt === null) return { name: "neverSynced", icon: "cloud-download", color: "brand" };
   return { name: "synced", icon: "cloud-done", color: "successSolid" };
 }

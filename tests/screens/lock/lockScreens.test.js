@@ -59,7 +59,7 @@ test("a wrong PIN shows the remaining attempts", async () => {
 test("from the fifth failure the screen says what the tenth does", async () => {
   await renderAfterFailedAttempts(5);
 
-  expect(screen.getByText("5 more wrong PINs wipe all of Pultino's data on this device.")).toBeVisible();
+  expect(screen.getByText("5 more wrong PINs wipe all of Pultino’s data on this device.")).toBeVisible();
 });
 
 test("the tenth wrong PIN shows the wipe notice and then Set PIN", async () => {
@@ -88,7 +88,7 @@ test("a failed start names the cause and can be retried", async () => {
   const app = await renderApp({ isLocked: true });
   jest.spyOn(app.adapters.secureStore, "getItem").mockRejectedValueOnce(new Error("keychain is unavailable"));
   await app.relaunchApp({ isLocked: true });
-  expect(screen.getByText(/could not use this device's storage/)).toBeVisible();
+  expect(screen.getByText(/storage could not be read/)).toBeVisible();
 
   await pressButton("Try again");
 

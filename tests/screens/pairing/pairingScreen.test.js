@@ -16,7 +16,7 @@ test("pairing shows the device ID and waits for approval", async () => {
 });
 
 test.each([
-  ["", "AB12-CD34-EF56", /Enter your school's server address/],
+  ["", "AB12-CD34-EF56", /Enter your school’s server address/],
   ["http://school.example", "AB12-CD34-EF56", /http:\/\/ address is not encrypted/],
   ["school.example", "", /Enter the pairing code/],
   ["school.example", "AB12-CD34-EF56", /does not know this code/],

@@ -49,7 +49,7 @@ test("the summary confirms that all changes have arrived", async () => {
 
   await submitSignIn();
 
-  expect(await screen.findByText("All your changes are on the school's server.")).toBeVisible();
+  expect(await screen.findByText("All your changes are on the school’s server.")).toBeVisible();
 });
 
 test("the summary reports no success while a reapplied change is unsent", async () => {
