@@ -40,5 +40,5 @@ def add_error_pages(app: FastAPI) -> None:
     # Starlette raises the exception again after this response, so it is still logged.
     @app.exception_handler(Exception)
     def show_server_error(request: Request, error: Exception) -> Response:
-        message = _("Nothing was changed. Try again, and check the server's log if it keeps happening.")
+        message = _("Try again, and check the server's log if it keeps happening.")
         return render_error(request, 500, _("Something went wrong on the server"), message)
