@@ -58,7 +58,7 @@ def test_absences_plans_and_warnings_are_readable(admin_client, device_client, c
     )
 
     assert [cells[4] for cells in get_change_rows(admin_client)] == [
-        "2 hours · 3 Nov 2026 · unexcused Dentist",
+        "2 hours · 3 Nov 2026 unexcused · Dentist",
         "Room 104 · 1 × 2",
         "5 · 3 Nov 2026 Two failed tests",
     ]

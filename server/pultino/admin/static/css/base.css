@@ -152,6 +152,11 @@ time {
   white-space: nowrap;
 }
 
+/* Unlike .nowrap, it still wraps if it is longer than a line. */
+.phrase {
+  display: inline-block;
+}
+
 .visually-hidden,
 .skip-link:not(:focus) {
   position: absolute;

@@ -52,6 +52,10 @@
   flex-basis: 220px;
 }
 
+.card-header > .grow:has(> h2:only-child) {
+  flex-basis: auto;
+}
+
 .card-body {
   padding: 16px;
 }

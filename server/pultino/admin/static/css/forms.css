@@ -199,15 +199,12 @@ textarea.input {
   pointer-events: none;
 }
 
-.filters {
+.filters,
+.filter-options {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: 8px;
-}
-
-.filter-options {
-  display: contents;
 }
 
 .filters .search {

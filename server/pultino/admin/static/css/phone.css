@@ -81,7 +81,8 @@
     font-size: 1rem;
   }
 
-  .filters {
+  .filters,
+  .filter-options {
     flex: 1 1 100%;
     min-width: 0;
   }
@@ -95,11 +96,9 @@
     max-width: 100%;
   }
 
-  /* Three or more filters share one row, which scrolls to the card's edges. */
-  .filter-options:has(> :nth-child(3)) {
-    display: flex;
-    flex: 1 1 100%;
-    gap: 8px;
+  /* Several selects share one row, which scrolls to the card's edges. */
+  .filter-options:has(.select + .select) {
+    flex-wrap: nowrap;
     margin: -4px -16px;
     padding: 4px 16px;
     overflow-x: auto;
@@ -222,6 +221,7 @@
 
   .list-table tbody tr > td:has(> .row-actions) {
     flex-basis: auto;
+    margin-top: 6px;
   }
 
   .list-table td:has(> .row-actions):not(:has(.row-actions > *)) {
@@ -230,6 +230,48 @@
 
   .list-table .row-actions > :last-child:is(.quiet, :has(.quiet)) {
     margin: -6px -10px -6px 0;
+  }
+
+  /* A row's only action stands beside its title. ::before ends that line. */
+  .list-table tbody tr:has(.row-actions > :only-child .quiet, .row-actions > .quiet:only-child) {
+    > th {
+      flex-basis: 0;
+      order: -2;
+    }
+
+    > td:last-child {
+      flex: none;
+      order: -2;
+      margin-block: -6px;
+    }
+
+    &::before {
+      content: "";
+      flex-basis: 100%;
+      order: -1;
+    }
+  }
+
+  .list-table .switch {
+    display: flex;
+    margin-block: -11px;
+  }
+
+  /* A student takes one line. Of the photo's status, only a badge remains. */
+  .student-list .list-table tbody tr {
+    padding-block: 4px;
+
+    > th {
+      flex-basis: 60%;
+    }
+
+    > td {
+      flex: none;
+    }
+
+    > td:last-child:not(:has(.badge)) {
+      display: none;
+    }
   }
 
   .column-editor tbody tr {

@@ -75,6 +75,10 @@ td > .chips,
   overflow-wrap: anywhere;
 }
 
+td :is(.chips, .row-actions) > .badge {
+  white-space: normal;
+}
+
 .numeric {
   text-align: right;
   font-variant-numeric: tabular-nums;
@@ -110,8 +114,21 @@ td > .chips,
   font-size: 0.8125rem;
 }
 
-/* phone.css lays out the editor below this width. */
+/* phone.css lays out the lists below this width. */
 @media (min-width: 720px) {
+  .list-table tbody th:not(.free-text) {
+    min-width: 160px;
+  }
+
+  /* The tables of a student's terms have the same columns. */
+  .course-results tbody th {
+    width: 20%;
+  }
+
+  .course-results .numeric {
+    width: 10%;
+  }
+
   .column-editor td {
     padding: 8px 6px;
     vertical-align: top;
