@@ -87,6 +87,7 @@ h1 {
   font-size: 1.5rem;
   line-height: 1.2;
   letter-spacing: -0.02em;
+  text-wrap: balance;
 }
 
 h2 {

@@ -77,7 +77,8 @@
   }
 
   /* Safari on an iPhone zooms in on a field with smaller text. */
-  .input {
+  .input,
+  textarea.input {
     font-size: 1rem;
   }
 
