@@ -1,4 +1,5 @@
 import { ListRow, Text } from "../../components";
+import { isInScope } from "../../domain/scope";
 import { useTranslation } from "../../i18n";
 import { BadgeRow } from "../courses/BadgeRow";
 import { openAbsence } from "../courses/navigation";
@@ -7,7 +8,6 @@ import { StatusBadge } from "../courses/StatusBadge";
 /** One entry, as listed in `course`. A class teacher's course also lists the entries of other courses. */
 export function AbsenceRow({ absence, course, student, ...rowProps }) {
   const { t } = useTranslation();
-  const isEditable = !course.isFlagged && !student.isFlagged;
   const otherCourseName = absence.courseId !== course.id && absence.courseName;
 
   return (
@@ -17,7 +17,7 @@ export function AbsenceRow({ absence, course, student, ...rowProps }) {
           {t("absences.hours", { hours: absence.hours })}
         </Text>
       }
-      onPress={isEditable ? () => openAbsence(course.id, absence.id) : undefined}
+      onPress={isInScope(course, student) ? () => openAbsence(course.id, absence.id) : undefined}
       {...rowProps}
     >
       <Text variant="metadata" color="textSubtle">

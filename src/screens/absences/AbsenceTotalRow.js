@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { Avatar, Icon, IconButton, Text } from "../../components";
 import { formatFullName } from "../../domain/names";
+import { isInScope } from "../../domain/scope";
 import { useTranslation } from "../../i18n";
 import { createThemedStyles, spacing } from "../../theme";
 import { StudentRow } from "../students/StudentRow";
@@ -9,7 +10,13 @@ import { StudentAbsences } from "./StudentAbsences";
 
 function Totals({ hours, unexcusedHours }) {
   const { t } = useTranslation();
-  if (hours === 0) return t("absences.noHours");
+  if (hours === 0) {
+    return (
+      <Text variant="metadata" color="textSecondary">
+        {t("absences.noHours")}
+      </Text>
+    );
+  }
   return (
     <Text variant="metadata" color="textSecondary">
       {`${t("absences.absentHours", { hours })} · `}
@@ -32,8 +39,7 @@ export function AbsenceTotalRow({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  // A flagged student or course has no totals, because a sync has removed its synced entries.
-  const isSelectable = !course.isFlagged && !student.isFlagged;
+  const isSelectable = isInScope(course, student);
   const hasDetails = summary.entries.length > 0 || summary.externalTotal !== undefined;
   const checkboxProps = { role: "checkbox", "aria-checked": isChecked, hasChevron: false, onPress: onToggleChecked };
 

@@ -16,7 +16,7 @@ function Guidance({ isDetailed }) {
   if (isDetailed) {
     return (
       <SegmentToolbar>
-        <Banner icon="calendar-outline" message={`${t("absences.empty.title")}. ${t("absences.empty.message")}`} />
+        <Banner icon="calendar-outline" message={t("absences.guidance")} />
       </SegmentToolbar>
     );
   }

@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { Banner } from "../../components";
 import { formatFullName } from "../../domain/names";
 import { useStudentAbsences } from "../../hooks/useStudentAbsences";
@@ -7,8 +9,10 @@ import { useTranslation } from "../../i18n";
 export function SameDayEntries({ termId, student, date, editedAbsenceId }) {
   const { t } = useTranslation();
   const { absences, colleagueAbsences } = useStudentAbsences(termId, student.id);
+  // During a save, `absences` already includes the form's own entry.
+  const [initialAbsences] = useState(absences);
   const entryTexts = [
-    ...absences
+    ...initialAbsences
       .filter((absence) => absence.date === date && absence.id !== editedAbsenceId)
       .map(({ hours, courseName }) => t("absences.sameDay.ownEntry", { hours, courseName })),
     ...colleagueAbsences

@@ -1,13 +1,32 @@
 import { ListRow, RowGroup, Text } from "../../components";
+import { isInScope } from "../../domain/scope";
 import { useTranslation } from "../../i18n";
 import { AddRow } from "../courses/AddRow";
 import { openNewAbsence } from "../courses/navigation";
 import { AbsenceRow } from "./AbsenceRow";
 
+/** hours and unexcusedHours are negative after the office has lowered a total. */
+function ExternalTotalRow({ hours, unexcusedHours }) {
+  const { t } = useTranslation();
+  const isCorrection = hours < 0 || unexcusedHours < 0;
+  const formatHours = (hourCount) => String(hourCount).replace("-", "\u2212");
+  return (
+    <ListRow
+      title={t(isCorrection ? "absences.externalCorrection" : "absences.external")}
+      subtitle={t("absences.unexcusedHours", { hours: formatHours(unexcusedHours) })}
+      trailing={
+        <Text variant="rowTitle" isTabular>
+          {t("absences.hours", { hours: formatHours(hours) })}
+        </Text>
+      }
+    />
+  );
+}
+
 /** A student's entries, and the hours that the school system counts beyond them. */
 export function StudentAbsences({ course, student, summary: { entries, externalTotal } }) {
   const { t, formatDate } = useTranslation();
-  const isEditable = !course.isFlagged && !student.isFlagged;
+  const isEditable = isInScope(course, student);
 
   return (
     <RowGroup>
@@ -20,13 +39,7 @@ export function StudentAbsences({ course, student, summary: { entries, externalT
           student={student}
         />
       ))}
-      {externalTotal && (
-        <ListRow
-          title={t("absences.external")}
-          subtitle={t("absences.unexcusedHours", { hours: externalTotal.unexcusedHours })}
-          trailing={<Text variant="rowTitle">{t("absences.hours", { hours: externalTotal.hours })}</Text>}
-        />
-      )}
+      {externalTotal && <ExternalTotalRow {...externalTotal} />}
       {isEditable && <AddRow label={t("absences.add")} onPress={() => openNewAbsence(course.id, [student.id])} />}
     </RowGroup>
   );

@@ -5,14 +5,14 @@ import { mockAndroidBackButton } from "../../support/mockAndroidBackButton";
 import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
 import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
-import { CLASS_COURSE, listServerPayloads, renderSegment } from "../courses/courseSteps";
+import { CLASS_COURSE, getButton, listServerPayloads, renderSegment } from "../courses/courseSteps";
 
 const ABSENCES = [
   { studentId: "mia", date: "2027-01-07", hours: 2 },
   { studentId: "mia", date: "2027-01-08", hours: 4, excused: true },
 ];
 
-async function selectLenaAndMia(options) {
+async function openFormForLenaAndMia(options) {
   const app = await renderSegment("absences", options);
   await pressControl("checkbox", /Lena Albrecht/);
   await pressControl("checkbox", /Mia Keller/);
@@ -38,8 +38,20 @@ test("a student's totals include the hours entered in the school system", async 
   expect(screen.getByText("Entered in the school system")).toBeOnTheScreen();
 });
 
+test("a total that the office lowered is listed as a correction", async () => {
+  const externalAbsenceTotals = [{ courseId: "maths-9b", studentId: "mia", hours: -1, unexcusedHours: -2 }];
+  await renderSegment("absences", { course: { absences: ABSENCES }, school: { externalAbsenceTotals } });
+
+  await pressButton("Entries of Mia Keller");
+
+  expect(screen.getByText("Corrected in the school system")).toBeOnTheScreen();
+  expect(screen.getByText("−2 h unexcused")).toBeOnTheScreen();
+});
+
 test("several students are recorded in one step, also in a locked term", async () => {
-  const { server } = await selectLenaAndMia({ school: { terms: [{ id: "current-term", gradeEntryOpen: false }] } });
+  const { server } = await openFormForLenaAndMia({
+    school: { terms: [{ id: "current-term", gradeEntryOpen: false }] },
+  });
 
   await pressControl("radio", "2");
   await pressButton("Save");
@@ -53,7 +65,7 @@ test("several students are recorded in one step, also in a locked term", async (
 });
 
 test("after saving, the list shows the new totals and no selection", async () => {
-  await selectLenaAndMia();
+  await openFormForLenaAndMia();
 
   await pressButton("Save");
 
@@ -62,7 +74,7 @@ test("after saving, the list shows the new totals and no selection", async () =>
 });
 
 test("Undo removes all entries of a roll call", async () => {
-  await selectLenaAndMia();
+  await openFormForLenaAndMia();
   await pressButton("Save");
 
   await pressButton("Undo");
@@ -71,14 +83,48 @@ test("Undo removes all entries of a roll call", async () => {
 });
 
 test("leaving the form without saving keeps the selection", async () => {
-  await selectLenaAndMia();
+  await openFormForLenaAndMia();
 
   await pressButton("Back");
 
   expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
 });
 
-test("a look at the entries by date keeps the selection", async () => {
+test("a failed save keeps the selection", async () => {
+  const { adapters } = await openFormForLenaAndMia();
+  adapters.database.setStorageFull(true);
+
+  await pressButton("Save");
+  await screen.findByRole("alert");
+  await pressButton("Back");
+
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
+});
+
+test("adding an entry for another student keeps the selection", async () => {
+  await renderSegment("absences", { course: { absences: ABSENCES } });
+  await pressControl("checkbox", /Lena Albrecht/);
+
+  await pressButton("Entries of Mia Keller");
+  await pressButton("Add absence");
+  await pressButton("Save");
+  await screen.findByText("Absence recorded");
+
+  expect(screen.getByRole("checkbox", { name: /Lena Albrecht/ })).toBeChecked();
+});
+
+test("a student whom a sync removes from the course is deselected", async () => {
+  const { server } = await renderSegment("absences");
+  await pressControl("checkbox", /Lena Albrecht/);
+  await pressControl("checkbox", /Mia Keller/);
+
+  server.setEnrollment({ courseId: "maths-9b", studentId: "mia", isEnrolled: false });
+  await runSync(server);
+
+  expect(getButton("Record absence")).toBeOnTheScreen();
+});
+
+test("switching the grouping keeps the selection", async () => {
   await renderSegment("absences");
   await pressControl("checkbox", /Lena Albrecht/);
 
