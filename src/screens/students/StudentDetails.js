@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner, SectionTitle, StatTile, StatTileRow } from "../../components";
 import { formatAverage } from "../../domain/grades";
 import { summarizeStudent } from "../../domain/gradeSummary";
+import { isInScope } from "../../domain/scope";
 import { useAbsenceSummaries } from "../../hooks/useAbsenceSummaries";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
@@ -77,7 +78,7 @@ function OutOfScopeDetails({ student }) {
 
 /** Everything about a student in one course, as the content of a scroll view. */
 export function StudentDetails({ gradebook, student, hasTwoColumns = false }) {
-  if (student.isFlagged || gradebook.course.isFlagged) return <OutOfScopeDetails student={student} />;
+  if (!isInScope(gradebook.course, student)) return <OutOfScopeDetails student={student} />;
   return <CurrentDetails gradebook={gradebook} student={student} hasTwoColumns={hasTwoColumns} />;
 }
 

@@ -5,6 +5,7 @@ import { formatFullName } from "../../domain/names";
 import { useExposure } from "../../hooks/useExposure";
 import { useTranslation } from "../../i18n";
 import { spacing } from "../../theme";
+import { LeftCourseBadge } from "./LeftCourseBadge";
 
 export function StudentProfile({ student }) {
   const { t, formatDate } = useTranslation();
@@ -25,7 +26,7 @@ export function StudentProfile({ student }) {
           {facts.filter(Boolean).join(" · ")}
         </Text>
       </View>
-      {student.isFlagged && <Badge tone="error" icon="flag-outline" label={t("students.leftCourse")} />}
+      {student.isFlagged && <LeftCourseBadge />}
       {!exposure.photos && (
         <Badge icon="eye-off-outline" label={`${t("students.photo")}: ${t("students.notShared")}`} />
       )}

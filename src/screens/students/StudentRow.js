@@ -1,15 +1,12 @@
-import { Avatar, Badge, ListRow } from "../../components";
+import { Avatar, ListRow } from "../../components";
 import { formatFullName } from "../../domain/names";
-import { useTranslation } from "../../i18n";
 import { BadgeRow } from "../courses/BadgeRow";
+import { LeftCourseBadge } from "./LeftCourseBadge";
 
 export function StudentRow({ student, ...rowProps }) {
-  const { t } = useTranslation();
   return (
     <ListRow title={formatFullName(student)} leading={<Avatar student={student} />} {...rowProps}>
-      <BadgeRow>
-        {student.isFlagged && <Badge tone="error" icon="flag-outline" label={t("students.leftCourse")} />}
-      </BadgeRow>
+      <BadgeRow>{student.isFlagged && <LeftCourseBadge />}</BadgeRow>
     </ListRow>
   );
 }

@@ -1,63 +1,14 @@
 import { useState } from "react";
-import { Keyboard } from "react-native";
 
-import { EmptyState, ScrollContent, SearchField } from "../../components";
-import { formatFullName, matchesSearch } from "../../domain/names";
+import { EmptyState, ScrollContent } from "../../components";
 import { useTranslation } from "../../i18n";
 import { createThemedStyles, spacing } from "../../theme";
 import { openStudent } from "../courses/navigation";
-import { SegmentList } from "../courses/SegmentList";
-import { SegmentToolbar } from "../courses/SegmentToolbar";
 import { SplitSegment, useIsSplit } from "../courses/SplitSegment";
 import { StudentDetails } from "./StudentDetails";
-import { StudentRow } from "./StudentRow";
+import { StudentList } from "./StudentList";
 
 const LIST_PANE_WIDTH = "38%";
-
-/** With isPane, the details of the student with shownStudentId stand beside the list. */
-function StudentList({ students, isPane = false, shownStudentId, onSelect }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const [query, setQuery] = useState("");
-  const hasSeveralClasses = new Set(students.map((student) => student.classLabel)).size > 1;
-
-  function handleStudentPress(studentId) {
-    Keyboard.dismiss();
-    onSelect(studentId);
-  }
-
-  function renderRow(student) {
-    const isShown = student.id === shownStudentId;
-    return (
-      <StudentRow
-        student={student}
-        subtitle={hasSeveralClasses && student.classLabel && t("common.className", { name: student.classLabel })}
-        titleColor={isShown ? "primary" : "text"}
-        hasChevron={!isPane || isShown}
-        aria-expanded={isPane ? isShown : undefined}
-        onPress={() => handleStudentPress(student.id)}
-        style={isShown && styles.shownRow}
-      />
-    );
-  }
-
-  return (
-    <>
-      <SegmentToolbar>
-        <SearchField label={t("students.search")} value={query} onChangeText={setQuery} />
-      </SegmentToolbar>
-      <SegmentList
-        items={students.filter((student) => matchesSearch(formatFullName(student), query))}
-        renderRow={renderRow}
-        ListEmptyComponent={
-          <EmptyState icon="search-outline" title={t("common.noMatches")} message={t("students.noMatches")} />
-        }
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      />
-    </>
-  );
-}
 
 export function StudentsSegment({ gradebook, width }) {
   const { t } = useTranslation();
@@ -91,7 +42,6 @@ export function StudentsSegment({ gradebook, width }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  shownRow: { backgroundColor: colors.primaryTint },
   details: { backgroundColor: colors.page },
   detailsContent: { paddingTop: spacing.xl },
 }));

@@ -1,6 +1,7 @@
 import { Avatar, Banner, EmptyState, ScrollContent } from "../../components";
 import { summarizeStudent } from "../../domain/gradeSummary";
 import { formatFullName } from "../../domain/names";
+import { isInScope } from "../../domain/scope";
 import { canCreateWarning, isAtRisk } from "../../domain/warnings";
 import { useWarnings } from "../../hooks/useWarnings";
 import { useTranslation } from "../../i18n";
@@ -14,7 +15,7 @@ import { WarningRow } from "./WarningRow";
 function createSections(gradebook, warnings, t) {
   const { course, students } = gradebook;
   const listStudentWarnings = (student) => warnings.filter((warning) => warning.studentId === student.id);
-  const candidates = students.filter((student) => !course.isFlagged && !student.isFlagged);
+  const candidates = students.filter((student) => isInScope(course, student));
   const studentsAtRisk = candidates.filter((student) =>
     isAtRisk(summarizeStudent(gradebook, student.id), course.gradeScale),
   );

@@ -17,7 +17,7 @@ const MIA = {
 };
 const STUDENTS = [MIA, { id: "zoe", firstName: "Zoë", lastName: "Çelik" }];
 
-async function renderMia({ course, exposure } = {}) {
+async function renderStudentDetails({ course, exposure } = {}) {
   await renderSegment("students", { course, school: { students: STUDENTS, exposure } });
   await pressButton(/^Mia Keller/);
 }
@@ -53,7 +53,7 @@ test("the list omits the class that all students have", async () => {
 });
 
 test("Student Detail shows master data and contacts", async () => {
-  await renderMia();
+  await renderStudentDetails();
 
   expect(screen.getByText("Class 9b · Born 14 Mar 2012")).toBeOnTheScreen();
   expect(screen.getByText("Sabine Keller")).toBeOnTheScreen();
@@ -65,7 +65,7 @@ test("Student Detail shows the student's grades, absences and warnings", async (
     absences: [{ studentId: "mia", date: "2027-01-08", hours: 2, note: "Overslept" }],
     warnings: [{ studentId: "mia", date: "2027-01-04", reason: "Test 2 failed" }],
   };
-  await renderMia({ course });
+  await renderStudentDetails({ course });
 
   expect(screen.getByLabelText("Average: 4.67")).toBeOnTheScreen();
   expect(screen.getByLabelText("Grades over time. Test 1: 4; Test 2: 5−")).toBeOnTheScreen();
@@ -75,7 +75,7 @@ test("Student Detail shows the student's grades, absences and warnings", async (
 });
 
 test("a tap on a phone number hands it to the dialler", async () => {
-  await renderMia();
+  await renderStudentDetails();
 
   await pressControl("link", "Call 030 23125 100, Mother, mobile");
 
@@ -83,7 +83,7 @@ test("a tap on a phone number hands it to the dialler", async () => {
 });
 
 test("a device without a dialler says that no call was started", async () => {
-  await renderMia();
+  await renderStudentDetails();
   Linking.openURL.mockRejectedValueOnce(new Error("Unable to open URL"));
 
   await pressControl("link", /^Call/);
@@ -92,7 +92,7 @@ test("a device without a dialler says that no call was started", async () => {
 });
 
 test("a field that the school switched off is named as not shared", async () => {
-  await renderMia({ exposure: { phone: false } });
+  await renderStudentDetails({ exposure: { phone: false } });
 
   expect(screen.getByText("Not shared by school")).toBeOnTheScreen();
   expect(screen.getByText("Phone")).toBeOnTheScreen();
@@ -100,7 +100,7 @@ test("a field that the school switched off is named as not shared", async () => 
 });
 
 test("a student who has no photo is not marked as not shared", async () => {
-  await renderMia();
+  await renderStudentDetails();
 
   expect(screen.getByRole("heading", { name: "Mia Keller" })).toBeOnTheScreen();
   expect(screen.queryByText(/Not shared by school/)).toBeNull();
@@ -109,7 +109,7 @@ test("a student who has no photo is not marked as not shared", async () => {
 test("a tablet shows the tapped student's details beside the list", async () => {
   setWindowSize(TABLET_SIZE);
 
-  await renderMia();
+  await renderStudentDetails();
 
   expect(screen.getByRole("button", { name: /^Mia Keller/ })).toBeExpanded();
   expect(screen.getByText("Sabine Keller")).toBeOnTheScreen();
@@ -127,7 +127,7 @@ test("a tablet shows no student's details before a name is tapped", async () => 
 test("a tablet with text at 200% opens the details as a screen", async () => {
   setWindowSize({ ...TABLET_SIZE, fontScale: 2 });
 
-  await renderMia();
+  await renderStudentDetails();
 
   expect(screen.getByText("Sabine Keller")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Search students")).toBeNull();

@@ -86,6 +86,17 @@ test("a second warning for the same student and course needs a confirmation", as
   expect(await screen.findByText("2 pending")).toBeOnTheScreen();
 });
 
+test("cancelling the confirmation of a second warning keeps the input", async () => {
+  await renderNewWarning({ prepare: saveDraft });
+  fireEvent.changeText(screen.getByLabelText("Reason"), "Test 2 failed");
+
+  await pressButton("Save");
+  await pressButton("Cancel");
+
+  expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Test 2 failed");
+  expect(getButton("Save")).toBeEnabled();
+});
+
 test("an unsynced warning can be edited", async () => {
   await renderDraft();
 
