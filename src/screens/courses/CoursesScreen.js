@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { BackHandler, View } from "react-native";
 
 import { Screen } from "../../components";
 import { useCourses } from "../../hooks/useCourses";
@@ -23,6 +23,7 @@ export function CoursesScreen() {
   const courses = sortClassesFirst(useCourses());
   const { course, segment, selectSegment, showCourse, closeCourse } = useOpenCourse(courses, isWide);
   const [detailSize, handleDetailLayout] = useViewSize();
+  const detailWidth = detailSize?.width ?? width - (isWide ? LIST_PANE_WIDTH : 0);
 
   if (!course) {
     return (
@@ -34,22 +35,23 @@ export function CoursesScreen() {
 
   return (
     <View style={styles.splitView}>
-      {isWide ? (
+      {/* Mounting it on a rotation would give it priority over the handlers of the keypad and the roll call. */}
+      <BackButtonHandler onPress={isWide ? () => BackHandler.exitApp() : closeCourse} />
+      {isWide && (
         <View style={styles.listPane}>
           <Screen style={styles.listScreen}>
             <CourseList courses={courses} selectedCourseId={course.id} onOpen={showCourse} />
           </Screen>
         </View>
-      ) : (
-        <BackButtonHandler onPress={closeCourse} />
       )}
       <Screen background="surface">
         <View onLayout={handleDetailLayout} style={styles.detailPane}>
           <CourseDetail
+            key={course.id}
             courseId={course.id}
             segment={segment}
             onSelectSegment={selectSegment}
-            width={detailSize?.width ?? width - LIST_PANE_WIDTH}
+            width={detailWidth}
             onBack={isWide ? undefined : closeCourse}
           />
         </View>

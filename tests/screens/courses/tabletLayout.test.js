@@ -57,3 +57,29 @@ test("in portrait, Android's back button returns from the course to the list", a
 
   expect(screen.getByRole("heading", { name: "Courses" })).toBeOnTheScreen();
 });
+
+test("after a rotation to portrait, Android's back button clears a roll call before it closes the course", async () => {
+  // A change of Platform.OS after the first render would remount the navigators on the rotation.
+  const pressBackButton = mockAndroidBackButton();
+  await renderTablet(TABLET_SIZE);
+  await pressControl("tab", "Absences");
+  await pressControl("checkbox", /Mia Keller/);
+  await act(async () => setWindowSize(PORTRAIT_SIZE));
+
+  await pressBackButton();
+
+  expect(screen.getByRole("checkbox", { name: /Mia Keller/ })).not.toBeChecked();
+});
+
+test("opening another course hides the Undo of the previous one", async () => {
+  await renderTablet(TABLET_SIZE);
+  await pressControl("tab", "Absences");
+  await pressControl("checkbox", /Mia Keller/);
+  await pressButton("Record absence");
+  await pressButton("Save");
+  await screen.findByText("Absence recorded");
+
+  await pressButton(/^Maths 9b/);
+
+  expect(screen.queryByText("Absence recorded")).toBeNull();
+});
