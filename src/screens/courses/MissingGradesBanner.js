@@ -19,7 +19,7 @@ export function MissingGradesBanner({ courses, onOpen }) {
     return (
       <Banner
         tone="pending"
-        message={t("courses.missingGrades.none")}
+        message={t("courses.missingGrades.unsent")}
         actionLabel={t("courses.missingGrades.send")}
         onAction={openSignIn}
       />

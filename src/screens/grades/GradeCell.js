@@ -53,7 +53,14 @@ export const GradeCell = memo(function GradeCell({
         </Text>
       )}
       {cell?.dirty && <View style={styles.pendingDot} />}
-      {cell?.hasConflict && <Icon name={STATUS_ICONS.conflict} size={12} color="failing" style={styles.conflict} />}
+      {(cell?.hasConflict || cell?.hasRejection) && (
+        <Icon
+          name={STATUS_ICONS[cell.hasConflict ? "conflict" : "rejected"]}
+          size={12}
+          color="failing"
+          style={styles.refusal}
+        />
+      )}
       {/* A column that is not transferable has the mark once, in its header. */}
       {cell?.isTransferable === false && column.isTransferable && (
         <Icon name={STATUS_ICONS.notTransferable} size={12} color="textSecondary" style={styles.notTransferable} />
@@ -84,6 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.pendingDot,
   },
-  conflict: { position: "absolute", top: 5, right: "50%", marginRight: 12 },
+  refusal: { position: "absolute", top: 5, right: "50%", marginRight: 12 },
   notTransferable: { position: "absolute", bottom: 5, left: "50%", marginLeft: 10 },
 }));

@@ -52,7 +52,8 @@ export function PartialGradesSegment({ gradebook, width }) {
             onSelect={entry.selectCell}
           />
           <StatusLegend
-            listRecords={() => [...columns, ...Object.values(partialGrades).flatMap(Object.values)]}
+            listCells={() => Object.values(partialGrades).flatMap(Object.values)}
+            columns={columns}
             entry={entry}
           />
         </>

@@ -64,7 +64,7 @@ export function ReportGradesSegment({ gradebook, width, initialFilter }) {
           entry={entry}
           isReadOnly={isReadOnly}
         />
-        <StatusLegend listRecords={() => Object.values(reportGrades)} entry={entry} />
+        <StatusLegend listCells={() => Object.values(reportGrades)} entry={entry} />
       </>
     );
   }

@@ -4,9 +4,12 @@ import { formatFullName } from "../../domain/names";
 /** The statuses of a cell, each a key of the texts in courses.status. `cell` is undefined for an untouched blank. */
 function listCellStatuses(cell) {
   if (!cell) return [];
-  return [cell.dirty && "pending", cell.hasConflict && "conflict", !cell.isTransferable && "notTransferable"].filter(
-    Boolean,
-  );
+  return [
+    cell.dirty && "pending",
+    cell.hasConflict && "conflict",
+    cell.hasRejection && "rejected",
+    !cell.isTransferable && "notTransferable",
+  ].filter(Boolean);
 }
 
 /** The accessible name of a cell: "Mia Keller, Test 2: 2−, Not synced yet". */

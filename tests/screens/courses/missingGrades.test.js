@@ -40,6 +40,12 @@ test("complete report grades that are still on the device lead to the sign-in", 
   expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
 });
 
+test("complete report grades that are still on the device are named as unsent", async () => {
+  await renderApp({ prepare: completeMaths });
+
+  expect(screen.getByText("All report grades are entered. Changes are still to be sent.")).toBeOnTheScreen();
+});
+
 test("complete report grades that are synced need no action", async () => {
   await renderApp({ prepare: (device) => completeMaths(device).then(() => device.runSync()) });
 
@@ -71,5 +77,6 @@ test("a locked term has no count of missing grades", async () => {
     },
   });
 
+  expect(screen.getByText("Maths 9b")).toBeOnTheScreen();
   expect(screen.queryByText(/missing/)).toBeNull();
 });

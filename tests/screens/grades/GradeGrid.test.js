@@ -52,6 +52,12 @@ test("a value that cannot reach the school system is marked", async () => {
   expect(screen.getByText("Not in the school system")).toBeOnTheScreen();
 });
 
+test("the legend names a column that cannot reach the school system", async () => {
+  await renderGrid({ columns: [{ id: "quiz", title: "Quiz", isTransferable: false }] });
+
+  expect(screen.getByText("Quiz: not in the school system")).toBeOnTheScreen();
+});
+
 test("a conflicting cell shows the server's value with a mark", async () => {
   const { server } = await renderGrid();
   server.writeRecord({ entity: "partialGrade", recordId: "test-1:mia", payload: { value: "4" } });

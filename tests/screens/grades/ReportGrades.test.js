@@ -19,6 +19,14 @@ const COURSE = {
 
 const renderReportGrades = () => renderSegment("reportGrades", { course: COURSE });
 
+async function rejectLenasGrade(device) {
+  await device.actions.setReportGrades("maths-9b", [{ studentId: "lena", value: "2+" }]);
+  device.server.setTermLocked(true);
+  await device.runSync();
+  device.server.setTermLocked(false);
+  await device.runSync();
+}
+
 test("a row shows the average, the absence hours, the suggestion and the final value", async () => {
   await renderReportGrades();
 
@@ -81,20 +89,19 @@ test("Use suggestions is not offered when only borderline averages remain", asyn
 });
 
 test("Use suggestions keeps a grade that the term lock rejected", async () => {
-  async function rejectLenasGrade(device) {
-    await device.actions.setReportGrades("maths-9b", [{ studentId: "lena", value: "2+" }]);
-    device.server.setTermLocked(true);
-    await device.runSync();
-    device.server.setTermLocked(false);
-    await device.runSync();
-  }
   const course = { columns: buildColumns({ lena: "1", emre: "2" }) };
   await renderSegment("reportGrades", { course, prepare: rejectLenasGrade });
 
   await pressButton("Use suggestions");
 
   expect(getButton("Emre Demir, Report grade: 2, Not synced yet")).toBeOnTheScreen();
-  expect(getButton("Lena Albrecht, Report grade: no grade")).toBeOnTheScreen();
+  expect(getButton("Lena Albrecht, Report grade: no grade, Rejected")).toBeOnTheScreen();
+});
+
+test("the legend explains the mark of a rejected grade", async () => {
+  await renderSegment("reportGrades", { prepare: rejectLenasGrade });
+
+  expect(screen.getByText("Rejected")).toBeOnTheScreen();
 });
 
 test("a confirmation replaces the actions after the last missing grade", async () => {

@@ -1,9 +1,7 @@
-import { StyleSheet } from "react-native";
-
 import { Banner } from "../../../components";
 import { formatFullName } from "../../../domain/names";
 import { useTranslation } from "../../../i18n";
-import { spacing } from "../../../theme";
+import { SegmentToolbar } from "../../courses/SegmentToolbar";
 
 export function SaveFailureBanner({ failures, students, onRetry }) {
   const { t, formatError } = useTranslation();
@@ -13,16 +11,13 @@ export function SaveFailureBanner({ failures, students, onRetry }) {
     .map(formatFullName)
     .join(", ");
   return (
-    <Banner
-      tone="error"
-      message={`${t("grades.notSaved", { names })}\n${formatError(failures[0].error)}`}
-      actionLabel={t("grades.retrySave")}
-      onAction={onRetry}
-      style={styles.banner}
-    />
+    <SegmentToolbar>
+      <Banner
+        tone="error"
+        message={`${t("grades.notSaved", { names })}\n${formatError(failures[0].error)}`}
+        actionLabel={t("grades.retrySave")}
+        onAction={onRetry}
+      />
+    </SegmentToolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { margin: spacing.sm },
-});
