@@ -23,6 +23,7 @@ scene("absences", async ({ app, page }) => {
 scene("absence errors and long names", async ({ app, page }) => {
   const saveButton = page.getByRole("button", { name: app.t("common.save") });
   await app.openApp({ route: "/courses/maths-q1?segment=absences" });
+  await page.getByRole("checkbox", { name: "Oluwaseun" }).click();
   await app.captureScreen("long-names");
   await app.openRoute("/courses/maths-q1/absence?studentIds=oluwaseun,maximiliane");
   await page.getByRole("radio", { name: app.t("absences.fields.otherHours") }).click();

@@ -28,6 +28,6 @@ scene("an invalid warning for a long name", async ({ app, page }) => {
   await app.captureScreen("form-long-names");
   await page.getByRole("textbox", { name: app.t("warnings.fields.reason") }).fill("Homework is missing. ".repeat(25));
   await page.getByRole("button", { name: app.t("common.save") }).click();
-  await page.getByRole("alert").scrollIntoViewIfNeeded();
+  await page.getByRole("alert").first().scrollIntoViewIfNeeded();
   await app.captureScreen("form-invalid");
 });

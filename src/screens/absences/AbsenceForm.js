@@ -17,6 +17,7 @@ export function AbsenceForm({ course, students, absence }) {
     <RecordFormScreen
       title={absence ? t("absences.edit") : t("absences.record", { count: students.length })}
       subtitle={isOfOtherCourse ? absence.courseName : formatCourseName(course)}
+      fieldErrors={errors}
       onSave={saveForm}
       onDelete={absence && deleteRecord}
     >

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { ListRow, RowGroup, Text } from "../../components";
 import { isInScope } from "../../domain/scope";
 import { useTranslation } from "../../i18n";
@@ -15,7 +17,7 @@ function ExternalTotalRow({ hours, unexcusedHours }) {
       title={t(isCorrection ? "absences.externalCorrection" : "absences.external")}
       subtitle={t("absences.unexcusedHours", { hours: formatHours(unexcusedHours) })}
       trailing={
-        <Text variant="rowTitle" isTabular>
+        <Text variant="rowTitle" isTabular style={styles.hours}>
           {t("absences.hours", { hours: formatHours(hours) })}
         </Text>
       }
@@ -44,3 +46,8 @@ export function StudentAbsences({ course, student, summary: { entries, externalT
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  // The width of an entry's chevron and its gap, so that all hours are in one column.
+  hours: { marginRight: 30 },
+});

@@ -36,10 +36,13 @@ function CurrentDetails({ gradebook, student, hasTwoColumns }) {
               valueColor={isFailing ? "failing" : "text"}
             />
           )}
-          <StatTile label={t("absences.absent")} value={t("absences.hours", { hours: absenceSummary.hours })} />
           <StatTile
-            label={t("absences.unexcusedShort")}
-            value={t("absences.hours", { hours: absenceSummary.unexcusedHours })}
+            label={t("students.tiles.absent")}
+            value={t("students.tiles.hours", { hours: absenceSummary.hours })}
+          />
+          <StatTile
+            label={t("students.tiles.unexcused")}
+            value={t("students.tiles.hours", { hours: absenceSummary.unexcusedHours })}
           />
         </StatTileRow>
         {hasSubject && (
@@ -69,7 +72,7 @@ function OutOfScopeDetails({ student }) {
       <Banner
         tone="neutral"
         message={t("students.outOfScope")}
-        actionLabel={t("students.showChanges")}
+        actionLabel={t("courses.review")}
         onAction={openSyncTab}
       />
     </View>

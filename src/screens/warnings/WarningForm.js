@@ -21,29 +21,33 @@ export function WarningForm({ openedGradebook, student, warning }) {
   const { t } = translation;
   const form = useWarningForm({ openedGradebook, student, warning });
   const { values, errors, updateValues, gradebook } = form;
+  const { gradeScale } = gradebook.course;
 
   return (
     <RecordFormScreen
       title={t(warning ? "warnings.edit" : "warnings.create")}
+      subtitle={warning && gradebook.course.name}
+      fieldErrors={errors}
       onSave={form.saveForm}
       onDelete={warning && form.deleteRecord}
     >
       <RowGroup>
         <StudentRow
           student={student}
-          subtitle={describeResults(summarizeStudent(gradebook, student.id), gradebook.course.gradeScale, translation)}
+          subtitle={describeResults(summarizeStudent(gradebook, student.id), gradeScale, translation)}
         />
       </RowGroup>
+      {!warning && (
+        <SelectField
+          label={t("warnings.fields.subject")}
+          options={form.targets.map(({ course }) => ({ value: course.id, label: course.name }))}
+          value={values.courseId}
+          onChange={form.selectCourse}
+        />
+      )}
       <SelectField
-        label={t("warnings.fields.subject")}
-        options={form.targets.map(({ course }) => ({ value: course.id, label: course.name }))}
-        value={values.courseId}
-        onChange={form.selectCourse}
-        disabled={warning !== undefined}
-      />
-      <SelectField
-        label={t("warnings.fields.grade")}
-        options={listGradeOptions(gradebook.course.gradeScale)}
+        label={t(`warnings.fields.grade.${gradeScale}`)}
+        options={listGradeOptions(gradeScale)}
         value={values.grade}
         onChange={(grade) => updateValues({ grade })}
         error={errors.grade && t("warnings.errors.grade")}
