@@ -1,6 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 import { PHONE_SIZE, setWindowSize } from "./setWindowSize";
 
@@ -32,6 +32,12 @@ jest.mock("react-native/Libraries/Lists/FlatList", () => {
 // The dropdown opens its list only after it has measured its field.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 400, 48);
 
+// Babel inlines this variable, but expo-router is loaded without a transform.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => setWindowSize(PHONE_SIZE));
+
+// React's development build captures a stack trace for each element. Jest raises Node's default of 10 frames to 100.
+Error.stackTraceLimit = 10;
