@@ -19,9 +19,10 @@ export async function enterPin(pin = TEST_PIN) {
   }
 }
 
+/** Submits the whole PIN in one event, because each key press renders the lock screen again. */
 export async function unlockApp() {
-  await screen.findByText(UNLOCK_TITLE);
-  await enterPin();
+  const title = await screen.findByText(UNLOCK_TITLE);
+  await act(async () => fireEvent(title, "submit", TEST_PIN));
   await waitFor(() => expect(screen.queryByText(UNLOCK_TITLE)).toBeNull());
 }
 
