@@ -2,12 +2,17 @@ import pytest
 from fastapi.testclient import TestClient
 
 from pultino.app import create_app
+from pultino.garbage_collection import tune_garbage_collector
 from pultino.integrations import Integrations
 from tests.support.database import create_temporary_database, open_session_factory, reset_database
 from tests.support.job_queue import RecordingJobQueue
 from tests.support.settings import create_settings
 
 pytest_plugins = ["tests.support.classroom"]
+
+
+def pytest_collection_finish():
+    tune_garbage_collector()
 
 
 @pytest.fixture(scope="session")

@@ -1,10 +1,12 @@
 import pytest
 from fastapi.testclient import TestClient
-from passlib.hash import argon2
 
+from pultino.admin import accounts
 from pultino.admin.models import Administrator
 from tests.support.admin_client import ADMIN_PASSWORD, ADMIN_USERNAME, AdminClient
 from tests.support.builders import save_row
+
+LOW_COST_PASSWORD_CONTEXT = accounts.password_context.copy(argon2__memory_cost=8, argon2__rounds=1)
 
 
 @pytest.fixture
@@ -12,10 +14,11 @@ def settings(settings):
     return settings.model_copy(update={"smtp_host": "localhost", "mail_sender": "pultino@school.example"})
 
 
-@pytest.fixture(scope="session")
-def password_hash():
-    """A hash carries its cost parameters, so the lowest ones make each test's sign-in cheap."""
-    return argon2.using(rounds=1, memory_cost=8, parallelism=1).hash(ADMIN_PASSWORD)
+@pytest.fixture
+def password_hash(monkeypatch):
+    """Use Argon2's lowest cost parameters in the test. With others, a sign-in would replace the hash."""
+    monkeypatch.setattr(accounts, "password_context", LOW_COST_PASSWORD_CONTEXT)
+    return accounts.hash_password(ADMIN_PASSWORD)
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from pathlib import Path
 import httpx2
 
 from pultino.app import create_app
+from pultino.garbage_collection import tune_garbage_collector
 from pultino.settings import Settings
 from tests.support.job_queue import RecordingJobQueue
 from tests.support.processes import (
@@ -25,7 +26,9 @@ PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
 
 
 def create_test_app():
-    return create_app(Settings(), create_fake_integrations(RecordingJobQueue()))
+    app = create_app(Settings(), create_fake_integrations(RecordingJobQueue()))
+    tune_garbage_collector()
+    return app
 
 
 @contextmanager
