@@ -1,4 +1,4 @@
-// Exports the dev entry for the browser and serves it on a free loopback port.
+// Exports the dev entry for the browser and serves it on a free loopback port. All arguments go to `expo export`.
 // PREVIEW_EXPORT_DIRECTORY names an existing export to serve instead.
 const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
@@ -15,7 +15,7 @@ const CONTENT_TYPES = {
 
 function exportPreview() {
   const devDirectory = path.join(ROOT_DIRECTORY, "dev");
-  execFileSync(process.execPath, [EXPO_CLI_PATH, "export", "--platform", "web"], {
+  execFileSync(process.execPath, [EXPO_CLI_PATH, "export", "--platform", "web", ...process.argv.slice(2)], {
     cwd: devDirectory,
     env: loadEnvironment(),
   });

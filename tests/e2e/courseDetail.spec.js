@@ -16,7 +16,7 @@ test("acceptance check 7, locked term: report grades are read-only with a banner
 
 test("acceptance check 8, photos disabled: initials and a note replace the photo", async ({ server, openDevice }) => {
   const { courseId, student, studentName } = await describeCourse(server, "Maths 9b");
-  const device = await openDevice({ route: `/courses/${courseId}/students/${student.id}` });
+  const device = await openDevice({ route: `/courses/${courseId}/students/${student.id}`, exposesPhotos: true });
   const profile = device.page.getByTestId("student-profile");
   await expect(profile.getByTestId("student-photo")).toBeVisible();
   await server.setExposure({ photos: false });

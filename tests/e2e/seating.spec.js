@@ -85,6 +85,7 @@ test("a drag to the corner scrolls a room of 12 by 12 seats to its last seat", a
     route: `/plans/${plan.id}`,
     prepare: ({ actions }, payload) => actions.savePlan(payload),
     argument: plan,
+    exposesPhotos: true,
   });
   const viewport = device.page.getByTestId("room-viewport");
   await dragElement(getSeat(device, 1, 1), viewport);

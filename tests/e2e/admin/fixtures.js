@@ -1,9 +1,17 @@
 import { expect, test as serverTest } from "../support/fixtures";
-import { signInAsAdministrator } from "./adminSession";
 
 export { expect };
 
 const DESKTOP_VIEWPORT = { width: 1366, height: 820 };
+
+/** Sets the session cookie without loading a page. */
+async function createSession(page, { proxyUrl, admin: { username, password } }) {
+  const response = await page.request.post(`${proxyUrl}/admin/login`, {
+    form: { username, password },
+    maxRedirects: 0,
+  });
+  expect(response.status(), "status of the sign-in").toBe(303);
+}
 
 /** Keeps the viewport of the Playwright project. */
 export const adminTest = serverTest.extend({
@@ -16,7 +24,7 @@ export const adminTest = serverTest.extend({
         pageErrors.push(message.text());
       }
     });
-    await signInAsAdministrator(page, server);
+    await createSession(page, server);
     await provideFixture({
       pageErrors,
       confirmation: page.getByRole("status"),

@@ -3,12 +3,16 @@ import { simulateSchoolDay } from "./deviceActivity";
 import { expect, test } from "./fixtures";
 
 test("a set-up step on the overview leads to the courses that need it", async ({ admin, page }) => {
+  await admin.openPage("/");
+
   await admin.followLink("Start Set up columns");
 
   await expect(page.getByRole("link", { name: "Set up 3 courses" })).toBeVisible();
 });
 
 test("the chosen language applies to the next page too", async ({ admin, page }) => {
+  await admin.openPage("/");
+
   await admin.followLink("Deutsch");
   await admin.followLink("Noteneingabe");
 
@@ -16,6 +20,7 @@ test("the chosen language applies to the next page too", async ({ admin, page })
 });
 
 test("after signing out, a page leads to the login", async ({ admin, page }) => {
+  await admin.openPage("/");
   await admin.pressButton("Sign out");
   await page.waitForURL(/login/);
 
@@ -36,6 +41,7 @@ test.describe("on a tablet in German", () => {
   test.use({ viewport: { width: 768, height: 1024 }, hasTouch: true, locale: "de" });
 
   test("the menu is a drawer", async ({ admin, page }) => {
+    await admin.openPage("/");
     await expect(page.getByRole("navigation")).toBeHidden();
 
     await admin.pressButton("Menü");

@@ -105,6 +105,7 @@ test("a successor is added and removes the first administrator", async ({ admin,
 });
 
 test("a password change keeps this browser signed in", async ({ admin, server }) => {
+  await admin.openPage("/");
   await admin.followLink("Karin Sommer");
 
   await admin.fillField("Current password", server.admin.password);

@@ -22,10 +22,14 @@ export const test = baseTest.extend({
     await provideFixture(workerServer);
   },
 
-  /** Each call returns another device in its own browser context. It takes the options of openApp. */
+  /**
+   * Each call returns another device in its own browser context, and takes the options of openApp. The school exposes
+   * its photos only with exposesPhotos, because their download takes longer than the rest of a sync.
+   */
   async openDevice({ browser, server }, provideFixture) {
     const devices = [];
-    await provideFixture(async (options = {}) => {
+    await provideFixture(async ({ exposesPhotos = false, ...options } = {}) => {
+      await server.setExposure({ photos: exposesPhotos });
       const device = await createDevice(await browser.newPage(), server, options.teacherId);
       devices.push(device);
       await device.openApp(options);
