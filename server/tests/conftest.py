@@ -6,6 +6,7 @@ from pultino.garbage_collection import tune_garbage_collector
 from pultino.integrations import Integrations
 from tests.support.database import create_temporary_database, open_session_factory, reset_database
 from tests.support.job_queue import RecordingJobQueue
+from tests.support.processes import find_free_port, run_redis
 from tests.support.settings import create_settings
 
 pytest_plugins = ["tests.support.classroom"]
@@ -50,6 +51,17 @@ def session(session_factory):
 @pytest.fixture
 def settings(database_url, session_factory, tmp_path):
     return create_settings(database_url, tmp_path / "photos")
+
+
+@pytest.fixture
+def redis_port():
+    return find_free_port()
+
+
+@pytest.fixture
+def redis_process(redis_port):
+    with run_redis(redis_port) as process:
+        yield process
 
 
 @pytest.fixture

@@ -54,7 +54,7 @@ describe("real server over TLS", () => {
 
   beforeAll(async () => {
     context.server = await startRealServer();
-    context.colleagueId = context.server.teachers.find(({ username }) => username === "ayd").id;
+    context.colleagueId = context.server.getTeacherId("ayd");
   }, SERVER_START_TIMEOUT_MS);
   beforeEach(() => context.server.reset());
   afterAll(() => context.server?.stop());

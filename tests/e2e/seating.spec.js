@@ -32,9 +32,7 @@ test("acceptance check 10, seating plan sharing: the colleague edits an independ
   test.slow();
   const { students } = await describeCourse(server, "Maths 9b");
   const names = students.slice(0, 3).map(formatFullName);
-  const [ownerId, colleagueId] = ["web", "rot"].map(
-    (name) => server.teachers.find(({ username }) => username === name).id,
-  );
+  const [ownerId, colleagueId] = ["web", "rot"].map(server.getTeacherId);
   const owner = await openDevice({ route: "/seating" });
   const colleague = await openDevice({ teacherId: colleagueId });
   await owner.pressButton("New plan");

@@ -5,7 +5,7 @@ test("acceptance check 12, statistics chart: 1, 1, 2 and a blank give 2:1 and on
   server,
   openDevice,
 }) => {
-  const teacherId = server.teachers.find(({ username }) => username === "kra").id;
+  const teacherId = server.getTeacherId("kra");
   const { download, uploadChange } = await signInApiDevice(server, teacherId);
   const { course, columns, students } = selectCourse(download, "Latin 10b");
   const columnId = columns.find(({ title }) => title === "Test 2").id;

@@ -3,7 +3,7 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
-from tests.support.processes import find_free_port, run_redis
+from tests.support.processes import find_free_port
 
 
 class RecordingSmtpHandler:
@@ -22,11 +22,6 @@ class RecordingSmtpHandler:
 
 
 @pytest.fixture
-def redis_port():
-    return find_free_port()
-
-
-@pytest.fixture
 def settings(settings, redis_port):
     """Settings with a Redis and an SMTP address on which nothing listens until a fixture starts the server."""
     mail_settings = {"smtp_host": "127.0.0.1", "smtp_port": find_free_port(), "smtp_security": "none"}
@@ -34,12 +29,6 @@ def settings(settings, redis_port):
     return settings.model_copy(
         update=mail_settings | sender_settings | {"redis_url": f"redis://127.0.0.1:{redis_port}"}
     )
-
-
-@pytest.fixture
-def redis_process(redis_port):
-    with run_redis(redis_port) as process:
-        yield process
 
 
 @pytest.fixture

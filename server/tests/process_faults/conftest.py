@@ -23,7 +23,6 @@ from tests.support.processes import (
     create_environment,
     find_free_port,
     run_process,
-    run_redis,
 )
 from tests.support.server_process import PROXY_HEADERS
 from tests.support.svws_school import SchoolOffice
@@ -47,17 +46,6 @@ def database_url(cluster):
 def shared_session_factory(database_url):
     with open_session_factory(database_url) as factory:
         yield factory
-
-
-@pytest.fixture
-def redis_port():
-    return find_free_port()
-
-
-@pytest.fixture
-def redis_process(redis_port):
-    with run_redis(redis_port) as process:
-        yield process
 
 
 @pytest.fixture

@@ -53,7 +53,8 @@ export function createTestDatabase() {
       }
       storedKeyHex = keyHex;
       const connection = new Database(filePath);
-      connection.exec("PRAGMA synchronous = OFF");
+      // Otherwise, each transaction creates and deletes a lock and a journal, which takes longer than its statements.
+      connection.exec("PRAGMA synchronous = OFF; PRAGMA locking_mode = EXCLUSIVE");
       connections.add(connection);
       return {
         execAsync: wrapMethod(connection, "exec"),

@@ -31,6 +31,7 @@ export function createRealServerControls({ proxyUrl, caCertificatePath, teachers
     postJson,
     reset: () => postJson("/reset"),
 
+    getTeacherId: (username) => teachers.find((teacher) => teacher.username === username).id,
     getCredentials(teacherId = teachers[0].id) {
       const { username, password } = teachers.find(({ id }) => id === teacherId);
       return { username, password };
