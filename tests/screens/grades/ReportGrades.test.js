@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
+import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import {
   buildColumns,
   enterGrades,
@@ -33,6 +34,14 @@ test("a row shows the average, the absence hours, the suggestion and the final v
   expect(screen.getByText("Avg. 3.00 · 4 h absent")).toBeOnTheScreen();
   expect(screen.getByLabelText("Mia Keller, Average 3.00, suggestion 3")).toHaveTextContent("3");
   expect(getButton("Mia Keller, Report grade: 3+")).toBeOnTheScreen();
+});
+
+test("a wide table has columns for the absence hours and the average", async () => {
+  setWindowSize({ width: TABLET_SIZE.height, height: TABLET_SIZE.width });
+  await renderReportGrades();
+
+  expect(screen.getByText("Hours absent")).toBeOnTheScreen();
+  expect(getButton("Mia Keller, Avg. 3.00 · 4 h absent")).toHaveTextContent(/Mia Keller43\.00$/);
 });
 
 test("a course that is no longer assigned states no absence hours", async () => {

@@ -25,21 +25,41 @@ export const ReportGradeRow = memo(function ReportGradeRow({
   const styles = useStyles();
   const { student, gradeScale, isSelected } = cellProps;
   const summary = summarizeGrades(partialColumns, partialCells, gradeScale);
+  const average = summary.average === null ? null : formatAverage(summary.average, locale);
   const facts = [
-    summary.average !== null && t("grades.report.average", { average: formatAverage(summary.average, locale) }),
+    average !== null && t("grades.report.average", { average }),
     absenceHours !== null && t("grades.report.absenceHours", { hours: absenceHours }),
   ];
+  const subtitle = student.isFlagged ? t("students.leftCourse") : facts.filter(Boolean).join(" · ");
+
+  const renderFact = (value) => (
+    <TableText color="textSecondary" align="center" isTabular style={{ width: metrics.suggestionWidth }}>
+      {value ?? "–"}
+    </TableText>
+  );
 
   return (
     <View style={[styles.row, isSelected && styles.selectedRow, { height: metrics.rowHeight }]}>
-      <Touchable onPress={() => openStudent(courseId, student.id)} style={styles.student}>
+      <Touchable
+        aria-label={[formatFullName(student), subtitle].filter(Boolean).join(", ")}
+        onPress={() => openStudent(courseId, student.id)}
+        style={styles.student}
+      >
         {metrics.hasAvatars && <Avatar student={student} />}
         <View style={styles.texts}>
           <TableText variant="rowTitle">{formatFullName(student)}</TableText>
-          <TableText variant="metadata" color={student.isFlagged ? "failing" : "textSecondary"} numberOfLines={2}>
-            {student.isFlagged ? t("students.leftCourse") : facts.filter(Boolean).join(" · ")}
-          </TableText>
+          {(student.isFlagged || !metrics.hasFactColumns) && (
+            <TableText variant="metadata" color={student.isFlagged ? "failing" : "textSecondary"} numberOfLines={2}>
+              {subtitle}
+            </TableText>
+          )}
         </View>
+        {metrics.hasFactColumns && (
+          <View style={styles.facts}>
+            {renderFact(absenceHours)}
+            {renderFact(average)}
+          </View>
+        )}
       </Touchable>
       <SummaryCell student={student} summary={summary} style={{ width: metrics.suggestionWidth }}>
         <TableText color={summary.isFailing ? "failing" : "textSecondary"} isTabular>
@@ -63,4 +83,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedRow: { backgroundColor: colors.primaryTint },
   student: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1 },
+  facts: { flexDirection: "row" },
 }));

@@ -10,10 +10,15 @@ import { getTableScale, TableText } from "../TableText";
 import { useScrollIntoView } from "../useScrollIntoView";
 import { ReportGradeRow } from "./ReportGradeRow";
 
+const MIN_WIDTH_FOR_FACT_COLUMNS = 660;
+
+/** With hasFactColumns, the absence hours and the average have columns as wide as the suggestion's. */
 function calculateTableMetrics(width, scale) {
+  const hasFactColumns = width >= MIN_WIDTH_FOR_FACT_COLUMNS * scale;
   return {
+    hasFactColumns,
     rowHeight: Math.round(58 * scale),
-    suggestionWidth: 76 * scale,
+    suggestionWidth: (hasFactColumns ? 108 : 76) * scale,
     gradeWidth: 60 * scale,
     hasAvatars: width >= 375 * scale,
   };
@@ -22,17 +27,21 @@ function calculateTableMetrics(width, scale) {
 function TableHeader({ metrics }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const renderTitle = (textKey, width) => (
+    <TableText variant="label" color="textSubtle" align="center" style={{ width }}>
+      {t(textKey)}
+    </TableText>
+  );
+
   return (
     <View style={styles.header}>
       <TableText variant="label" color="textSubtle" style={styles.studentTitle}>
         {t("grades.student")}
       </TableText>
-      <TableText variant="label" color="textSubtle" align="center" style={{ width: metrics.suggestionWidth }}>
-        {t("grades.suggestion")}
-      </TableText>
-      <TableText variant="label" color="textSubtle" align="center" style={{ width: metrics.gradeWidth }}>
-        {t("grades.report.grade")}
-      </TableText>
+      {metrics.hasFactColumns && renderTitle("grades.report.absenceTitle", metrics.suggestionWidth)}
+      {metrics.hasFactColumns && renderTitle("grades.average", metrics.suggestionWidth)}
+      {renderTitle("grades.suggestion", metrics.suggestionWidth)}
+      {renderTitle("grades.report.grade", metrics.gradeWidth)}
     </View>
   );
 }
