@@ -71,14 +71,11 @@ body {
 
 h1,
 h2,
-h3,
 p,
 ul,
 ol,
 dl,
-dd,
-fieldset,
-legend {
+dd {
   margin: 0;
   padding: 0;
 }
@@ -93,11 +90,6 @@ h1 {
 h2 {
   font-size: 1.0625rem;
   letter-spacing: -0.01em;
-}
-
-h3 {
-  font-size: 0.9375rem;
-  font-weight: 600;
 }
 
 ul,

@@ -63,11 +63,6 @@
   background: var(--error-tint);
 }
 
-.button:disabled {
-  opacity: 0.5;
-  pointer-events: none;
-}
-
 .file-button {
   position: relative;
   justify-self: start;
@@ -76,11 +71,6 @@
 .file-button:has(:focus-visible) {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
-}
-
-fieldset {
-  min-width: 0;
-  border: 0;
 }
 
 .field-grid {
@@ -134,8 +124,7 @@ fieldset {
   outline-color: var(--error-solid);
 }
 
-.input[readonly],
-.input:disabled {
+.input[readonly] {
   border-color: var(--border);
   background: var(--inset);
 }
