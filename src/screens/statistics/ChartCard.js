@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    columnGap: spacing.xs,
   },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
 });

@@ -7,6 +7,7 @@ import { listColumnMeans, listTermMeans } from "../../domain/statistics";
 import { useLayout } from "../../hooks/useLayout";
 import { useTerms } from "../../hooks/useTerms";
 import { useTranslation } from "../../i18n";
+import { spacing } from "../../theme";
 import { ChartCard } from "./ChartCard";
 
 const AXES = ["columns", "terms"];
@@ -28,7 +29,11 @@ export function TrendCard({ gradebook, gradebooks }) {
           label: formatTerm(term),
           hundredths,
         }));
-  const controlStyle = { width: AXIS_CONTROL_WIDTH * Math.max(fontScale, 1), maxWidth: "100%" };
+  const controlStyle = {
+    width: AXIS_CONTROL_WIDTH * Math.max(fontScale, 1),
+    maxWidth: "100%",
+    marginRight: -spacing.sm,
+  };
   const hasSingleTerm = axis === "terms" && points.length === 1 && points[0].hundredths !== null;
 
   return (
