@@ -12,12 +12,17 @@ import { SeatFace } from "./SeatFace";
 
 const COMPACT_HEIGHTS = { row: 72, max: 440 };
 const TALL_HEIGHTS = { row: 96, max: 760 };
+const WIDE_HEIGHTS = { row: 128, max: 700 };
+
+function getHeights({ isTablet, isLandscape, isWide }) {
+  if (isWide) return WIDE_HEIGHTS;
+  return isTablet && !isLandscape ? TALL_HEIGHTS : COMPACT_HEIGHTS;
+}
 
 /** The whole room, read-only. The seat of anyone who is not in `students` is drawn free. */
 export function RoomPreview({ room, students }) {
   const { t } = useTranslation();
-  const { isTablet, isLandscape } = useLayout();
-  const heights = isTablet && !isLandscape ? TALL_HEIGHTS : COMPACT_HEIGHTS;
+  const heights = getHeights(useLayout());
   const [viewport, handleLayout] = useViewSize();
   const occupants = room.seats.map((seat) => students.find((student) => student.id === seat.studentId));
   const names = occupants.filter(Boolean).map(formatFullName).join(", ");

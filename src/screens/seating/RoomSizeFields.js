@@ -12,24 +12,27 @@ function addToSize({ rows, cols }, field, delta) {
 }
 
 /** onResize receives a function from the latest size to the next, because the rendered `size` can be outdated. */
-export function RoomSizeFields({ size, onResize }) {
+export function RoomSizeFields({ size, onResize, isSingleRow = false }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.fields}>
+    <View style={isSingleRow ? styles.row : styles.column}>
       {["rows", "cols"].map((field) => (
-        <Stepper
-          key={field}
-          label={t(`seating.seats.${field}`)}
-          value={size[field]}
-          min={MIN_ROOM_SIZE}
-          max={MAX_ROOM_SIZE}
-          onChange={(value) => onResize((latestSize) => addToSize(latestSize, field, value - size[field]))}
-        />
+        <View key={field} style={isSingleRow && styles.rowField}>
+          <Stepper
+            label={t(`seating.seats.${field}`)}
+            value={size[field]}
+            min={MIN_ROOM_SIZE}
+            max={MAX_ROOM_SIZE}
+            onChange={(value) => onResize((latestSize) => addToSize(latestSize, field, value - size[field]))}
+          />
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.sm },
+  column: { gap: spacing.sm },
+  row: { flexDirection: "row", gap: 2 * spacing.xl },
+  rowField: { width: 224 },
 });

@@ -38,22 +38,13 @@ function NoPlans({ hasCourses, onCreate }) {
 
 function IncomingShares({ shares, hasPlans }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   return (
     <View style={styles.shares}>
-      <View style={styles.sectionTitle}>
-        <SectionTitle>{t("seating.incoming.title")}</SectionTitle>
-      </View>
+      <SectionTitle>{t("seating.incoming.title")}</SectionTitle>
       {shares.map((share) => (
-        <View key={share.id} style={[styles.shareCell, isWide && styles.wideShareCell]}>
-          <IncomingShareCard share={share} />
-        </View>
+        <IncomingShareCard key={share.id} share={share} />
       ))}
-      {hasPlans && (
-        <View style={styles.sectionTitle}>
-          <SectionTitle>{t("seating.ownPlans")}</SectionTitle>
-        </View>
-      )}
+      {hasPlans && <SectionTitle>{t("seating.ownPlans")}</SectionTitle>}
     </View>
   );
 }
@@ -110,8 +101,5 @@ export function SeatingScreen() {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.lg },
   planCell: { flexGrow: 1, padding: CELL_PADDING },
-  shares: { flexDirection: "row", flexWrap: "wrap" },
-  sectionTitle: { width: "100%", padding: CELL_PADDING },
-  shareCell: { width: "100%", padding: CELL_PADDING },
-  wideShareCell: { width: "50%" },
+  shares: { gap: spacing.md, padding: CELL_PADDING },
 });

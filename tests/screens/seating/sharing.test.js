@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { renderApp } from "../../support/renderApp";
 import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
+import { setWindowSize, TABLET_SIZE } from "../../support/setWindowSize";
 import { buildCourseWithPlan, listSeatLabels, renderEditor, shareWithDavid } from "./seatingSteps";
 
 test("an offer made offline reaches the server at the next sync", async () => {
@@ -88,6 +89,16 @@ describe("an incoming share", () => {
     await openPreview();
 
     expect(screen.getByLabelText("Preview of the room. From the front: Lena Albrecht, Emre Demir")).toBeOnTheScreen();
+  });
+
+  test("is previewed and accepted in a wide window", async () => {
+    setWindowSize(TABLET_SIZE);
+    await openPreview();
+    expect(screen.getByLabelText(/^Preview of the room/)).toBeOnTheScreen();
+
+    await pressButton("Accept plan");
+
+    expect(await screen.findByRole("button", { name: /^Room 12, Physics 9b/ })).toBeOnTheScreen();
   });
 
   test("leaves students outside the chosen course unseated", async () => {

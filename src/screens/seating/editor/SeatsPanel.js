@@ -1,17 +1,18 @@
 import { ScrollView, StyleSheet } from "react-native";
 
+import { useHasTwoColumns } from "../../../components";
 import { countActiveSeats, resizeRoom } from "../../../domain/seating";
+import { useLayout } from "../../../hooks/useLayout";
 import { useTranslation } from "../../../i18n";
 import { spacing } from "../../../theme";
 import { formatCapacity } from "../planTexts";
 import { RoomSizeFields } from "../RoomSizeFields";
 import { PanelHeader } from "./PanelHeader";
 
-// On a tablet in portrait, the full width would separate each label from its stepper.
-const MAX_FIELDS_WIDTH = 440;
-
 export function SeatsPanel({ room, students, onChangeRoom }) {
   const { t } = useTranslation();
+  const { isLandscape } = useLayout();
+  const isSingleRow = useHasTwoColumns() && !isLandscape;
 
   function handleResize(transformSize) {
     onChangeRoom((latestRoom) => {
@@ -24,12 +25,12 @@ export function SeatsPanel({ room, students, onChangeRoom }) {
     <>
       <PanelHeader title={formatCapacity(countActiveSeats(room), students.length, t)} hint={t("seating.seats.hint")} />
       <ScrollView contentContainerStyle={styles.fields}>
-        <RoomSizeFields size={room} onResize={handleResize} />
+        <RoomSizeFields size={room} onResize={handleResize} isSingleRow={isSingleRow} />
       </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { maxWidth: MAX_FIELDS_WIDTH, paddingHorizontal: spacing.lg },
+  fields: { paddingHorizontal: spacing.lg },
 });

@@ -14,7 +14,7 @@ import { DraggableStudent } from "./DraggableStudent";
 import { appendRecordedHours, RecordedHours } from "./RecordedHours";
 
 const MIN_HEIGHT_FOR_TWO_ROWS = 760;
-const MAX_TABLET_ROW_COUNT = 4;
+const MAX_TABLET_ROW_COUNT = 5;
 const CHIPS_PER_ROW = { phone: 3, tablet: 4 };
 
 const StudentChip = memo(function StudentChip({
@@ -52,7 +52,7 @@ const StudentChip = memo(function StudentChip({
           weight="semibold"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_SEAT_FONT_SCALE}
-          style={[styles.name, !showsFullName && styles.shortName]}
+          style={[styles.name, (scrollsHorizontally || !showsFullName) && styles.limitedName]}
         >
           {showsFullName ? formatFullName(student) : student.seatName}
         </Text>
@@ -144,7 +144,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   name: { flexShrink: 1 },
-  shortName: { maxWidth: 180 },
+  limitedName: { maxWidth: 180 },
   selected: {
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,

@@ -1,10 +1,10 @@
-import { Banner, Field, FormScreen, navigateBack, SelectField, StackHeader } from "../../../components";
+import { Banner, Field, navigateBack, SelectField, StackHeader } from "../../../components";
 import { useIncomingShares } from "../../../hooks/useIncomingShares";
 import { useTranslation } from "../../../i18n";
 import { MissingPlanScreen } from "../MissingPlanScreen";
 import { formatSeatedCount } from "../planTexts";
-import { RoomPreview } from "../RoomPreview";
 import { listSeatableStudents } from "../seatNames";
+import { PreviewFormScreen } from "./PreviewFormScreen";
 import { ShareAnswerButtons } from "./ShareAnswerButtons";
 import { useShareAcceptance } from "./useShareAcceptance";
 import { useShareDecline } from "./useShareDecline";
@@ -15,7 +15,9 @@ function SharePreview({ share }) {
   const declinePlan = useShareDecline(share, navigateBack);
   const students = listSeatableStudents(target?.students ?? []);
   return (
-    <FormScreen
+    <PreviewFormScreen
+      room={share}
+      students={students}
       header={
         <StackHeader
           title={share.name}
@@ -43,8 +45,7 @@ function SharePreview({ share }) {
       ) : (
         <Banner tone="primary" message={t("seating.incoming.noCourses")} />
       )}
-      <RoomPreview room={share} students={students} />
-    </FormScreen>
+    </PreviewFormScreen>
   );
 }
 

@@ -1,15 +1,6 @@
 import { useState } from "react";
 
-import {
-  Banner,
-  Button,
-  Field,
-  FormScreen,
-  navigateBack,
-  SelectField,
-  StackHeader,
-  useSnackbar,
-} from "../../../components";
+import { Banner, Button, Field, navigateBack, SelectField, StackHeader, useSnackbar } from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useColleagues } from "../../../hooks/useColleagues";
 import { useCourseStudents } from "../../../hooks/useCourseStudents";
@@ -18,8 +9,8 @@ import { usePlan } from "../../../hooks/usePlan";
 import { usePlanOffers } from "../../../hooks/usePlanOffers";
 import { useTranslation } from "../../../i18n";
 import { MissingPlanScreen } from "../MissingPlanScreen";
-import { RoomPreview } from "../RoomPreview";
 import { listSeatableStudents } from "../seatNames";
+import { PreviewFormScreen } from "./PreviewFormScreen";
 
 function OfferBanner({ offer }) {
   const { t, formatError } = useTranslation();
@@ -55,7 +46,9 @@ function ShareForm({ plan }) {
   }
 
   return (
-    <FormScreen
+    <PreviewFormScreen
+      room={plan}
+      students={students}
       header={<StackHeader title={t("seating.share.title")} subtitle={plan.name} />}
       footer={
         <Button icon="share-outline" label={t("seating.share.submit")} disabled={!colleague} onPress={offerPlan} />
@@ -78,8 +71,7 @@ function ShareForm({ plan }) {
       {offers.map((offer) => (
         <OfferBanner key={offer.id} offer={offer} />
       ))}
-      <RoomPreview room={plan} students={students} />
-    </FormScreen>
+    </PreviewFormScreen>
   );
 }
 
