@@ -1,6 +1,7 @@
 import { isCalendarDate } from "./dates";
 import { getGradeHundredths, isFailingAverage, isFailingGrade, suggestReportGrade } from "./grades";
 import { MAX_WARNING_REASON_LENGTH } from "./limits";
+import { isInScope } from "./scope";
 import { countCodePoints } from "./text";
 
 /** Returns an error code for each invalid field of a warning's payload. `grade` is a canonical value. */
@@ -25,7 +26,7 @@ export function suggestWarningGrade({ average, reportGrade }, gradeScale) {
 }
 
 export function canCreateWarning(course, student) {
-  return course.subject !== null && course.gradeEntryOpen && !course.isFlagged && !student.isFlagged;
+  return course.subject !== null && course.gradeEntryOpen && isInScope(course, student);
 }
 
 /** The gradebooks of the term `termId` in which the student can get a warning. */

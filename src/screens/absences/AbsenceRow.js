@@ -6,7 +6,7 @@ import { openAbsence } from "../courses/navigation";
 import { StatusBadge } from "../courses/StatusBadge";
 
 /** One entry, as listed in `course`. A class teacher's course also lists the entries of other courses. */
-export function AbsenceRow({ absence, course, student, ...rowProps }) {
+export function AbsenceRow({ absence, course, student, showsNote = true, ...rowProps }) {
   const { t } = useTranslation();
   const otherCourseName = absence.courseId !== course.id && absence.courseName;
 
@@ -26,7 +26,7 @@ export function AbsenceRow({ absence, course, student, ...rowProps }) {
         </Text>
         {otherCourseName && ` · ${otherCourseName}`}
       </Text>
-      {absence.note !== "" && (
+      {showsNote && absence.note !== "" && (
         <Text variant="metadata" color="textSecondary">
           {absence.note}
         </Text>

@@ -6,8 +6,11 @@ import { useTranslation } from "../../i18n";
 import { SectionedList } from "../courses/SectionedList";
 import { AbsenceRow } from "./AbsenceRow";
 
-/** Without onSelectStudents, the students are beside this list and its empty state has no button. */
-export function AbsencesByDate({ course, students, onSelectStudents }) {
+/**
+ * isPane is true beside the roll call. The list then omits the notes, which can hold health data that others in the
+ * classroom would see. onSelectStudents adds a button to the empty state.
+ */
+export function AbsencesByDate({ course, students, isPane = false, onSelectStudents }) {
   const { t, formatDate } = useTranslation();
   const studentsById = indexById(students);
   const absences = useAbsences(course.id).filter((absence) => absence.studentId in studentsById);
@@ -35,6 +38,7 @@ export function AbsencesByDate({ course, students, onSelectStudents }) {
         absence={absence}
         course={course}
         student={student}
+        showsNote={!isPane}
       />
     );
   }

@@ -43,7 +43,7 @@ export function AbsencesSegment({ gradebook: { course, students }, width }) {
         }
         right={
           <GroupingPane grouping="date">
-            <AbsencesByDate course={course} students={students} />
+            <AbsencesByDate course={course} students={students} isPane />
           </GroupingPane>
         }
       />

@@ -169,3 +169,12 @@ test("a tablet shows the totals beside the entries by date", async () => {
   expect(screen.getByText("6 h absent · 2 h unexcused")).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: /7 Jan/ })).toBeOnTheScreen();
 });
+
+test("a tablet shows no notes beside the roll call", async () => {
+  setWindowSize(TABLET_SIZE);
+
+  await renderSegment("absences", { course: { absences: [{ ...ABSENCES[0], note: "Migraine" }] } });
+
+  expect(screen.getByRole("heading", { name: /7 Jan/ })).toBeOnTheScreen();
+  expect(screen.queryByText("Migraine")).toBeNull();
+});
