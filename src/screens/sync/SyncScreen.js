@@ -46,7 +46,7 @@ export function SyncScreen() {
 
   const status = (
     <>
-      <SyncStatusCard pendingCount={openChanges.length} refusedChanges={refusedChanges} />
+      <SyncStatusCard pendingCount={openChanges.length} refusedChanges={refusedChanges} isPane={isWide} />
       <ErrorBanner />
       <PairAgainButton />
       <TermLockNotices refusedChanges={refusedChanges} />

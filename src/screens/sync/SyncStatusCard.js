@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Card, IconSquare, Text } from "../../components";
+import { Card, IconSquare, Text, useHasTwoColumns } from "../../components";
 import { useClock } from "../../hooks/useClock";
 import { useIsDeviceUnknown } from "../../hooks/useIsDeviceUnknown";
 import { useSyncStore } from "../../hooks/useSyncStore";
@@ -18,9 +18,11 @@ function selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt }) {
   return { name: "synced", icon: "cloud-done", color: "successSolid" };
 }
 
-export function SyncStatusCard({ pendingCount, refusedChanges }) {
+/** isPane is set where the card stands beside the queue. */
+export function SyncStatusCard({ pendingCount, refusedChanges, isPane }) {
   const { t, formatRelativeTime } = useTranslation();
   const { colors } = useTheme();
+  const isSingleRow = useHasTwoColumns() && !isPane;
   const lastSyncAt = useSyncStore((state) => state.lastSyncAt);
   const isSyncing = useSyncStore((state) => state.step !== null);
   const refusedCount = refusedChanges.length;
@@ -30,10 +32,10 @@ export function SyncStatusCard({ pendingCount, refusedChanges }) {
   const { name, icon, color, count } = selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt });
 
   return (
-    <Card>
-      <View style={styles.status}>
+    <Card style={isSingleRow && styles.row}>
+      <View style={[styles.row, isSingleRow && styles.fill]}>
         <IconSquare icon={icon} solidColor={colors[color]} />
-        <View style={styles.texts}>
+        <View style={styles.fill}>
           <Text variant="headerTitle" weight="semibold">
             {t(`sync.status.${name}`, { count })}
           </Text>
@@ -52,6 +54,6 @@ export function SyncStatusCard({ pendingCount, refusedChanges }) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  texts: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  fill: { flex: 1 },
 });
