@@ -21,6 +21,7 @@ scene("sign-in", async ({ app, page }) => {
     preview.pausedResponse = preview.server.pauseNextResponse("/teachers");
   });
   await submitPassword(app, "weber-password");
+  await app.evaluateInPreview((preview) => preview.pausedResponse);
   await app.captureScreen("progress");
   await app.evaluateInPreview((preview) => preview.pausedResponse.then((resumeResponse) => resumeResponse()));
   await page.getByText(app.t("sync.summary.title")).waitFor({ timeout: FIRST_SYNC_TIMEOUT_MS });
