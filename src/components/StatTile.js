@@ -30,6 +30,6 @@ export function StatTileRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 0, padding: spacing.md },
+  tile: { flex: 1, justifyContent: "center", gap: 0, padding: spacing.md },
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });
