@@ -22,7 +22,15 @@ export function ReportGradesSegment({ gradebook, width, initialFilter }) {
   const { course, students, reportGrades } = gradebook;
   const { setReportGrades } = useEditActions();
   const isReadOnly = course.isFlagged || !course.gradeEntryOpen;
-  const column = useMemo(() => ({ id: "reportGrade", title: t("grades.report.title"), isTransferable: true }), [t]);
+  const column = useMemo(
+    () => ({
+      id: "reportGrade",
+      title: t("grades.report.title"),
+      pluralTitle: t("courses.segments.reportGrades"),
+      isTransferable: true,
+    }),
+    [t],
+  );
 
   const missingIds = listStudentsWithoutReportGrade(gradebook).map((student) => student.id);
   // The filter keeps the students from when it was switched on, so that no row disappears during entry.

@@ -34,7 +34,7 @@ export function GradeEntryLayout({ entry, gradebook, width, isReadOnly, renderTa
 
   const distribution = hasKeypad && hasDistribution && entry.column && (
     <ColumnDistribution
-      title={entry.column.title}
+      title={entry.column.pluralTitle ?? entry.column.title}
       values={listColumnValues()}
       gradeScale={gradeScale}
       style={!hasPanel && styles.dockedDistribution}

@@ -40,7 +40,7 @@ export const GradeKeys = memo(function GradeKeys({ gradeScale, canEnter, canUndo
         {(hasWideActions || !hasLabel) && <Icon name={icon} color="textSecondary" />}
         {hasLabel && (
           <TableText
-            variant={hasWideActions ? "metadata" : "label"}
+            variant={hasWideActions ? "metadata" : "caption"}
             weight="semibold"
             color="textSecondary"
             adjustsFontSizeToFit
