@@ -30,8 +30,9 @@ function Plot({ points, gradeScale, width, height }) {
   const fitsWidth = plotWidth / points.length >= MIN_POINT_SPACING;
   const visiblePointCount = fitsWidth ? points.length : Math.floor(plotWidth / MIN_SCROLLING_POINT_SPACING);
   const pointSpacing = Math.floor(plotWidth / visiblePointCount);
-  // A chart that scrolls opens at its latest value. The left edge then cuts a point, which shows that there are more.
+  // A chart that scrolls opens at its latest value.
   const latestIndex = points.map((point) => point.hundredths !== null).lastIndexOf(true);
+  const firstVisibleIndex = latestIndex + 1 - visiblePointCount;
   const data = points.map(({ label, hundredths, valueText }) => ({
     label,
     value: hundredths === null ? undefined : getAxisPosition(hundredths, ticks),
@@ -56,7 +57,8 @@ function Plot({ points, gradeScale, width, height }) {
       initialSpacing={pointSpacing / 2}
       endSpacing={pointSpacing / 2}
       showScrollIndicator
-      scrollToIndex={latestIndex < visiblePointCount ? undefined : latestIndex + 2 - visiblePointCount}
+      // A whole index would put the left edge on a point, and cut its "2.65" to "65".
+      scrollToIndex={firstVisibleIndex > 0 ? firstVisibleIndex + 0.5 : undefined}
       scrollAnimation={false}
       color={colors.primary}
       thickness={2}
