@@ -37,14 +37,8 @@ export const GradeGrid = memo(function GradeGrid({
   const { height, fontScale } = useLayout();
   const metrics = useMemo(() => {
     const hasLongTitles = columns.some(({ title }) => isLongTitle(title));
-    return calculateGridMetrics({
-      width,
-      rowCount: students.length,
-      columnCount: columns.length,
-      hasLongTitles,
-      scale: getTableScale(fontScale),
-    });
-  }, [width, students.length, columns, fontScale]);
+    return calculateGridMetrics({ width, columnCount: columns.length, hasLongTitles, scale: getTableScale(fontScale) });
+  }, [width, columns, fontScale]);
   const { rowHeight, columnWidth } = metrics;
   const selectedColumnId = useStore(selectionStore, (selection) => selection?.columnId);
 
@@ -102,13 +96,13 @@ export const GradeGrid = memo(function GradeGrid({
       <ScrollView
         ref={rowScrollRef}
         testID="grid-rows"
-        contentContainerStyle={{ height: students.length * rowHeight }}
+        contentContainerStyle={{ height: students.length * rowHeight, paddingTop: rowStart * rowHeight }}
         scrollEventThrottle={16}
         onScroll={(event) => rowAxis.handleScroll(event.nativeEvent.contentOffset.y)}
         onLayout={rowAxis.handleLayout}
       >
         <GridBackground selectionStore={selectionStore} findRowIndex={findRowIndex} metrics={metrics} />
-        {renderedStudents.map((student, index) => (
+        {renderedStudents.map((student) => (
           <GridRow
             key={student.id}
             courseId={courseId}
@@ -116,7 +110,6 @@ export const GradeGrid = memo(function GradeGrid({
             student={student}
             columns={columns}
             metrics={metrics}
-            style={metrics.rowStyles[rowStart + index]}
           />
         ))}
         <Animated.ScrollView
@@ -141,7 +134,7 @@ export const GradeGrid = memo(function GradeGrid({
               column={column}
               students={renderedStudents}
               rowStart={rowStart}
-              rowStyles={metrics.rowStyles}
+              metrics={metrics}
               isReadOnly={isReadOnly}
               selectionStore={selectionStore}
               onSelect={onSelect}

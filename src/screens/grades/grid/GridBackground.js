@@ -4,13 +4,15 @@ import { useStore } from "zustand";
 import { createThemedStyles } from "../../../theme";
 
 /** The tints of the average column and the selected row. As one layer behind the rows, a new selection renders no row. */
-export function GridBackground({ selectionStore, findRowIndex, metrics: { averageWidth, rowStyles } }) {
+export function GridBackground({ selectionStore, findRowIndex, metrics: { rowHeight, sizeStyles } }) {
   const styles = useStyles();
   const selectedRowIndex = useStore(selectionStore, findRowIndex);
   return (
     <>
-      <View style={[styles.averageColumn, { width: averageWidth }]} />
-      {selectedRowIndex >= 0 && <View style={[styles.selectedRow, rowStyles[selectedRowIndex]]} />}
+      <View style={[styles.averageColumn, sizeStyles.average]} />
+      {selectedRowIndex >= 0 && (
+        <View style={[styles.selectedRow, sizeStyles.row, { top: selectedRowIndex * rowHeight }]} />
+      )}
     </>
   );
 }
@@ -25,5 +27,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  selectedRow: { backgroundColor: colors.primaryTint },
+  selectedRow: { position: "absolute", right: 0, left: 0, backgroundColor: colors.primaryTint },
 }));

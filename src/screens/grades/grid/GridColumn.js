@@ -12,7 +12,7 @@ export const GridColumn = memo(function GridColumn({
   column,
   students,
   rowStart,
-  rowStyles,
+  metrics,
   isReadOnly,
   selectionStore,
   onSelect,
@@ -24,7 +24,7 @@ export const GridColumn = memo(function GridColumn({
   );
 
   return (
-    <View style={style}>
+    <View style={[style, { paddingTop: rowStart * metrics.rowHeight }]}>
       {students.map((student, index) => (
         <GradeCell
           key={student.id}
@@ -35,7 +35,7 @@ export const GridColumn = memo(function GridColumn({
           isSelected={student.id === selectedStudentId}
           isReadOnly={isReadOnly || column.isFlagged || student.isFlagged}
           onSelect={onSelect}
-          style={rowStyles[rowStart + index]}
+          style={metrics.sizeStyles.row}
         />
       ))}
     </View>

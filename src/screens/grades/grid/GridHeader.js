@@ -61,7 +61,7 @@ export const GridHeader = memo(function GridHeader({
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   return (
     <View style={[styles.header, { height }]}>
-      <View style={[styles.name, { width: metrics.nameWidth }]}>
+      <View style={[styles.name, metrics.sizeStyles.name]}>
         <TableText variant="label" color="textSubtle">
           {t("grades.student")}
         </TableText>
@@ -79,7 +79,7 @@ export const GridHeader = memo(function GridHeader({
         </Animated.View>
         {visibleRatio < 1 && <ScrollIndicator scrollX={scrollX} visibleRatio={visibleRatio} />}
       </View>
-      <View style={[styles.column, styles.average, { width: metrics.averageWidth }]}>
+      <View style={[styles.column, styles.average, metrics.sizeStyles.average]}>
         <TableText variant="label">{t("grades.average")}</TableText>
         <TableText variant="label" weight="regular" color="textSecondary">
           {t("grades.suggestion")}

@@ -23,7 +23,7 @@ function StudentCell({ courseId, student, metrics }) {
     <Touchable
       aria-label={student.isFlagged ? `${fullName}, ${t("students.leftCourse")}` : fullName}
       onPress={() => openStudent(courseId, student.id)}
-      style={[styles.student, metrics.hasAvatars && styles.studentWithAvatar, { width: metrics.nameWidth }]}
+      style={[styles.student, metrics.hasAvatars && styles.studentWithAvatar, metrics.sizeStyles.name]}
     >
       {metrics.hasAvatars && (
         <View style={styles.avatar}>
@@ -48,7 +48,7 @@ function AverageCell({ courseId, gradeScale, student, columns, metrics }) {
   const padding = gradeScale === "points0to15" ? FIGURE_SPACE : "";
 
   return (
-    <SummaryCell student={student} summary={summary} style={{ width: metrics.averageWidth }}>
+    <SummaryCell student={student} summary={summary} style={metrics.sizeStyles.average}>
       <TableText variant="rowTitle" color={summary.isFailing ? "failing" : "text"} isTabular>
         {formatAverage(summary.average, locale).padStart(5, padding)}
       </TableText>
@@ -60,10 +60,10 @@ function AverageCell({ courseId, gradeScale, student, columns, metrics }) {
 }
 
 /** The pinned parts of a student's row: name and average. The grade columns scroll between them. */
-export const GridRow = memo(function GridRow({ style, ...cellProps }) {
+export const GridRow = memo(function GridRow(cellProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, cellProps.metrics.sizeStyles.row]}>
       <StudentCell {...cellProps} />
       <AverageCell {...cellProps} />
     </View>

@@ -13,7 +13,7 @@ const MIN_WIDENED_COLUMN_COUNT = 2;
  * The sizes of the grid's parts in points. `scale` is the factor of the system's text size. Only whole columns are
  * visible, because a "2+" that is cut off reads as a "2".
  */
-export function calculateGridMetrics({ width, rowCount, columnCount, hasLongTitles, scale }) {
+export function calculateGridMetrics({ width, columnCount, hasLongTitles, scale }) {
   const averageWidth = Math.round(
     AVERAGE_WIDTH[width >= MIN_WIDE_GRID_WIDTH * scale ? "wideGrid" : "narrowGrid"] * scale,
   );
@@ -38,10 +38,11 @@ export function calculateGridMetrics({ width, rowCount, columnCount, hasLongTitl
     averageWidth,
     columnWidth,
     visibleColumnCount,
-    rowStyles: Array.from({ length: rowCount }, (_, index) => [
-      styles.row,
-      { top: index * rowHeight, height: rowHeight },
-    ]),
+    sizeStyles: StyleSheet.create({
+      row: { height: rowHeight },
+      name: { width: nameWidth },
+      average: { width: averageWidth },
+    }),
     columnStyles: Array.from({ length: columnCount }, (_, index) => [
       styles.column,
       { left: index * columnWidth, width: columnWidth },
@@ -51,6 +52,5 @@ export function calculateGridMetrics({ width, rowCount, columnCount, hasLongTitl
 }
 
 const styles = StyleSheet.create({
-  row: { position: "absolute", left: 0, right: 0 },
   column: { position: "absolute", top: 0, bottom: 0 },
 });
