@@ -5,7 +5,7 @@ import { getToneColorNames, radii, spacing, useTheme } from "../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-// A count stands beside a header's title, which it would otherwise squeeze.
+// A count is rendered beside a header's title, which it would otherwise squeeze.
 const MAX_COUNT_FONT_SCALE = 1.3;
 
 export function Badge({ label, icon, tone = "neutral", style, ...textProps }) {

@@ -35,7 +35,7 @@ def test_search_finds_a_student_by_a_changed_name(session, admin_client, student
     assert get_row_titles(admin_client.open_page("/students", search="ozdemir")) == ["MÖ Özdemir, Mia"]
 
 
-def test_search_of_another_list_ignores_case_and_diacritics(session, admin_client):
+def test_teacher_search_ignores_case_and_diacritics(session, admin_client):
     builders.create_teacher(session, display_name="Petra Böhm", short_code="BÖH")
 
     assert get_row_titles(admin_client.open_page("/pairing", search="BOHM")) == ["Petra Böhm BÖH"]

@@ -18,5 +18,7 @@ export function useOpenCourse(courses, isSplitView) {
     selectSegment(({ name }) => nextSegment ?? { name });
   }, []);
 
-  return { course, segment, selectSegment, showCourse, closeCourse: () => setCourseId(null) };
+  const closeCourse = useCallback(() => setCourseId(null), []);
+
+  return { course, segment, selectSegment, showCourse, closeCourse };
 }

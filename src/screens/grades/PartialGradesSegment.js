@@ -14,6 +14,7 @@ export function PartialGradesSegment({ gradebook, width }) {
   const entry = useGradeEntry({
     students,
     columns,
+    isReadOnly: course.isFlagged,
     getCell: ({ studentId, columnId }) => partialGrades[studentId]?.[columnId],
     storeEdit: setPartialGrade,
   });

@@ -43,6 +43,7 @@ export function ReportGradesSegment({ gradebook, width, initialFilter }) {
   const entry = useGradeEntry({
     students: visibleStudents,
     columns: [column],
+    isReadOnly,
     getCell: ({ studentId }) => reportGrades[studentId],
     storeEdit: ({ studentId, value }) => setReportGrades(course.id, [{ studentId, value }]),
   });

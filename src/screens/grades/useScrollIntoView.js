@@ -9,13 +9,14 @@ export function calculateRevealOffset({ index, itemSize, lookaheadSize, offset, 
 }
 
 /**
- * Keeps the selected item of a list of equally sized items visible whenever the selection or the viewport changes,
- * without a render. findIndex(selection) gives the item's index, or -1. Returns the list's onLayout handler. The scroll
- * is immediate, because an animation would fall behind rapid taps.
+ * Keeps the selected item of a list of equally sized items visible whenever the selection, the items or the viewport
+ * change. findIndex(selection) gives the item's index, or -1. Returns the list's onLayout handler. The scroll is
+ * immediate, because an animation would fall behind rapid taps.
  */
 export function useScrollIntoView({
   selectionStore,
   findIndex,
+  itemCount,
   itemSize,
   lookaheadSize = 0,
   dimension = "height",
@@ -34,6 +35,7 @@ export function useScrollIntoView({
   });
 
   useEffect(() => selectionStore.subscribe(revealItem), [selectionStore, revealItem]);
+  useEffect(() => revealItem(), [itemCount, itemSize, revealItem]);
 
   return function handleLayout(event) {
     viewportSize.current = event.nativeEvent.layout[dimension];

@@ -13,7 +13,7 @@ import { useBands } from "./useBands";
 
 const MIN_TABLE_WIDTH = 150;
 const MAX_TABLE_WIDTH = { phone: 240, tablet: 440 };
-const MAX_TABLE_FONT_SCALE = 1.8;
+const MAX_TABLE_WIDTH_SCALE = 1.8;
 const PIE_RADIUS = { smallPhone: 58, phone: 70, tablet: 100 };
 const SMALL_PHONE_WIDTH_LIMIT = 380;
 const NAME_WIDTH = 76;
@@ -84,7 +84,7 @@ export function DistributionCard({ summary, gradeScale, onShowStudents, onEnterG
   const title = t("statistics.distribution.title");
   const hasGrades = summary.gradeCount > 0;
   const tableWidths = {
-    minWidth: MIN_TABLE_WIDTH * Math.min(layout.fontScale, MAX_TABLE_FONT_SCALE),
+    minWidth: MIN_TABLE_WIDTH * Math.min(layout.fontScale, MAX_TABLE_WIDTH_SCALE),
     maxWidth: MAX_TABLE_WIDTH[layout.isTablet ? "tablet" : "phone"] * layout.fontScale,
   };
   const action = (

@@ -18,7 +18,7 @@ function selectStatus({ isSyncing, pendingCount, refusedCount, lastSyncAt }) {
   return { name: "synced", icon: "cloud-done", color: "successSolid" };
 }
 
-/** isPane is set where the card stands beside the queue. */
+/** isPane is set where the card is rendered beside the queue. */
 export function SyncStatusCard({ pendingCount, refusedChanges, isPane }) {
   const { t, formatRelativeTime } = useTranslation();
   const { colors } = useTheme();

@@ -47,6 +47,27 @@ test("Undo restores earlier values in reverse order, including a special code", 
   expect(getButton("Undo")).toBeDisabled();
 });
 
+test("a sync ends the undo history, so that Undo cannot overwrite a downloaded value", async () => {
+  const { server } = await renderSegment("partialGrades");
+  server.writeRecord({ entity: "partialGrade", recordId: "test-1:lena", payload: { value: "1" } });
+  await enterGrades("Lena Albrecht, Test 1", "2");
+
+  await runSync(server);
+
+  expect(getButton("Undo")).toBeDisabled();
+});
+
+test("a sync that hides the selected column closes the keypad", async () => {
+  const { server } = await renderSegment("partialGrades");
+  await enterGrades("Lena Albrecht, Test 1", "2");
+  server.setColumnHidden("test-1", true);
+
+  await runSync(server);
+
+  expect(getButton(/^Emre Demir, Test 1/)).toBeDisabled();
+  expect(screen.queryByLabelText("Keypad")).toBeNull();
+});
+
 test("a failed save stops the entry, names the student and leaves the cell unchanged", async () => {
   const { adapters } = await renderSegment("partialGrades");
   adapters.database.setStorageFull(true);

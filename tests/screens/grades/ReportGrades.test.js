@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { runSync } from "../../support/runSync";
 import { pressButton, pressControl } from "../../support/screenActions";
@@ -42,6 +43,39 @@ test("a wide table has columns for the absence hours and the average", async () 
 
   expect(screen.getByText("Hours absent")).toBeOnTheScreen();
   expect(getButton("Mia Keller, Avg. 3.00 · 4 h absent")).toHaveTextContent(/Mia Keller43\.00$/);
+});
+
+test("a wide table states no absence hours or average for a student who left the course", async () => {
+  async function removeMiaWithPendingGrade(device) {
+    await device.actions.setPartialGrade({ columnId: "test-2", studentId: "mia", value: "2" });
+    device.server.setEnrollment({ courseId: "maths-9b", studentId: "mia", isEnrolled: false });
+    await device.runSync();
+  }
+  setWindowSize({ width: TABLET_SIZE.height, height: TABLET_SIZE.width });
+
+  await renderSegment("reportGrades", { course: COURSE, prepare: removeMiaWithPendingGrade });
+
+  expect(getButton("Mia Keller, Left the course")).toHaveTextContent(/Left the course––$/);
+});
+
+test("a term lock during entry shows the legend of the rejected grades", async () => {
+  const { server } = await renderReportGrades();
+  await enterGrades("Lena Albrecht, Report grade", "2");
+  server.setTermLocked(true);
+
+  await runSync(server);
+
+  expect(screen.getByText("Rejected")).toBeOnTheScreen();
+});
+
+test("the selected row scrolls into view when the missing filter is switched off", async () => {
+  await renderSegment("reportGrades&filter=missing", { course: { reportGrades: { lena: "1", emre: "2" } } });
+  await enterGrades("Mia Keller, Report grade");
+  fireEvent(screen.getByTestId("report-grade-list"), "layout", { nativeEvent: { layout: { height: 116 } } });
+
+  await pressControl("checkbox", /^Missing/);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 2 * 58 }));
 });
 
 test("a course that is no longer assigned states no absence hours", async () => {

@@ -91,10 +91,17 @@ describe("an incoming share", () => {
     expect(screen.getByLabelText("Preview of the room. From the front: Lena Albrecht, Emre Demir")).toBeOnTheScreen();
   });
 
-  test("is previewed and accepted in a wide window", async () => {
+  test("is previewed in a wide window", async () => {
+    setWindowSize(TABLET_SIZE);
+
+    await openPreview();
+
+    expect(screen.getByLabelText(/^Preview of the room/)).toBeOnTheScreen();
+  });
+
+  test("can be accepted in a wide window", async () => {
     setWindowSize(TABLET_SIZE);
     await openPreview();
-    expect(screen.getByLabelText(/^Preview of the room/)).toBeOnTheScreen();
 
     await pressButton("Accept plan");
 

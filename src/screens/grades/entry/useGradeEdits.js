@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { useSnackbar } from "../../../components";
+import { useStores } from "../../../hooks/useStores";
 
 function excludeCell(failures, { studentId, columnId }) {
   return failures.filter(({ edit }) => edit.studentId !== studentId || edit.columnId !== columnId);
@@ -15,6 +16,7 @@ export function useGradeEdits({ getCell, storeEdit, onFailure }) {
   const [canUndo, setCanUndo] = useState(false);
   const [failures, setFailures] = useState([]);
   const { showError } = useSnackbar();
+  const { syncStore } = useStores();
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -23,6 +25,15 @@ export function useGradeEdits({ getCell, storeEdit, onFailure }) {
       isMounted.current = false;
     };
   }, []);
+
+  // A sync can replace a cell's value with a colleague's, which an undo would overwrite without a conflict.
+  useEffect(() => {
+    return syncStore.subscribe(({ step }, previousState) => {
+      if (step === previousState.step) return;
+      inverseEdits.current = [];
+      setCanUndo(false);
+    });
+  }, [syncStore]);
 
   async function saveEdit(edit) {
     setFailures((current) => excludeCell(current, edit));

@@ -11,7 +11,7 @@ import { useGradeEdits } from "./useGradeEdits";
  * The state of selectionStore is the selected cell, { studentId, columnId, isAtEnd }, or null. Actions read the store and
  * not the rendered `selection`, so that two taps within one frame reach two cells.
  */
-export function useGradeEntry({ students, columns, getCell, storeEdit }) {
+export function useGradeEntry({ students, columns, isReadOnly, getCell, storeEdit }) {
   const { hideSnackbar } = useSnackbar();
   const [selectionStore] = useState(() => createStore(() => null));
   const { getState: getSelection, setState: setSelection } = selectionStore;
@@ -21,9 +21,10 @@ export function useGradeEntry({ students, columns, getCell, storeEdit }) {
   const editableStudents = students.filter((student) => !student.isFlagged);
   const findStudentIndex = (studentId) => editableStudents.findIndex((student) => student.id === studentId);
   const studentIndex = findStudentIndex(selection?.studentId);
-  const column = studentIndex < 0 ? undefined : columns.find(({ id }) => id === selection.columnId);
+  const isSelectedColumn = ({ id, isFlagged }) => id === selection.columnId && !isFlagged;
+  const column = isReadOnly || studentIndex < 0 ? undefined : columns.find(isSelectedColumn);
 
-  // A sync can remove the selected student or column.
+  // A sync can remove the selected student or column, or make the table read-only.
   const isSelectionStale = selection !== null && !column;
   useEffect(() => {
     if (isSelectionStale) setSelection(null);

@@ -23,8 +23,9 @@ export function useGridAxis({ itemCount, itemSize, visibleCount, overscanCount, 
   const [renderedOffset, setRenderedOffset] = useState(0);
   // The first frame has only the visible items. The others follow in a background render.
   const renderedOverscanCount = useDeferredValue(overscanCount, 0);
-  const revealSelection = useScrollIntoView({
+  const handleViewportLayout = useScrollIntoView({
     ...revealOptions,
+    itemCount,
     itemSize,
     scrollToOffset,
     getOffset: () => latestOffset.current,
@@ -42,7 +43,7 @@ export function useGridAxis({ itemCount, itemSize, visibleCount, overscanCount, 
   function handleLayout(event) {
     // A ScrollView that was hidden can lose its offset without a scroll event, and would then show unrendered items.
     if (latestOffset.current > 0) scrollToOffset(latestOffset.current);
-    revealSelection(event);
+    handleViewportLayout(event);
   }
 
   const range = calculateRenderRange({

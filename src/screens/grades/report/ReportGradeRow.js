@@ -57,7 +57,7 @@ export const ReportGradeRow = memo(function ReportGradeRow({
         {metrics.hasFactColumns && (
           <View style={styles.facts}>
             {renderFact(absenceHours)}
-            {renderFact(average)}
+            {renderFact(student.isFlagged ? null : average)}
           </View>
         )}
       </Touchable>

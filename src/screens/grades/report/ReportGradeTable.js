@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, useRef } from "react";
 import { View } from "react-native";
 
+import { isInScope } from "../../../domain/scope";
 import { useAbsenceSummaries } from "../../../hooks/useAbsenceSummaries";
 import { useLayout } from "../../../hooks/useLayout";
 import { useTranslation } from "../../../i18n";
@@ -57,6 +58,7 @@ export function ReportGradeTable({ gradebook, students, column, width, entry, is
   const handleLayout = useScrollIntoView({
     selectionStore: entry.selectionStore,
     findIndex: (selection) => students.findIndex((student) => student.id === selection?.studentId),
+    itemCount: students.length,
     itemSize: metrics.rowHeight,
     lookaheadSize: metrics.rowHeight,
     getOffset: () => listRef.current.getAbsoluteLastScrollOffset(),
@@ -69,13 +71,13 @@ export function ReportGradeTable({ gradebook, students, column, width, entry, is
         courseId={course.id}
         partialColumns={columns}
         partialCells={partialGrades[student.id]}
-        absenceHours={course.isFlagged ? null : absenceSummaries[student.id].hours}
+        absenceHours={isInScope(course, student) ? absenceSummaries[student.id].hours : null}
         metrics={metrics}
         student={student}
         column={column}
         cell={reportGrades[student.id]}
         gradeScale={course.gradeScale}
-        isSelected={!isReadOnly && student.id === entry.selection?.studentId}
+        isSelected={student.id === entry.selection?.studentId}
         isReadOnly={isReadOnly || student.isFlagged}
         onSelect={entry.selectCell}
       />
@@ -85,7 +87,7 @@ export function ReportGradeTable({ gradebook, students, column, width, entry, is
   return (
     <>
       <TableHeader metrics={metrics} />
-      <View onLayout={handleLayout} style={styles.list}>
+      <View testID="report-grade-list" onLayout={handleLayout} style={styles.list}>
         <FlashList
           ref={listRef}
           data={students}

@@ -233,7 +233,7 @@
     margin: -6px -10px -6px 0;
   }
 
-  /* A row's only action stands beside its title. ::before ends that line. */
+  /* A row's only action is rendered beside its title. ::before ends that line. */
   .list-table tbody tr:has(.row-actions > :only-child .quiet, .row-actions > .quiet:only-child) {
     > th {
       flex-basis: 0;
