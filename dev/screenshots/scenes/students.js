@@ -12,6 +12,11 @@ async function removeStudentWithPendingGrade({ actions, server, runSync }) {
   await runSync();
 }
 
+async function lowerAbsenceTotal({ server, runSync }) {
+  server.school.externalAbsenceTotals = [{ courseId: "maths-9b", studentId: "tim", hours: -1, unexcusedHours: -1 }];
+  await runSync();
+}
+
 scene("students", async ({ app, page }) => {
   await app.openApp();
   await openSegment(app, "Maths Q1", "students");
@@ -41,4 +46,12 @@ scene("a student who left the course", async ({ app }) => {
   await app.captureScreen("left-course-list");
   await app.openRoute("/courses/maths-9b/students/lena");
   await app.captureScreen("left-course");
+  await app.relaunchApp({ route: "/courses/maths-9b?segment=reportGrades" });
+  await app.captureScreen("left-course-report-grades");
+});
+
+scene("an absence total that the office lowered", async ({ app, page }) => {
+  await app.openApp({ route: "/courses/maths-9b/students/tim", prepare: lowerAbsenceTotal });
+  await page.getByRole("button", { name: app.t("warnings.create") }).scrollIntoViewIfNeeded();
+  await app.captureScreen("corrected-total");
 });
